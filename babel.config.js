@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod uses `export * as`. The worklets plugin must be last.
+  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  env: {
+    // Jest runs CommonJS, which cannot evaluate import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};

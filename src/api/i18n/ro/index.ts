@@ -1,0 +1,17 @@
+export { backup } from './backup';
+export { catalog } from './catalog';
+export { climate } from './climate';
+export { common } from './common';
+export { compare } from './compare';
+export { drawing } from './drawing';
+export { editor } from './editor';
+export { layer } from './layer';
+export { materials } from './materials';
+export { report } from './report';
+export { result } from './result';
+export { room } from './room';
+export { settings } from './settings';
+export { startup } from './startup';
+export { units } from './units';
+export { verdict } from './verdict';
+export { walls } from './walls';

@@ -1,0 +1,4 @@
+import type { verdict as english } from '../en/verdict';
+import type { RomanianTranslation } from '../translation';
+
+export const verdict: RomanianTranslation<typeof english> = {};
