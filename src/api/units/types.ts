@@ -26,12 +26,14 @@ export type ParseResult = { isValid: true; value: number } | { isValid: false; m
 
 /** Converts between stored SI values and text, in one language and unit system. */
 export type QuantityFormatter = {
-  /** "12.5" */
-  formatValue(quantity: Quantity, value: number): string;
+  /** "12.5". `fixedDecimals` replaces the quantity's own precision, as in a table column. */
+  formatValue(quantity: Quantity, value: number, fixedDecimals?: number): string;
   /** "mm"; empty for a dimensionless quantity. */
   getUnit(quantity: Quantity): string;
-  /** "12.5 mm" */
-  formatQuantity(quantity: Quantity, value: number): string;
+  /** "12.5 mm", with a no-break space. A trace of water gives "less than 1 g/m²". */
+  formatQuantity(quantity: Quantity, value: number, fixedDecimals?: number): string;
+  /** "R 3.03 m²K/W", or "R-17.2" in US units. */
+  formatResistance(resistance: number): string;
   /** The text of an input field: ungrouped, and never ambiguous to `parseQuantity`. */
   formatInput(quantity: Quantity, value: number): string;
   /** Reads typed text as an SI value within `range`, or gives the message to show beside the field. */

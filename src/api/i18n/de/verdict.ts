@@ -1,4 +1,6 @@
 import type { verdict as english } from '../en/verdict';
 import type { Translation } from '../translation';
 
-export const verdict: Translation<typeof english> = {};
+export const verdict: Translation<typeof english> = {
+  name: { Safe: 'Unbedenklich', Acceptable: 'Vertretbar', AtRisk: 'Gefährdet' },
+};

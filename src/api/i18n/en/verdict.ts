@@ -1,1 +1,1 @@
-export const verdict = {} as const;
+export const verdict = { name: { Safe: 'Safe', Acceptable: 'Acceptable', AtRisk: 'At risk' } } as const;

@@ -1,0 +1,56 @@
+import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ro } from 'date-fns/locale/ro';
+import { createQuantityFormatter } from '../units/createQuantityFormatter';
+import type { UnitSystem } from '../units/types';
+import { i18n } from './i18n';
+import type { Language } from './language';
+import type { Localizer } from './types';
+
+const DATE_FORMATS: Record<Language, { locale: Locale; dayAndMonth: string }> = {
+  en: { locale: enGB, dayAndMonth: 'd MMM' },
+  de: { locale: de, dayAndMonth: 'd. MMM' },
+  ro: { locale: ro, dayAndMonth: 'd MMM' },
+};
+
+const MONTH_INDICES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
+
+export function createLocalizer(language: Language, unitSystem: UnitSystem): Localizer {
+  const t = i18n.getFixedT(language);
+  const { locale, dayAndMonth } = DATE_FORMATS[language];
+
+  function formatDate(isoDate: string): string {
+    return format(isoDate, `${dayAndMonth} yyyy`, { locale });
+  }
+
+  function formatRelativeDate(isoDate: string, now: Date): string {
+    const date = new Date(isoDate);
+    const dayCount = differenceInCalendarDays(now, date);
+    if (dayCount === 0 || dayCount === 1) {
+      return t(dayCount === 0 ? 'units.today' : 'units.yesterday');
+    }
+    const isThisYear = date.getFullYear() === now.getFullYear();
+    return isThisYear ? format(date, dayAndMonth, { locale }) : formatDate(isoDate);
+  }
+
+  function formatList(items: string[]): string {
+    if (items.length < 2) {
+      return items.join('');
+    }
+    return t('units.list', { head: items.slice(0, -1).join(', '), last: items[items.length - 1] });
+  }
+
+  return {
+    ...createQuantityFormatter({ language, unitSystem, t }),
+    language,
+    unitSystem,
+    t,
+    formatMonth: (month, width = 'wide') => locale.localize.month(MONTH_INDICES[month - 1], { width }),
+    formatDate,
+    formatRelativeDate,
+    formatList,
+  };
+}
