@@ -1,0 +1,41 @@
+type ColorPair = readonly [fill: string, hatch: string];
+
+/** The fill and the hatch colour of each family of materials, in both themes. */
+export const PALETTE = {
+  brick: { light: ['#E59F84', '#FBE9DF'], dark: ['#9C4F39', '#D9977F'] },
+  clinker: { light: ['#B9776A', '#EED9D2'], dark: ['#74362F', '#B97F74'] },
+  terracotta: { light: ['#F0B48A', '#FDF0E4'], dark: ['#A85E32', '#E5A87C'] },
+  earth: { light: ['#D9BC98', '#A9835A'], dark: ['#7D5A3A', '#C9A276'] },
+  sandstone: { light: ['#EDD3A6', '#C29D5F'], dark: ['#8A6838', '#DDBC82'] },
+  limestone: { light: ['#E9E3D2', '#B3A889'], dark: ['#77705F', '#CBC3AB'] },
+  granite: { light: ['#CBC8CE', '#918C99'], dark: ['#565564', '#A7A5B8'] },
+  sandLime: { light: ['#DADDE0', '#FFFFFF'], dark: ['#69737E', '#B5BEC8'] },
+  concrete: { light: ['#C5CAD0', '#858E99'], dark: ['#4D5866', '#9DAAB9'] },
+  aerated: { light: ['#E2E9E7', '#9FB2AE'], dark: ['#536A6E', '#A6C0C2'] },
+  plaster: { light: ['#F1EADB', '#B9AB8C'], dark: ['#857C6C', '#DDD4C0'] },
+  cement: { light: ['#DFDEDA', '#9D9B94'], dark: ['#676C72', '#BFC4C9'] },
+  gypsum: { light: ['#E8E6EE', '#B4B0C4'], dark: ['#6C6C84', '#B7B7CF'] },
+  softwood: { light: ['#EBC48F', '#C48F4C'], dark: ['#996330', '#DDA865'] },
+  hardwood: { light: ['#CB9A6C', '#96633A'], dark: ['#74452A', '#B9825A'] },
+  woodFibre: { light: ['#DFC29A', '#AD8350'], dark: ['#7F5934', '#CFA56E'] },
+  stoneWool: { light: ['#F9E391', '#D2A92E'], dark: ['#A67C1B', '#F7D774'] },
+  glassWool: { light: ['#FCEDAE', '#DDB943'], dark: ['#AD8A26', '#FBE596'] },
+  plantFibre: { light: ['#D9DFAE', '#98A356'], dark: ['#5A7038', '#B2CB80'] },
+  cellulose: { light: ['#DCD8CF', '#9C9584'], dark: ['#62605C', '#B9B5AB'] },
+  polystyrene: { light: ['#E2EFF8', '#9DC0DB'], dark: ['#386385', '#86B6DA'] },
+  graphite: { light: ['#C3CBD6', '#8793A4'], dark: ['#414D5F', '#8C9BB1'] },
+  extruded: { light: ['#CDEBDD', '#7DBD9F'], dark: ['#2B6E5B', '#78C4A8'] },
+  urethane: { light: ['#FBE4BF', '#E0B06A'], dark: ['#9C6F33', '#E8C084'] },
+  phenolic: { light: ['#F6D2D2', '#D99698'], dark: ['#8D4A58', '#D897A3'] },
+  mineralBoard: { light: ['#F3F1EA', '#B5B9B0'], dark: ['#747F86', '#CDD6DB'] },
+  ceramic: { light: ['#BFE0E2', '#FFFFFF'], dark: ['#2F6E78', '#8CC7CE'] },
+  retarder: { light: ['#E9E4FB', '#5B45CF'], dark: ['#332B63', '#B3A4FF'] },
+  breather: { light: ['#DBF2EC', '#14866F'], dark: ['#17463F', '#62D6BC'] },
+  roofing: { light: ['#D8DADE', '#2F353D'], dark: ['#11161C', '#9AA5B1'] },
+  paper: { light: ['#F3E6D2', '#96662D'], dark: ['#4A3820', '#DDB27A'] },
+  metal: { light: ['#E1E7EC', '#5F7283'], dark: ['#34414E', '#C3D1DD'] },
+  paint: { light: ['#FAE5EF', '#BE4B82'], dark: ['#53263D', '#F29AC4'] },
+  air: { light: ['#F0F8FC', '#6FAECB'], dark: ['#1D3342', '#6BAFCF'] },
+} satisfies Record<string, { light: ColorPair; dark: ColorPair }>;
+
+export type PaletteName = keyof typeof PALETTE;
