@@ -16,6 +16,8 @@ export type SqlDriver = {
 /** The last row of a page, in the order `updatedAt` descending, then `id` descending. */
 export type WallCursor = { updatedAt: string; id: string };
 
+export type WallQuery = { limit: number; cursor: WallCursor | null };
+
 export type WallPage = {
   walls: Wall[];
   /** Rows in this page that failed validation. They stay in the database. */
@@ -25,22 +27,31 @@ export type WallPage = {
 };
 
 export type WallRepository = {
-  listWalls(query: { limit: number; cursor: WallCursor | null }): Promise<WallPage>;
+  listWalls(query: WallQuery): Promise<WallPage>;
   listWallNamesUsingMaterial(materialId: string): Promise<string[]>;
   /** Inserts or replaces the wall with its layers, atomically. */
   saveWall(wall: Wall): Promise<void>;
   deleteWall(wallId: string): Promise<void>;
 };
 
+/** Oldest first. */
+export type CustomMaterialList = { materials: CustomMaterial[]; unreadableCount: number };
+
 export type MaterialRepository = {
-  listCustomMaterials(): Promise<{ materials: CustomMaterial[]; unreadableCount: number }>;
+  listCustomMaterials(): Promise<CustomMaterialList>;
   saveCustomMaterial(material: CustomMaterial): Promise<void>;
   /** Rejects while a stored layer uses the material. */
   deleteCustomMaterial(materialId: string): Promise<void>;
 };
 
+export type Records = { walls: Wall[]; materials: CustomMaterial[] };
+export type RecordIds = { wallIds: string[]; materialIds: string[] };
+
+/** Operations take effect in call order. A write rejects a record that could not be read back. */
 export type Repositories = WallRepository &
   MaterialRepository & {
+    /** The ids of all stored rows, including unreadable ones. */
+    listRecordIds(): Promise<RecordIds>;
     /** Inserts all records in one transaction, or none. Rejects when an id exists. */
-    insertRecords(records: { walls: Wall[]; materials: CustomMaterial[] }): Promise<void>;
+    insertRecords(records: Records): Promise<void>;
   };

@@ -1,0 +1,47 @@
+import { getBuiltInMaterial } from '../material/builtInMaterials';
+import { customMaterialSchema } from '../material/schema';
+import type { CustomMaterial } from '../material/types';
+import { THICKNESS_LIMITS_MM, type Range } from '../wall/limits';
+import { wallSchema } from '../wall/schema';
+import type { Wall } from '../wall/types';
+
+export type LayerProblem = { layerIndex: number } & (
+  | { cause: 'missingMaterial' }
+  | { cause: 'thicknessOutOfRange'; range: Range }
+);
+
+/** The checks that `wallSchema` cannot make, because they depend on which materials exist. */
+export function findLayerProblem(wall: Wall, customMaterialIds: ReadonlySet<string>): LayerProblem | null {
+  for (const [layerIndex, { materialId, thicknessMm }] of wall.layers.entries()) {
+    if (customMaterialIds.has(materialId)) {
+      continue;
+    }
+    const material = getBuiltInMaterial(materialId);
+    if (!material) {
+      return { layerIndex, cause: 'missingMaterial' };
+    }
+    const range = THICKNESS_LIMITS_MM[material.kind];
+    if (thicknessMm < range.min || thicknessMm > range.max) {
+      return { layerIndex, cause: 'thicknessOutOfRange', range };
+    }
+  }
+  return null;
+}
+
+/** Returns `wall` as it will be read back, and throws if it would be unreadable. */
+export function validateWall(wall: Wall, customMaterialIds: ReadonlySet<string>): Wall {
+  const validWall = wallSchema.parse(wall);
+  const problem = findLayerProblem(validWall, customMaterialIds);
+  if (problem) {
+    throw new Error(`Layer ${problem.layerIndex} of wall "${wall.id}" is invalid: ${problem.cause}`);
+  }
+  return validWall;
+}
+
+/** Returns `material` as it will be read back, and throws if it would be unreadable. */
+export function validateCustomMaterial(material: CustomMaterial): CustomMaterial {
+  if (getBuiltInMaterial(material.id)) {
+    throw new Error(`Custom material id "${material.id}" is the id of a built-in material`);
+  }
+  return customMaterialSchema.parse(material);
+}
