@@ -1,1 +1,73 @@
-export const catalog = {} as const;
+export const catalog = {
+  kind: { wall: 'Wall', roof: 'Roof' },
+  template: {
+    oldBrick: { name: 'Old brick wall', description: 'Solid brick, plastered, with no insulation' },
+    insideInsulation: {
+      name: 'Inside insulation',
+      description: 'Mineral wool on the room side of solid brick',
+    },
+    outsideInsulation: { name: 'Outside insulation', description: 'Rendered polystyrene on solid brick' },
+    aeratedConcrete: {
+      name: 'Aerated concrete',
+      description: 'One layer of blocks, plastered on both sides',
+    },
+    concretePanel: {
+      name: '1970s concrete panel',
+      description: 'A precast panel with a thin insulating core',
+    },
+    timberFrame: { name: 'Timber frame', description: 'Insulated studs behind ventilated cladding' },
+    roof: { name: 'Roof', description: 'A tiled roof, insulated between the rafters' },
+    blank: { name: 'Blank', description: 'Start empty and add your own layers' },
+  },
+  room: {
+    bedroom: 'Bedroom',
+    livingRoom: 'Living room',
+    kitchen: 'Kitchen',
+    bathroom: 'Bathroom',
+    ventilatedHome: 'Home with mechanical ventilation',
+    office: 'Office',
+    store: 'Store or garage',
+    indoorPool: 'Indoor pool',
+  },
+  category: {
+    masonry: 'Masonry',
+    concrete: 'Concrete',
+    plaster: 'Plaster and render',
+    board: 'Boards',
+    timber: 'Timber',
+    insulation: 'Insulation',
+    membrane: 'Membranes',
+    finish: 'Finishes',
+    cladding: 'Cladding and roofing',
+    air: 'Air layers',
+  },
+  location: {
+    near: 'near {{city}}',
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
+  },
+  uValueReference: {
+    germanyGeg: 'Germany, GEG 2024, renovation',
+    germanyBeg: 'Germany, BEG subsidy',
+    austriaOib: 'Austria, OIB Guideline 6',
+    romaniaRenovation: 'Romania, Mc 001-2022, renovation',
+    romaniaNew: 'Romania, Mc 001-2022, new build',
+    englandPartL: 'England, Part L 2021',
+    usZones4To8: 'US, IECC 2021, zones 4 to 8',
+    usZone3: 'US, IECC 2021, zone 3',
+  },
+  uValueReferenceNote: {
+    germanyGeg: 'From Annex 7 of the act. It covers work from the outside only.',
+    germanyBeg: 'From a secondary source, listed in January 2027. Check the current funding terms.',
+    austriaOib: 'From a secondary source, listed in January 2027. Check the edition that applies.',
+    romaniaRenovation:
+      'From a secondary source. It applies after thermal bridges (R′), which this check leaves out.',
+    romaniaNew:
+      'From a secondary source. It applies after thermal bridges (R′), which this check leaves out.',
+    englandPartL: 'From a secondary source. For a new element in an existing home.',
+    usZones4To8: 'From a secondary source. The wall value is for frame walls.',
+    usZone3: 'From a secondary source. The wall value is for frame walls.',
+  },
+} as const;

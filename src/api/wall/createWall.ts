@@ -1,0 +1,52 @@
+import { createId } from '../createId';
+import type { Material } from '../material/types';
+import { MAX_NAME_LENGTH } from './limits';
+import { createRoom } from './roomTypes';
+import { createTemplateLayers, getTemplateKind } from './templates';
+import type { Layer, TemplateId, Wall, WallLocation } from './types';
+
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
+type NewWall = { templateId?: TemplateId; name: string; location: WallLocation };
+
+function createIdentity(): Pick<Wall, 'id' | 'createdAt' | 'updatedAt'> {
+  const now = new Date().toISOString();
+  return { id: createId(), createdAt: now, updatedAt: now };
+}
+
+/** A bedroom wall with the layers of `templateId`, or with no layers. */
+export function createWall({ templateId, name, location }: NewWall): Wall {
+  const wall: Wall = {
+    ...createIdentity(),
+    name,
+    kind: 'wall',
+    location,
+    room: createRoom('bedroom'),
+    layers: [],
+  };
+  if (!templateId) {
+    return wall;
+  }
+  return { ...wall, templateId, kind: getTemplateKind(templateId), layers: createTemplateLayers(templateId) };
+}
+
+/** A copy with new wall and layer ids, created now. */
+export function duplicateWall(wall: Wall, name: string): Wall {
+  return {
+    ...wall,
+    ...createIdentity(),
+    name,
+    layers: wall.layers.map(layer => ({ ...layer, id: createId() })),
+  };
+}
+
+export function createLayer(material: Material): Layer {
+  return { id: createId(), materialId: material.id, thicknessMm: material.defaultThicknessMm };
+}
+
+/** Appends a space and `suffix`, such as "(copy)", and shortens `name` to stay within MAX_NAME_LENGTH. */
+export function createCopyName(name: string, suffix: string): string {
+  const ending = ` ${suffix.trim()}`;
+  const stem = name.slice(0, MAX_NAME_LENGTH - ending.length).replace(TRAILING_HIGH_SURROGATE, '');
+  return stem.trimEnd() + ending;
+}

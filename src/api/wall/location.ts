@@ -1,0 +1,52 @@
+import type { ClimateMonth } from '../calculation/types';
+import { findNearbyCity, getCity } from '../climate/cities';
+import type { City, Coordinates } from '../climate/types';
+import type { Localizer } from '../i18n/types';
+import type { Wall, WallLocation } from './types';
+
+/** The location of a city that the user chose. Set `isConfirmed` to false on one that the app assumes. */
+export function createCityLocation({ id, lat, lon, elevationM, monthly }: City): WallLocation {
+  return {
+    source: 'city',
+    cityId: id,
+    lat,
+    lon,
+    elevationM,
+    isElevationEntered: false,
+    isConfirmed: true,
+    monthly,
+  };
+}
+
+function formatDegrees(degrees: number, localizer: Localizer): string {
+  return localizer.formatValue('coordinate', Math.round(Math.abs(degrees) * 100) / 100);
+}
+
+/** "45.65° N, 25.61° E" */
+export function formatCoordinates({ lat, lon }: Coordinates, localizer: Localizer): string {
+  const { t } = localizer;
+  const latitude = t(lat < 0 ? 'catalog.location.south' : 'catalog.location.north', {
+    degrees: formatDegrees(lat, localizer),
+  });
+  const longitude = t(lon < 0 ? 'catalog.location.west' : 'catalog.location.east', {
+    degrees: formatDegrees(lon, localizer),
+  });
+  return `${latitude}, ${longitude}`;
+}
+
+/** "Munich" for a city, "near Sibiu" within 50 km of one, otherwise the coordinates. */
+export function getLocationLabel(location: WallLocation, localizer: Localizer): string {
+  const city = location.source === 'city' && location.cityId ? getCity(location.cityId) : undefined;
+  if (city) {
+    return city.names[localizer.language];
+  }
+  const nearbyCity = findNearbyCity(location);
+  return nearbyCity
+    ? localizer.t('catalog.location.near', { city: nearbyCity.names[localizer.language] })
+    : formatCoordinates(location, localizer);
+}
+
+/** The user's own monthly figures if there are any, otherwise the bundled ones. */
+export function getWallClimate(wall: Wall): ClimateMonth[] {
+  return wall.climateOverride ?? wall.location.monthly;
+}
