@@ -1,24 +1,14 @@
 import { z } from 'zod';
 import { createRangeSchema, idSchema, nameSchema, timestampSchema } from '../storage/fieldSchemas';
 import { LIMITS, THICKNESS_LIMITS_MM } from '../wall/limits';
+import { MATERIAL_CATEGORIES } from './categories';
 import type { CustomMaterial } from './types';
 
 const commonShape = {
   id: idSchema,
   builtIn: z.literal(false),
   name: nameSchema,
-  category: z.enum([
-    'masonry',
-    'concrete',
-    'plaster',
-    'board',
-    'timber',
-    'insulation',
-    'membrane',
-    'finish',
-    'cladding',
-    'air',
-  ]),
+  category: z.enum(MATERIAL_CATEGORIES),
   density: createRangeSchema(LIMITS.density).optional(),
   capillaryActive: z.boolean(),
   woodBased: z.boolean(),

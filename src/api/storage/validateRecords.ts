@@ -1,14 +1,20 @@
-import { getBuiltInMaterial } from '../material/builtInMaterials';
+import { createMaterialCatalog } from '../material/catalog';
 import { customMaterialSchema } from '../material/schema';
 import type { CustomMaterial } from '../material/types';
-import { THICKNESS_LIMITS_MM, type Range } from '../wall/limits';
+import { THICKNESS_LIMITS_MM } from '../wall/limits';
 import { wallSchema } from '../wall/schema';
 import type { Wall } from '../wall/types';
 
-export type LayerProblem = { layerIndex: number } & (
+const BUILT_IN_CATALOG = createMaterialCatalog([]);
+
+type LayerProblem = { layerIndex: number } & (
   | { cause: 'missingMaterial' }
-  | { cause: 'thicknessOutOfRange'; range: Range }
+  | { cause: 'thicknessOutOfRange'; limitMm: number }
 );
+
+export function isBuiltInMaterialId(id: string): boolean {
+  return BUILT_IN_CATALOG.has(id);
+}
 
 /** The checks that `wallSchema` cannot make, because they depend on which materials exist. */
 export function findLayerProblem(wall: Wall, customMaterialIds: ReadonlySet<string>): LayerProblem | null {
@@ -16,13 +22,13 @@ export function findLayerProblem(wall: Wall, customMaterialIds: ReadonlySet<stri
     if (customMaterialIds.has(materialId)) {
       continue;
     }
-    const material = getBuiltInMaterial(materialId);
+    const material = BUILT_IN_CATALOG.get(materialId);
     if (!material) {
       return { layerIndex, cause: 'missingMaterial' };
     }
-    const range = THICKNESS_LIMITS_MM[material.kind];
-    if (thicknessMm < range.min || thicknessMm > range.max) {
-      return { layerIndex, cause: 'thicknessOutOfRange', range };
+    const { min, max } = THICKNESS_LIMITS_MM[material.kind];
+    if (thicknessMm < min || thicknessMm > max) {
+      return { layerIndex, cause: 'thicknessOutOfRange', limitMm: thicknessMm < min ? min : max };
     }
   }
   return null;
@@ -40,7 +46,7 @@ export function validateWall(wall: Wall, customMaterialIds: ReadonlySet<string>)
 
 /** Returns `material` as it will be read back, and throws if it would be unreadable. */
 export function validateCustomMaterial(material: CustomMaterial): CustomMaterial {
-  if (getBuiltInMaterial(material.id)) {
+  if (isBuiltInMaterialId(material.id)) {
     throw new Error(`Custom material id "${material.id}" is the id of a built-in material`);
   }
   return customMaterialSchema.parse(material);

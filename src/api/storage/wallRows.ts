@@ -1,4 +1,3 @@
-import { getBuiltInMaterial } from '../material/builtInMaterials';
 import { wallSchema } from '../wall/schema';
 import type { Layer, Wall } from '../wall/types';
 import {
@@ -9,7 +8,7 @@ import {
   type ColumnValues,
 } from './rows';
 import type { SqlRow, SqlStatement } from './types';
-import { findLayerProblem } from './validateRecords';
+import { findLayerProblem, isBuiltInMaterialId } from './validateRecords';
 
 function encodeWall(wall: Wall): ColumnValues {
   const { location, room, uValueTarget } = wall;
@@ -40,7 +39,7 @@ function encodeWall(wall: Wall): ColumnValues {
 }
 
 function encodeLayer(layer: Layer, position: number, wallId: string): ColumnValues {
-  const isBuiltIn = getBuiltInMaterial(layer.materialId) !== undefined;
+  const isBuiltIn = isBuiltInMaterialId(layer.materialId);
   return {
     wall_id: wallId,
     position,

@@ -3,17 +3,19 @@ import { MAX_LAYER_COUNT } from '../calculation';
 import type { ClimateMonth } from '../calculation/types';
 import { createRangeSchema, idSchema, nameSchema, timestampSchema } from '../storage/fieldSchemas';
 import { LIMITS, THICKNESS_LIMITS_MM, type Range } from './limits';
+import { ROOM_TYPES } from './roomTypes';
+import { TEMPLATE_IDS } from './templates';
 import type { Wall } from './types';
 
 /** Bundled figures can lie outside `LIMITS`: the Dead Sea shore, or an Arctic cell corrected to 5,000 m. */
-export const BUNDLED_LIMITS = {
+const BUNDLED_LIMITS = {
   elevationM: { min: -500, max: 9000 },
   outdoorTempC: { min: -100, max: 70 },
   outdoorRh: { min: 0.01, max: 1 },
 } satisfies Record<string, Range>;
 
 /** Spans all material kinds, since a custom material can change its kind while layers use it. */
-export const ANY_THICKNESS_MM: Range = {
+const ANY_THICKNESS_MM: Range = {
   min: THICKNESS_LIMITS_MM.sheet.min,
   max: THICKNESS_LIMITS_MM.solid.max,
 };
@@ -75,30 +77,11 @@ const locationSchema = z.discriminatedUnion('isElevationEntered', [
 ]);
 
 const roomSchema = z.object({
-  typeId: z.enum([
-    'store',
-    'office',
-    'ventilatedHome',
-    'bedroom',
-    'livingRoom',
-    'kitchen',
-    'bathroom',
-    'indoorPool',
-  ]),
+  typeId: z.enum(ROOM_TYPES.map(({ id }) => id)),
   tempC: createRangeSchema(LIMITS.roomTempC),
   isTempEntered: z.boolean(),
   measuredRh: createRangeSchema(LIMITS.measuredRh).optional(),
 });
-
-const templateIdSchema = z.enum([
-  'oldBrick',
-  'insideInsulation',
-  'outsideInsulation',
-  'aeratedConcrete',
-  'concretePanel',
-  'timberFrame',
-  'roof',
-]);
 
 const uValueTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('reference'), referenceId: idSchema }),
@@ -110,7 +93,7 @@ export const wallSchema: z.ZodType<Wall> = z.object({
   id: idSchema,
   name: nameSchema,
   kind: z.enum(['wall', 'roof']),
-  templateId: templateIdSchema.optional(),
+  templateId: z.enum(TEMPLATE_IDS).optional(),
   location: locationSchema,
   climateOverride: createClimateSchema(LIMITS).optional(),
   room: roomSchema,
