@@ -1,0 +1,17 @@
+export function getSum(values: number[]): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    sum += values[index];
+  }
+  return sum;
+}
+
+/** Index of the first highest value; -1 for an empty array. */
+export function findMaxIndex(values: number[]): number {
+  return values.indexOf(Math.max(...values));
+}
+
+/** The multiples of `step` from `step` to `max`, ascending. */
+export function listMultiples(step: number, max: number): number[] {
+  return Array.from({ length: Math.floor(max / step) }, (_, index) => (index + 1) * step);
+}

@@ -1,0 +1,202 @@
+import { listMultiples } from './arrays';
+import {
+  createBuildUp,
+  findMainInsulationIndex,
+  getBuildUpProblem,
+  getCountedLayers,
+  isInsideMasonry,
+} from './buildUp';
+import {
+  MAX_ADDED_INSULATION_MM,
+  proposeCalciumSilicate,
+  proposeInsideLining,
+  proposeOutsideInsulation,
+  proposeRemoval,
+  proposeRetarder,
+  proposeThickness,
+  THICKNESS_STEP_MM,
+  type Proposal,
+} from './proposals';
+import { assessStep, runSearch } from './search';
+import type { Fix, FixType, Result, Search, WallInput } from './types';
+import { getUValue } from './uValue';
+import { isPassing } from './verdict';
+
+const STANDARD_RETARDER_SD_M = [0.5, 2, 5, 10, 20, 50, 100, 1500];
+const INSULATION_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, MAX_ADDED_INSULATION_MM);
+const CALCIUM_SILICATE_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, 100);
+/** W/(m²·K). The second outside insulation fix reaches it. */
+const LOW_U_VALUE = 0.24;
+
+/** A proposal that passes, with the searched value that produced it. */
+type Match = Proposal & { value: number; result: Result };
+
+/** Assesses the proposal for each of `values` in order, until one passes and satisfies `isAccepted`. */
+function* findFirstMatch(
+  input: WallInput,
+  values: number[],
+  propose: (value: number) => Proposal,
+  isAccepted: (result: Result) => boolean = () => true,
+): Search<Match | null> {
+  for (const value of values) {
+    const proposal = propose(value);
+    if (getBuildUpProblem(proposal.layers) === null) {
+      const result = yield* assessStep({ ...input, layers: proposal.layers });
+      if (isPassing(result.verdict) && isAccepted(result)) {
+        return { ...proposal, value, result };
+      }
+    }
+  }
+  return null;
+}
+
+function createFix(
+  input: WallInput,
+  { materialId, layers, result }: Match,
+  details: Omit<Fix, keyof Match | 'replacesEarlierFix'>,
+): Fix {
+  const replacesEarlierFix = input.layers.some(layer => layer.fixType === details.type);
+  return { ...details, materialId, replacesEarlierFix, layers, result };
+}
+
+function removeEarlierFix(input: WallInput, type: FixType): WallInput {
+  return { ...input, layers: input.layers.filter(layer => layer.fixType !== type) };
+}
+
+function isUnsealed(result: Result): boolean {
+  return !result.notes.includes('sealedTimber');
+}
+
+function* searchBarrierRemoval(input: WallInput, { summerMould }: Result): Search<Fix[]> {
+  if (!summerMould) {
+    return [];
+  }
+  const insulationIndex = findMainInsulationIndex(getCountedLayers(input.layers));
+  const sheetIndices = input.layers
+    .slice(0, insulationIndex === -1 ? summerMould.outerLayerIndex : insulationIndex)
+    .flatMap((layer, index) => (layer.kind === 'sheet' && layer.category !== 'cladding' ? [index] : []));
+  const match = yield* findFirstMatch(input, sheetIndices, index => proposeRemoval(input, index));
+  return match
+    ? [createFix(input, match, { type: 'barrierRemoval', position: 'inside', goal: 'minimum' })]
+    : [];
+}
+
+/** Every standard value is tried, since in a hot climate a stronger retarder can fail again. */
+function* searchRetarders(input: WallInput): Search<Fix[]> {
+  const base = removeEarlierFix(input, 'vapourRetarder');
+  const propose = (sdM: number): Proposal => proposeRetarder(base, sdM);
+  const toFix = (match: Match, goal: Fix['goal']): Fix =>
+    createFix(input, match, { type: 'vapourRetarder', position: 'warmSide', goal, sdRequiredM: match.value });
+
+  const minimum = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
+  if (!minimum) {
+    return [];
+  }
+  const strongerSdM =
+    minimum.result.verdict === 'Safe' ? [] : STANDARD_RETARDER_SD_M.filter(sdM => sdM > minimum.value);
+  const safe = yield* findFirstMatch(
+    base,
+    strongerSdM,
+    propose,
+    result => result.verdict === 'Safe' && isUnsealed(result),
+  );
+  return [toFix(minimum, 'minimum'), ...(safe ? [toFix(safe, 'safeVerdict')] : [])];
+}
+
+function* searchOutsideInsulation(input: WallInput): Search<Fix[]> {
+  const base = removeEarlierFix(input, 'insulation');
+  const propose = (thicknessMm: number): Proposal => proposeOutsideInsulation(base, thicknessMm);
+  const toFix = (match: Match, goal: Fix['goal']): Fix =>
+    createFix(input, match, {
+      type: 'insulation',
+      position: 'outside',
+      goal,
+      thicknessRequiredMm: match.value,
+    });
+
+  const minimum = yield* findFirstMatch(base, INSULATION_THICKNESSES_MM, propose);
+  if (!minimum) {
+    return [];
+  }
+  const lowUFromMm = INSULATION_THICKNESSES_MM.find(
+    thicknessMm =>
+      getUValue(createBuildUp({ kind: base.kind, layers: propose(thicknessMm).layers })) <= LOW_U_VALUE,
+  );
+  const lowUThicknessesMm =
+    lowUFromMm === undefined || lowUFromMm <= minimum.value
+      ? []
+      : INSULATION_THICKNESSES_MM.filter(thicknessMm => thicknessMm >= lowUFromMm);
+  const lowU = yield* findFirstMatch(base, lowUThicknessesMm, propose);
+  return [toFix(minimum, 'minimum'), ...(lowU ? [toFix(lowU, 'lowUValue')] : [])];
+}
+
+function* searchInsideInsulation(input: WallInput): Search<Fix[]> {
+  const base = removeEarlierFix(input, 'insulation');
+  const details = { type: 'insulation', position: 'inside', goal: 'minimum' } as const;
+  const board = yield* findFirstMatch(base, CALCIUM_SILICATE_THICKNESSES_MM, thicknessMm =>
+    proposeCalciumSilicate(base, thicknessMm),
+  );
+  if (board) {
+    return [createFix(input, board, { ...details, thicknessRequiredMm: board.value })];
+  }
+  for (const thicknessMm of INSULATION_THICKNESSES_MM) {
+    const propose = (sdM: number): Proposal => proposeInsideLining(base, thicknessMm, sdM);
+    const lining = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
+    if (lining) {
+      return [
+        createFix(input, lining, { ...details, thicknessRequiredMm: thicknessMm, sdRequiredM: lining.value }),
+      ];
+    }
+  }
+  return [];
+}
+
+/** The thickest unframed capillary-active layer inside masonry or concrete; -1 when there is none. */
+function findCapillaryBoardIndex({ layers }: WallInput): number {
+  const countedLayers = getCountedLayers(layers);
+  const boards = countedLayers.filter(
+    (layer, index) =>
+      layer.kind === 'solid' &&
+      layer.capillaryActive &&
+      !layer.framing &&
+      isInsideMasonry(countedLayers, index),
+  );
+  boards.sort((first, second) => second.thicknessMm - first.thicknessMm);
+  return countedLayers.indexOf(boards[0]);
+}
+
+function* searchThinnerBoard(input: WallInput, index: number): Search<Fix[]> {
+  const currentMm = input.layers[index].thicknessMm;
+  const thicknessesMm = listMultiples(THICKNESS_STEP_MM, currentMm)
+    .filter(thicknessMm => thicknessMm < currentMm)
+    .reverse();
+  const match = yield* findFirstMatch(input, thicknessesMm, thicknessMm =>
+    proposeThickness(input, index, thicknessMm),
+  );
+  const details = { type: 'thinnerInsulation', position: 'inside', goal: 'minimum' } as const;
+  return match ? [createFix(input, match, { ...details, thicknessRequiredMm: match.value })] : [];
+}
+
+/** The fixes for a wall at risk, in display order. `assessWall` has passed each one. */
+export function* searchFixes(input: WallInput): Search<Fix[]> {
+  const result = yield* assessStep(input);
+  if (isPassing(result.verdict) || result.dampRoom) {
+    return [];
+  }
+  const removal = yield* searchBarrierRemoval(input, result);
+  const retarders = yield* searchRetarders(input);
+  const outside = yield* searchOutsideInsulation(input);
+  const inside = result.mouldOk ? [] : yield* searchInsideInsulation(input);
+
+  const boardIndex = findCapillaryBoardIndex(input);
+  if (boardIndex === -1) {
+    return [...removal, ...retarders, ...outside, ...inside];
+  }
+  // A retarder stops a capillary-active board from drying to the room, so it is the last resort.
+  const thinner = yield* searchThinnerBoard(input, boardIndex);
+  return [...thinner, ...removal, ...outside, ...inside, ...retarders];
+}
+
+export function findFixes(input: WallInput): Fix[] {
+  return runSearch(searchFixes(input));
+}

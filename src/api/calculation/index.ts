@@ -1,0 +1,17 @@
+export { assessWall } from './assessWall';
+export { getBuildUpProblem, MAX_FRAMED_LAYER_COUNT, MAX_LAYER_COUNT } from './buildUp';
+export { getColdestMonth } from './calendar';
+export { findFixes, searchFixes } from './fixes';
+export { simulateCondensation } from './glaser';
+export { getHeatLoss } from './heatLoss';
+export { getIndoorClimate } from './indoorClimate';
+export { getLayerResistance, getLayerSd } from './layers';
+export { getMonthProfile, getProfilePointAt } from './monthProfile';
+export { CAUTION_NOTES } from './notes';
+export { getSaturationPressure } from './psychrometrics';
+export { COLDER_YEAR_K, findMaxPassingRh, searchMaxPassingRh, searchSafetyMargin } from './safetyMargin';
+export { runSearch } from './search';
+export { searchTargetInsulation } from './targetInsulation';
+export type * from './types';
+export { isPassing } from './verdict';
+export { findVerdictRanges, searchVerdictRanges } from './verdictRanges';

@@ -1,0 +1,41 @@
+import { findMainInsulationIndex, isInsideMasonry, isSealedTimber } from './buildUp';
+import { isSheetOrMembrane } from './layers';
+import type { CondensationZone, NoteCode, WallLayer } from './types';
+
+/** Notes about a risk that the verdict does not cover. They are shown beside it. */
+export const CAUTION_NOTES: NoteCode[] = ['insideInsulation', 'sealedTimber'];
+
+/** More water than this can run off a surface that does not absorb it (EN ISO 13788). */
+const RUN_OFF_GM2 = 200;
+
+function canRunOff(layers: WallLayer[], zone: CondensationZone): boolean {
+  return (
+    zone.maxAccumGm2 > RUN_OFF_GM2 &&
+    (isSheetOrMembrane(layers[zone.innerLayerIndex]) || isSheetOrMembrane(layers[zone.outerLayerIndex]))
+  );
+}
+
+export function listNotes(
+  countedLayers: WallLayer[],
+  zones: CondensationZone[],
+  isAirConditioned: boolean,
+): NoteCode[] {
+  const notes: NoteCode[] = [];
+  if (zones.length > 0 && countedLayers.some(layer => layer.capillaryActive)) {
+    notes.push('capillaryActive');
+  }
+  const insulationIndex = findMainInsulationIndex(countedLayers);
+  if (insulationIndex !== -1 && isInsideMasonry(countedLayers, insulationIndex)) {
+    notes.push('insideInsulation');
+  }
+  if (countedLayers.some((_, index) => isSealedTimber(countedLayers, index))) {
+    notes.push('sealedTimber');
+  }
+  if (zones.some(zone => canRunOff(countedLayers, zone))) {
+    notes.push('waterRunOff');
+  }
+  if (isAirConditioned) {
+    notes.push('airConditioned');
+  }
+  return notes;
+}
