@@ -1,4 +1,38 @@
 import type { drawing as english } from '../en/drawing';
 import type { Translation } from '../translation';
 
-export const drawing: Translation<typeof english> = {};
+export const drawing: Translation<typeof english> = {
+  inside: 'Innen',
+  outside: 'Außen',
+  notCounted: 'nicht angesetzt',
+  temperature: 'Temperatur',
+  dewPoint: 'Taupunkt',
+  condensesAt: 'Tauwasser bei {{temperature}}',
+  driesAt: 'Trocknet bei {{temperature}}',
+  collecting: 'Nimmt zu',
+  drying: 'Trocknet',
+  limit: 'Grenze {{amount}}',
+  dryAllYear: 'In keinem Monat sammelt sich Tauwasser.',
+  month: {
+    amount: '{{month}}: {{amount}}',
+    collecting: '{{month}}: {{amount}}, nimmt zu',
+    drying: '{{month}}: {{amount}}, trocknet',
+    dry: '{{month}}: trocken',
+  },
+  readout: {
+    open: 'Werte in jeder Tiefe ablesen',
+    close: 'Werte ausblenden',
+    depth: '{{depth}} von innen',
+    humidity: 'Feuchte',
+    inward: 'Weiter nach innen',
+    outward: 'Weiter nach außen',
+  },
+  summary: {
+    profile: 'Temperatur und Taupunkt im Bauteil im {{month}}: innen {{indoor}}, außen {{outdoor}}.',
+    wetPlane: 'Tauwasser liegt {{depth}} von innen.',
+    wetZone: 'Tauwasser liegt zwischen {{depth}} und {{endDepth}} von innen.',
+    noWetPlane: 'Im Bauteil liegt kein Tauwasser.',
+    water:
+      'Tauwasser im Jahresverlauf. Der Höchstwert im {{month}} beträgt {{amount}}. Die Grenze liegt bei {{limit}}.',
+  },
+};

@@ -1,1 +1,35 @@
-export const drawing = {} as const;
+export const drawing = {
+  inside: 'Inside',
+  outside: 'Outside',
+  notCounted: 'not counted',
+  temperature: 'Temperature',
+  dewPoint: 'Dew point',
+  condensesAt: 'Condenses at {{temperature}}',
+  driesAt: 'Drying at {{temperature}}',
+  collecting: 'Collecting',
+  drying: 'Drying',
+  limit: 'Limit {{amount}}',
+  dryAllYear: 'No water collects in any month.',
+  month: {
+    amount: '{{month}}: {{amount}}',
+    collecting: '{{month}}: {{amount}}, collecting',
+    drying: '{{month}}: {{amount}}, drying',
+    dry: '{{month}}: dry',
+  },
+  readout: {
+    open: 'Read values at any depth',
+    close: 'Hide the values',
+    depth: '{{depth}} from inside',
+    humidity: 'Humidity',
+    inward: 'Further inside',
+    outward: 'Further outside',
+  },
+  summary: {
+    profile:
+      'Temperature and dew point through the layers in {{month}}: {{indoor}} inside, {{outdoor}} outside.',
+    wetPlane: 'There is water {{depth}} from inside.',
+    wetZone: 'There is water between {{depth}} and {{endDepth}} from inside.',
+    noWetPlane: 'No water is held in the layers.',
+    water: 'Water over the year. The peak, in {{month}}, is {{amount}}. The limit is {{limit}}.',
+  },
+} as const;

@@ -1,4 +1,38 @@
 import type { drawing as english } from '../en/drawing';
 import type { RomanianTranslation } from '../translation';
 
-export const drawing: RomanianTranslation<typeof english> = {};
+export const drawing: RomanianTranslation<typeof english> = {
+  inside: 'Interior',
+  outside: 'Exterior',
+  notCounted: 'exclus din calcul',
+  temperature: 'Temperatură',
+  dewPoint: 'Punct de rouă',
+  condensesAt: 'Condens la {{temperature}}',
+  driesAt: 'Se usucă la {{temperature}}',
+  collecting: 'Se acumulează',
+  drying: 'Se usucă',
+  limit: 'Limită {{amount}}',
+  dryAllYear: 'Nu se acumulează apă în nicio lună.',
+  month: {
+    amount: '{{month}}: {{amount}}',
+    collecting: '{{month}}: {{amount}}, se acumulează',
+    drying: '{{month}}: {{amount}}, se usucă',
+    dry: '{{month}}: uscat',
+  },
+  readout: {
+    open: 'Valori la orice adâncime',
+    close: 'Ascunde valorile',
+    depth: '{{depth}} de la interior',
+    humidity: 'Umiditate',
+    inward: 'Spre interior',
+    outward: 'Spre exterior',
+  },
+  summary: {
+    profile:
+      'Temperatura și punctul de rouă prin straturi în {{month}}: {{indoor}} la interior, {{outdoor}} la exterior.',
+    wetPlane: 'Există apă la {{depth}} de la interior.',
+    wetZone: 'Există apă între {{depth}} și {{endDepth}} de la interior.',
+    noWetPlane: 'Nu există apă în straturi.',
+    water: 'Apa pe parcursul anului. Maximul, în {{month}}, este {{amount}}. Limita este {{limit}}.',
+  },
+};

@@ -1,0 +1,97 @@
+import type { MonthProfile, ProfilePoint } from '../../calculation/types';
+import { createLine } from '../geometry';
+import { getXAtDepth } from '../layerSpans';
+import type { Bounds, DrawingColors, PathShape, Point, Polyline, Shape } from '../types';
+import { drawLabelPill } from './labelPill';
+import type { ProfileFrame } from './profileFrame';
+import { findMainWetPoint, getWetZones, type WetPoint } from './wetZones';
+
+export type ProfileSeries = 'tempC' | 'dewPointC';
+
+/** The width over which a line passes from the air's value to the surface's. */
+const BOUNDARY_LAYER_WIDTH = 7;
+const WET_BAND_MARGIN = 3;
+const LINE_END_INSET = 1.5;
+
+export function drawSeriesLine(series: ProfileSeries, polyline: Polyline, colors: DrawingColors): PathShape {
+  const path = { type: 'path' as const, polylines: [polyline] };
+  return series === 'tempC'
+    ? { ...path, stroke: colors.temperature, strokeWidth: 2.5 }
+    : { ...path, stroke: colors.water, strokeWidth: 2, dash: [4, 5] };
+}
+
+function getPosition(frame: ProfileFrame, depthMm: number, tempC: number): Point {
+  return [getXAtDepth(frame.countedSpans, depthMm), frame.getY(tempC)];
+}
+
+/** From the room air through the counted layers to the outdoor air. */
+function getSeriesPolyline(frame: ProfileFrame, profile: MonthProfile, series: ProfileSeries): Polyline {
+  const { plot, getY } = frame;
+  const points = profile.points.map(point => getPosition(frame, point.depthMm, point[series]));
+  const [indoorY, outdoorY] = [getY(profile.indoorAir[series]), getY(profile.outdoorAir[series])];
+  return [
+    [plot.x + LINE_END_INSET, indoorY],
+    [points[0][0] - BOUNDARY_LAYER_WIDTH, indoorY],
+    ...points,
+    [points[points.length - 1][0] + BOUNDARY_LAYER_WIDTH, outdoorY],
+    [plot.x + plot.width - LINE_END_INSET, outdoorY],
+  ];
+}
+
+function getWetBand({ plot, countedSpans }: ProfileFrame, zone: WetPoint[]): Bounds {
+  const left = getXAtDepth(countedSpans, zone[0].depthMm) - WET_BAND_MARGIN;
+  const right = getXAtDepth(countedSpans, zone[zone.length - 1].depthMm) + WET_BAND_MARGIN;
+  return { x: left, y: plot.y, width: right - left, height: plot.height };
+}
+
+function drawMarker([x, y]: Point, radius: number, fill: string, colors: DrawingColors): Shape {
+  return { type: 'circle', x, y, radius, fill, stroke: colors.surface, strokeWidth: 1.8 };
+}
+
+/** One month's temperature and dew point with its wet planes and zones, to be painted over the frame. */
+export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Shape[] {
+  const { localizer, theme } = frame.options;
+  const { colors } = theme;
+  const temperatureLine = getSeriesPolyline(frame, profile, 'tempC');
+  const dewPointLine = getSeriesPolyline(frame, profile, 'dewPointC');
+  const lines = [temperatureLine, dewPointLine];
+  const lineShapes: Shape[] = [
+    { type: 'path', polylines: lines, stroke: colors.surface, strokeWidth: 5.5, opacity: 0.7 },
+    drawSeriesLine('tempC', temperatureLine, colors),
+    drawSeriesLine('dewPointC', dewPointLine, colors),
+  ];
+  const mainPoint = findMainWetPoint(profile.wetPoints);
+  if (mainPoint === undefined) {
+    return lineShapes;
+  }
+
+  const zones = getWetZones(profile);
+  const bands = zones.map(zone => getWetBand(frame, zone));
+  const markedPoints = zones.map(zone => findMainWetPoint(zone) ?? zone[0]);
+  const text = localizer.t(mainPoint.isCondensing ? 'drawing.condensesAt' : 'drawing.driesAt', {
+    temperature: localizer.formatQuantity('temperature', mainPoint.tempC),
+  });
+  const anchor = getPosition(frame, mainPoint.depthMm, mainPoint.tempC);
+  const label = drawLabelPill(text, anchor, frame.plot, { lines, bands }, frame.options);
+  return [
+    ...bands.map((band): Shape => ({ type: 'rect', ...band, fill: colors.water, opacity: 0.38 })),
+    ...lineShapes,
+    label.leader,
+    ...markedPoints.map(point =>
+      drawMarker(getPosition(frame, point.depthMm, point.tempC), 5.5, colors.water, colors),
+    ),
+    ...label.pill,
+  ];
+}
+
+/** A cursor at the depth that the user is reading. */
+export function drawCursor(frame: ProfileFrame, point: ProfilePoint): Shape[] {
+  const { colors } = frame.options.theme;
+  const x = getXAtDepth(frame.countedSpans, point.depthMm);
+  const line = createLine(x, frame.plot.y - 2, x, frame.plot.y + frame.plot.height);
+  return [
+    { type: 'path', polylines: [line], stroke: colors.text, strokeWidth: 1.2 },
+    drawMarker([x, frame.getY(point.dewPointC)], 4.5, colors.water, colors),
+    drawMarker([x, frame.getY(point.tempC)], 4.5, colors.temperature, colors),
+  ];
+}

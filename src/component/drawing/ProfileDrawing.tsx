@@ -1,0 +1,103 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { getProfilePointAt } from '../../api/calculation';
+import { getProfileLegend } from '../../api/drawing/legend';
+import { describeProfile } from '../../api/drawing/profile/describeProfile';
+import { drawProfileFrame, getYearProfiles } from '../../api/drawing/profile/profileFrame';
+import { drawCursor, drawProfileLines } from '../../api/drawing/profile/profileLines';
+import { getReadoutDepth, getReadoutStops } from '../../api/drawing/profile/readoutDepth';
+import { findMainWetPoint } from '../../api/drawing/profile/wetZones';
+import type { Assessment } from '../../api/wall/assessment';
+import { IconButton } from '../common/IconButton';
+import { useLocalizer } from '../common/useLocalizer';
+import { spacing, useTheme } from '../theme';
+import { DrawingView } from './DrawingView';
+import { Legend } from './Legend';
+import { ProfileReadout } from './ProfileReadout';
+import { useChartOptions } from './useChartOptions';
+
+type Props = {
+  assessment: Assessment;
+  /** 1 to 12. */
+  month: number;
+};
+
+/** Temperature and dew point over the hatched section, with its legend. A tap reads the values at that depth. */
+export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, month }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { colors } = useTheme();
+  const { options, onLayout } = useChartOptions();
+  const [cursorDepthMm, setCursorDepthMm] = useState<number | null>(null);
+
+  const profiles = useMemo(() => getYearProfiles(assessment), [assessment]);
+  const profile = profiles[month - 1];
+  const frame = useMemo(
+    () => options && drawProfileFrame(assessment, profiles, options),
+    [assessment, profiles, options],
+  );
+  const lineShapes = useMemo(() => (frame ? drawProfileLines(frame, profile) : []), [frame, profile]);
+
+  const stopsMm = getReadoutStops(assessment);
+  // An edit can make the wall thinner than the cursor is deep.
+  const depthMm = Math.min(cursorDepthMm ?? 0, Math.max(...stopsMm));
+  const point = cursorDepthMm === null ? null : { ...getProfilePointAt(profile, depthMm), depthMm };
+
+  // Responder events carry locationX on every platform; a Pressable's onPress does not in the browser.
+  function moveCursor({ nativeEvent }: GestureResponderEvent): void {
+    if (frame) {
+      setCursorDepthMm(getReadoutDepth(frame.countedSpans, nativeEvent.locationX));
+    }
+  }
+
+  function toggleReadout(): void {
+    setCursorDepthMm(point ? null : findMainWetPoint(profile.wetPoints)?.depthMm ?? 0);
+  }
+
+  return (
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={describeProfile(profile, localizer)}
+        style={styles.drawing}
+        onLayout={onLayout}
+        onStartShouldSetResponder={() => true}
+        onResponderMove={point ? moveCursor : undefined}
+        onResponderRelease={moveCursor}
+      >
+        {frame && (
+          <DrawingView
+            drawing={{
+              ...frame,
+              shapes: [...frame.shapes, ...lineShapes, ...(point ? drawCursor(frame, point) : [])],
+            }}
+          />
+        )}
+      </View>
+      <View style={styles.footer}>
+        <Legend entries={getProfileLegend(localizer, colors)} />
+        <IconButton
+          label={localizer.t(point ? 'drawing.readout.close' : 'drawing.readout.open')}
+          icon={point ? X : Crosshair}
+          color="accent"
+          size={20}
+          onPress={toggleReadout}
+        />
+      </View>
+      {point && <ProfileReadout point={point} stopsMm={stopsMm} onChangeDepth={setCursorDepthMm} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // With box-only, locationX is relative to this view and not to the shape under the finger.
+  drawing: { minHeight: 230, pointerEvents: 'box-only' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.md,
+  },
+});
