@@ -62,8 +62,8 @@ function getNameScore(words: string[], names: readonly string[]): number {
 
 /** Higher is better, and 0 is no match. `names` and `keywords` are normalised. */
 function getMatchScore(words: string[], { names, keywords }: SearchTexts): number {
-  const wordScores = words.map(word =>
-    Math.max(getWordScore(word, names), KEYWORD_WEIGHT * getWordScore(word, keywords)),
+  const wordScores = words.map(
+    word => getWordScore(word, names) + KEYWORD_WEIGHT * getWordScore(word, keywords),
   );
   const hasEveryWord = wordScores.every(score => score > 0);
   return getNameScore(words, names) + (hasEveryWord ? wordScores.reduce((sum, score) => sum + score, 0) : 0);

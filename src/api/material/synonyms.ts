@@ -19,7 +19,7 @@ export const MATERIAL_SYNONYMS: Partial<Record<string, string[]>> = {
   hardwood: ['oak', 'Eiche', 'stejar'],
   stone_wool: ['rock wool', 'batts'],
   glass_wool: ['fibreglass', 'batts', 'Isover', 'Klemmfilz'],
-  eps: ['Styropor'],
+  eps: ['EPS', 'Styropor'],
   eps_graphite: ['Neopor', 'Styropor grau', 'grey polystyrene'],
   xps: ['Styrodur', 'Styrofoam'],
   pir: ['PUR', 'polyurethane', 'Polyurethan', 'polyisocyanurate', 'Celotex'],

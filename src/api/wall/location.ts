@@ -18,18 +18,14 @@ export function createCityLocation({ id, lat, lon, elevationM, monthly }: City):
   };
 }
 
-function formatDegrees(degrees: number, localizer: Localizer): string {
-  return localizer.formatValue('coordinate', Math.round(Math.abs(degrees) * 100) / 100);
-}
-
 /** "45.65° N, 25.61° E" */
 export function formatCoordinates({ lat, lon }: Coordinates, localizer: Localizer): string {
   const { t } = localizer;
   const latitude = t(lat < 0 ? 'catalog.location.south' : 'catalog.location.north', {
-    degrees: formatDegrees(lat, localizer),
+    degrees: localizer.formatValue('coordinate', Math.abs(lat)),
   });
   const longitude = t(lon < 0 ? 'catalog.location.west' : 'catalog.location.east', {
-    degrees: formatDegrees(lon, localizer),
+    degrees: localizer.formatValue('coordinate', Math.abs(lon)),
   });
   return `${latitude}, ${longitude}`;
 }
