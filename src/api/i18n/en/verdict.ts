@@ -1,1 +1,137 @@
-export const verdict = { name: { Safe: 'Safe', Acceptable: 'Acceptable', AtRisk: 'At risk' } } as const;
+export const verdict = {
+  name: { Safe: 'Safe', Acceptable: 'Acceptable', AtRisk: 'At risk' },
+  quoted: '“{{name}}”',
+  lead: {
+    city: 'In {{name}}',
+    nearCity: 'Near {{name}}',
+    coordinates: 'At {{coordinates}}',
+    further: 'In addition',
+  },
+  months: {
+    all: 'all year',
+    listed: 'in {{months}}',
+    run: 'from {{first}} to {{last}}',
+  },
+  position: {
+    between: 'between the {{inner}} and the {{outer}}',
+    inside: 'inside the {{layer}}',
+    insideNumbered: 'inside the {{layer}} (layer {{number}})',
+    two: '{{first}} as well as {{second}}',
+    several: 'in several places, mostly {{position}},',
+  },
+  reason: {
+    safe: {
+      wall: '{{lead}}, the check finds no condensation inside this wall in any month, and its inner surface stays warm enough to avoid mould.',
+      roof: '{{lead}}, the check finds no condensation inside this roof in any month, and its inner surface stays warm enough to avoid mould.',
+    },
+    water: '{{lead}}, water condenses {{position}} {{months}}, {{amount}}.',
+    amount: {
+      peak: 'up to {{water}}',
+      firstYear: 'up to {{water}} in the first year',
+      trace: 'but {{water}}',
+    },
+    driesOut: 'It dries out by {{month}}',
+    staysDamp: 'It never dries completely, though it does not build up',
+    withinLimit: '{{drying}}, and the amount stays within {{limit}}.',
+    overLimit: '{{drying}}, but the amount is above {{limit}}.',
+    farOverLimit: '{{drying}}, but the amount is far above {{limit}}.',
+    inSealedTimber: '{{drying}}, but Dewline allows no water at timber that is sealed on both sides.',
+    accumulates: 'Summer does not dry it out: {{gain}} is added every year.',
+    alsoOverLimit: 'The amount is also above {{limit}}.',
+    alsoInSealedTimber: 'Dewline allows no water at timber that is sealed on both sides.',
+    limit: {
+      general: 'Dewline’s limit of {{water}}',
+      timber: 'Dewline’s limit of {{water}} next to timber',
+    },
+    surfaceMould:
+      '{{lead}}, mould can grow on the {{surface}} {{months}}. It cools to {{temperature}}, and the humidity there reaches {{humidity}}.',
+    innerSurface: 'inner surface',
+    surfacePasses: 'The inner surface stays warm enough to avoid mould.',
+    roomTooDamp:
+      '{{lead}}, the room’s air is too damp or too cold for any build-up. In {{month}} it reaches {{humidity}} humidity at {{temperature}}, {{excess}} the {{threshold}} at which mould can grow. The room needs drier air first.',
+    excess_one: '{{points}} percentage point above',
+    excess_other: '{{points}} percentage points above',
+    noExcess: 'right at',
+    summerMould:
+      '{{lead}}, mould can grow {{position}} {{months}}. Air conditioning cools that spot, and damp outdoor air raises the humidity there to {{humidity}}.',
+    ownClimate: 'This is based on your own climate figures.',
+  },
+  summary: {
+    safe: 'No condensation or mould found',
+    water: 'Up to {{water}} of water',
+    trace: 'A trace of water, {{water}}',
+    sealedTimber: 'Water at sealed timber',
+    waterAccumulates: 'Water builds up year on year',
+    surfaceMould: 'Mould on the inner surface',
+    summerMould: 'Hidden mould in summer',
+    mouldAndWater: 'Mould and too much water',
+    roomTooDamp: 'The room’s air is too damp',
+  },
+  fix: {
+    title: {
+      vapourRetarder: 'Add a vapour retarder, {{strength}}',
+      outside: 'Add {{thickness}} of {{material}} outside',
+      inside: 'Add {{thickness}} of {{material}} inside',
+      barrierRemoval: 'Remove the {{material}}',
+      thinnerInsulation: 'Reduce the {{material}} to {{thickness}}',
+    },
+    retarderClass: '{{permeance}} (Class {{retarderClass}})',
+    position: {
+      behind: 'Behind the {{inner}}',
+      between: 'Between the {{inner}} and the {{outer}}',
+      roomSide: 'On the room side of the {{outer}}',
+      outerSide: 'On the outside of the {{inner}}',
+    },
+    sealed: '{{position}}, sealed at every joint',
+    alsoAdds: 'Also adds {{layers}}.',
+    barrierRemoval: 'It traps summer moisture on the air-conditioned side.',
+    thinnerInsulation: 'The wall behind it stays warmer and can still dry towards the room.',
+    goal: {
+      weakest: 'The weakest that passes.',
+      thinnest: 'The thinnest that passes.',
+      safeVerdict: 'Strong enough for no condensation at all.',
+      lowUValue: 'Brings the U-value down to {{uValue}}.',
+    },
+    none: 'No simple fix found',
+    passesUpTo: 'It passes if the room’s winter humidity stays at or below {{humidity}}.',
+  },
+  note: {
+    capillaryActive:
+      'A layer is capillary-active. The method ignores liquid transport; the real risk is likely lower.',
+    insideInsulation:
+      'Insulating from inside: driving rain, joist ends, reveals and air leaks are not checked.',
+    sealedTimber: 'Timber is sealed on both sides: if it gets wet, it cannot dry.',
+    waterRunOff: 'More than {{water}} collects on a sheet or membrane, where it may run off.',
+    airConditioned:
+      'In months above {{outdoorTemperature}}, the room is assumed to be air-conditioned, with {{humidity}} humidity.',
+  },
+  omission: {
+    title: 'What this check leaves out',
+    rain: 'Rain that soaks in from outside',
+    airLeakage: 'Damp air leaking through gaps and joints',
+    builtInMoisture: 'Moisture built in with wet plaster, concrete or timber',
+    sun: 'Sun, which dries a wall but can also drive vapour inwards',
+    thermalBridges: 'Corners, steel studs and other thermal bridges',
+    ground: 'Walls against the ground',
+    unheatedRooms: 'Unheated rooms',
+  },
+  figures: {
+    air: 'Still air',
+    ventilatedAir: 'Open to outdoor air',
+    framing: '{{fraction}} timber',
+  },
+  term: {
+    sd: 'sd is how hard a layer is for vapour to pass, as metres of still air: higher is tighter.',
+    mu: 'μ is how many times more a material resists vapour than still air: higher is tighter.',
+    lambda: 'λ is how well a material conducts heat: lower insulates better.',
+    uValue: 'The U-value is the heat lost per square metre and degree of difference: lower is better.',
+    fRsi: 'fRsi is how warm the inner surface stays, from 0 (as cold as outside) to 1 (as warm as the room).',
+  },
+  usTerm: {
+    sd: 'Permeance, in perms, is how easily vapour passes through a layer: lower is tighter.',
+    mu: 'Permeability, in perm-inches, is how easily vapour passes through one inch: lower is tighter.',
+    lambda: 'R per inch is how well one inch of a material resists heat flow: higher insulates better.',
+    uValue:
+      'The U-value (U-factor) is the heat lost per square foot and degree, 1 divided by R: lower is better.',
+  },
+} as const;

@@ -1,0 +1,85 @@
+import { CAUTION_NOTES, type Fix, type Result } from '../calculation';
+import type { Localizer } from '../i18n/types';
+import type { MaterialCatalog } from '../material/types';
+import { getAssessment } from '../wall/assessment';
+import type { Wall } from '../wall/types';
+import { createClimateSection, createRoomSection } from './createConditions';
+import { createKeyFigures } from './createKeyFigures';
+import { createLayerTable } from './createLayerTable';
+import { createMonthTable } from './createMonthTable';
+import { describeFix, describeMissingFix } from './describeFix';
+import { describeNote, describeOmissions } from './describeNote';
+import { describeReason } from './describeReason';
+import { describeSummary } from './describeSummary';
+import { joinWithoutBreak, SEPARATOR } from './formatFigures';
+import type { Report, ReportFix, Section } from './types';
+
+export type ReportOptions = {
+  wall: Wall;
+  catalog: MaterialCatalog;
+  fixes: Fix[];
+  localizer: Localizer;
+  now: Date;
+  /** From `findMaxPassingRh`. It is named when the wall is at risk and `fixes` is empty. */
+  maxPassingRh?: number | null;
+};
+
+const METHOD_PARAGRAPHS = ['standards', 'humidityClasses', 'limits', 'disclaimer'] as const;
+
+function createReportFix(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): ReportFix {
+  const { verdict, uValue } = fix.result;
+  const outcome = [
+    localizer.t(`verdict.name.${verdict}`),
+    describeSummary(fix.result, localizer),
+    joinWithoutBreak('U', localizer.formatQuantity('uValue', uValue)),
+  ].join(SEPARATOR);
+  return { ...describeFix(fix, catalog, localizer), verdict, outcome };
+}
+
+function createFixSection(result: Result, options: ReportOptions): Report['fixes'] {
+  const { fixes, catalog, localizer, maxPassingRh = null } = options;
+  const section = {
+    title: localizer.t('report.fixes.title'),
+    items: fixes.map(fix => createReportFix(fix, catalog, localizer)),
+  };
+  if (result.verdict !== 'AtRisk' || fixes.length > 0) {
+    return section;
+  }
+  const { title, detail } = describeMissingFix(maxPassingRh, localizer);
+  return { ...section, emptyText: `${title}. ${detail}`.trim() };
+}
+
+export function createMethodSection({ t }: Localizer): Section<string> {
+  return { title: t('report.method.title'), items: METHOD_PARAGRAPHS.map(id => t(`report.method.${id}`)) };
+}
+
+/** The one model that the text report and the PDF read. Throws when `getAssessment` gives null for the wall. */
+export function createReport(options: ReportOptions): Report {
+  const { wall, catalog, localizer, now } = options;
+  const { t } = localizer;
+  const assessment = getAssessment(wall, catalog);
+  if (!assessment) {
+    throw new Error(`The layers of wall "${wall.id}" cannot be assessed`);
+  }
+  const { result } = assessment;
+  const cautionCodes = result.notes.filter(code => CAUTION_NOTES.includes(code));
+  const noteCodes = result.notes.filter(code => !CAUTION_NOTES.includes(code));
+  return {
+    title: wall.name,
+    subtitle: t('report.subtitle') + SEPARATOR + t(`catalog.kind.${wall.kind}`),
+    date: localizer.formatDate(now.toISOString()),
+    verdict: result.verdict,
+    verdictName: t(`verdict.name.${result.verdict}`),
+    reason: describeReason(wall, assessment, catalog, localizer),
+    cautions: cautionCodes.map(code => describeNote(code, localizer)),
+    keyFigures: { title: t('report.figure.title'), items: createKeyFigures(wall, result, localizer) },
+    layerTable: createLayerTable(wall, assessment, catalog, localizer),
+    climate: createClimateSection(wall, localizer),
+    room: createRoomSection(wall, result, localizer),
+    monthTable: createMonthTable(result, localizer),
+    fixes: createFixSection(result, options),
+    notes: { title: t('report.notes'), items: noteCodes.map(code => describeNote(code, localizer)) },
+    omissions: describeOmissions(localizer),
+    method: createMethodSection(localizer),
+  };
+}

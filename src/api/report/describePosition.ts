@@ -1,0 +1,61 @@
+import type { CondensationInterface, LayerPosition, WallLayer } from '../calculation';
+import type { Localizer, TextSegment } from '../i18n/types';
+import { getMaterial, getShortMaterialName } from '../material/catalog';
+import type { MaterialCatalog } from '../material/types';
+import { emphasise, fillTemplate, getPlainText } from './segments';
+
+/**
+ * A material's name for use inside a sentence. Quotation marks spare it from declension; only a simple
+ * built-in English name reads well without them.
+ */
+export function formatInlineName(materialId: string, catalog: MaterialCatalog, localizer: Localizer): string {
+  const material = getMaterial(catalog, materialId);
+  const name = getShortMaterialName(material, localizer.language);
+  if (localizer.language === 'en' && material.builtIn && !name.includes(',')) {
+    return name.replace(/^[A-Z](?=[a-z])/, initial => initial.toLowerCase());
+  }
+  return localizer.t('verdict.quoted', { name });
+}
+
+/** "between the mineral wool and the lime plaster" or "inside the aerated concrete". */
+export function describePosition(
+  { innerLayerIndex, outerLayerIndex }: LayerPosition,
+  layers: WallLayer[],
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): TextSegment[] {
+  const { t } = localizer;
+  const names = layers.map(layer => formatInlineName(layer.materialId, catalog, localizer));
+  const inner = names[innerLayerIndex];
+  const outer = names[outerLayerIndex];
+  if (inner !== outer) {
+    return fillTemplate(t('verdict.position.between'), { inner: emphasise(inner), outer: emphasise(outer) });
+  }
+  const isNameUnique = names.indexOf(inner) === names.lastIndexOf(inner);
+  return fillTemplate(t(isNameUnique ? 'verdict.position.inside' : 'verdict.position.insideNumbered'), {
+    layer: emphasise(inner),
+    number: localizer.formatValue('count', innerLayerIndex + 1),
+  });
+}
+
+/** Names up to two positions, the wettest first. The planes of a zone inside one layer count as one. */
+export function describeWetPositions(
+  interfaces: CondensationInterface[],
+  layers: WallLayer[],
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): TextSegment[] {
+  const groups = new Map<string, { segments: TextSegment[]; waterGm2: number }>();
+  for (const wetInterface of interfaces) {
+    const segments = describePosition(wetInterface, layers, catalog, localizer);
+    const key = getPlainText(segments);
+    groups.set(key, { segments, waterGm2: (groups.get(key)?.waterGm2 ?? 0) + wetInterface.maxAccumGm2 });
+  }
+  const [first, second] = [...groups.values()].sort((a, b) => b.waterGm2 - a.waterGm2);
+  if (groups.size === 1) {
+    return first.segments;
+  }
+  return groups.size === 2
+    ? fillTemplate(localizer.t('verdict.position.two'), { first: first.segments, second: second.segments })
+    : fillTemplate(localizer.t('verdict.position.several'), { position: first.segments });
+}
