@@ -6,7 +6,7 @@ import type { Drawing, DrawingTheme, Shape } from './types';
 
 type LayerOptions = { top: number; height: number; theme: DrawingTheme; getFade(layerIndex: number): number };
 
-/** The hatched layers side by side, with a line at each interface. */
+/** The hatched layers side by side, with a line at each face. */
 export function drawLayers(layers: WallLayer[], spans: LayerSpan[], options: LayerOptions): Shape[] {
   const { top, height, theme, getFade } = options;
   const materials = layers.flatMap((layer, index) =>
@@ -16,11 +16,13 @@ export function drawLayers(layers: WallLayer[], spans: LayerSpan[], options: Lay
       { orientation: 'vertical', theme, fade: getFade(index), framingFraction: layer.framing?.areaFraction },
     ),
   );
-  const interfaces = spans.slice(1).map(({ x }) => createLine(x, top, x, top + height));
+  const faces = [spans[0].x, ...spans.map(span => span.x + span.width)].map(x =>
+    createLine(x, top, x, top + height),
+  );
   const stroke = theme.isDark ? theme.colors.surface : theme.colors.text;
   return [
     ...materials,
-    { type: 'path', polylines: interfaces, stroke, strokeWidth: 0.7, opacity: theme.isDark ? 0.8 : 0.24 },
+    { type: 'path', polylines: faces, stroke, strokeWidth: 0.7, opacity: theme.isDark ? 0.8 : 0.24 },
   ];
 }
 

@@ -42,8 +42,7 @@ function getStudBounds(bounds: Bounds, orientation: Orientation, framingFraction
 
 /** The drafting symbol for timber in section: a rectangle with both diagonals. */
 function drawStud(bounds: Bounds, options: MaterialOptions): Shape[] {
-  const [fill] = getColors('softwood', options);
-  const [, stroke] = getColors(options.theme.isDark ? 'softwood' : 'hardwood', options);
+  const [fill, stroke] = getColors('stud', options);
   const outline = expandBounds(bounds, -STUD_STROKE_WIDTH / 2);
   const { x, y, width, height } = outline;
   const diagonals = [createLine(x, y, x + width, y + height), createLine(x + width, y, x, y + height)];

@@ -34,17 +34,17 @@ export function createFilmHatch(width: number, height: number): Polyline[] {
 
 /** Overlapping tiles or siding. */
 export function createLapHatch(width: number, height: number): Polyline[] {
-  const period = 16;
-  return getLaneCentres(width, 14).flatMap(x => {
-    const halfDepth = Math.min(width / 2, 5);
-    return createIndices(height / period + 1).map(
-      (index): Polyline => [
-        [x - halfDepth, (index - 1) * period + 4],
-        [x + halfDepth, index * period + 6],
-        [x - halfDepth, index * period + 6],
-      ],
-    );
-  });
+  const period = 18;
+  const halfDepth = Math.min(width / 3, 2.5);
+  return getLaneCentres(width, 12).map((x, lane) =>
+    createIndices(height / period + 1).flatMap((index): Polyline => {
+      const y = (index - (lane % 2) * 0.5) * period;
+      return [
+        [x - halfDepth, y],
+        [x + halfDepth, y + period],
+      ];
+    }),
+  );
 }
 
 /** Small eddies of still air. */

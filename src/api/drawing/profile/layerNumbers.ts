@@ -4,7 +4,7 @@ import { estimateTextWidth } from '../textMetrics';
 import type { ChartOptions, Polyline, Shape } from '../types';
 
 const LEADER_HEIGHT = 9;
-const NUMBER_GAP = 3;
+const NUMBER_GAP = 6.5;
 
 /** The nearest positions from `min` to `max` that are at least `pitch` apart (isotonic regression). */
 function spreadPositions(targets: number[], pitch: number, min: number, max: number): number[] {

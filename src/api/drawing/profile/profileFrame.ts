@@ -20,20 +20,39 @@ export type ProfileFrame = Drawing & {
 };
 
 const MAX_TICK_STEP_COUNT = 6;
-const BOTTOM_PADDING = 10;
+const MIN_RANGE_K = 10;
+const PLOT_PADDING = 12;
 /** The layers are toned down so that the lines stand out. */
-const LAYER_FADE = { light: 0.22, dark: 0.3 };
+const LAYER_FADE = { light: 0.22, dark: 0.24 };
 
 /** January first. */
 export function getYearProfiles({ input, result }: Assessment): MonthProfile[] {
   return result.months.map(({ month }) => getMonthProfile(input, result, month));
 }
 
-/** From the lowest dew point to the highest temperature of the year. */
-function getTemperatureRange(profiles: MonthProfile[]): { minC: number; maxC: number } {
-  const states = profiles.flatMap(profile => [profile.indoorAir, profile.outdoorAir, ...profile.points]);
-  const minC = Math.min(...states.map(state => state.dewPointC));
-  return { minC, maxC: Math.max(minC + 10, ...states.map(state => state.tempC)) };
+function getStates(profiles: MonthProfile[]): MonthProfile['indoorAir'][] {
+  return profiles.flatMap(profile => [profile.indoorAir, profile.outdoorAir, ...profile.points]);
+}
+
+/** The temperatures at the bottom and the top of a plot that holds the lines of every month. */
+function getAxisRange(
+  profiles: MonthProfile[],
+  plotHeight: number,
+  fontSize: number,
+): { bottomC: number; topC: number } {
+  const minC = Math.min(...getStates(profiles).map(state => state.dewPointC));
+  const getKelvinPerPoint = (shownProfiles: MonthProfile[], topPadding: number): number => {
+    const maxC = Math.max(minC + MIN_RANGE_K, ...getStates(shownProfiles).map(state => state.tempC));
+    return (maxC - minC) / (plotHeight - topPadding - PLOT_PADDING);
+  };
+  // Above the lines of a wet month, a strip stays free for the condensation label.
+  const wetProfiles = profiles.filter(profile => profile.wetPoints.length > 0);
+  const kelvinPerPoint = Math.max(
+    getKelvinPerPoint(profiles, PLOT_PADDING),
+    getKelvinPerPoint(wetProfiles, 2 * fontSize + PLOT_PADDING),
+  );
+  const bottomC = minC - PLOT_PADDING * kelvinPerPoint;
+  return { bottomC, topC: bottomC + plotHeight * kelvinPerPoint };
 }
 
 function getTemperatureTicks(minC: number, maxC: number, { localizer }: ChartOptions): Tick[] {
@@ -90,18 +109,11 @@ export function drawProfileFrame(
 ): ProfileFrame {
   const { width, fontSize, theme } = options;
   const plotHeight = clampValue(width * 0.62, 190, 250);
-  // The strip above the highest temperature is always free for the condensation label.
-  const topPadding = 2 * fontSize + 10;
-  const { minC, maxC } = getTemperatureRange(profiles);
-  const pointsPerKelvin = (plotHeight - topPadding - BOTTOM_PADDING) / (maxC - minC);
-  const ticks = getTemperatureTicks(
-    minC - 3 / pointsPerKelvin,
-    maxC + (topPadding - fontSize) / pointsPerKelvin,
-    options,
-  );
+  const { bottomC, topC } = getAxisRange(profiles, plotHeight, fontSize);
+  const ticks = getTemperatureTicks(bottomC, topC, options);
   const axisWidth = getAxisWidth(ticks, fontSize);
   const plot = { x: axisWidth, y: fontSize + 7, width: width - axisWidth, height: plotHeight };
-  const getY = (tempC: number): number => plot.y + topPadding + (maxC - tempC) * pointsPerKelvin;
+  const getY = (tempC: number): number => plot.y + (plotHeight * (topC - tempC)) / (topC - bottomC);
 
   const airWidth = clampValue(width * 0.07, 18, 40);
   const sectionRight = width - airWidth;

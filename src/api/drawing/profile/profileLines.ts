@@ -74,7 +74,7 @@ export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Sh
   const anchor = getPosition(frame, mainPoint.depthMm, mainPoint.tempC);
   const label = drawLabelPill(text, anchor, frame.plot, { lines, bands }, frame.options);
   return [
-    ...bands.map((band): Shape => ({ type: 'rect', ...band, fill: colors.water, opacity: 0.38 })),
+    ...bands.map((band): Shape => ({ type: 'rect', ...band, fill: colors.water, opacity: 0.5 })),
     ...lineShapes,
     label.leader,
     ...markedPoints.map(point =>

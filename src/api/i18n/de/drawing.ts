@@ -12,7 +12,7 @@ export const drawing: Translation<typeof english> = {
   collecting: 'Nimmt zu',
   drying: 'Trocknet',
   limit: 'Grenze {{amount}}',
-  dryAllYear: 'In keinem Monat sammelt sich Tauwasser.',
+  dryAllYear: 'Das Bauteilinnere bleibt in jedem Monat trocken.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, nimmt zu',

@@ -9,7 +9,7 @@ export const drawing = {
   collecting: 'Collecting',
   drying: 'Drying',
   limit: 'Limit {{amount}}',
-  dryAllYear: 'No water collects in any month.',
+  dryAllYear: 'The layers stay dry in every month.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, collecting',

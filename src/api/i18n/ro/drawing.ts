@@ -12,7 +12,7 @@ export const drawing: RomanianTranslation<typeof english> = {
   collecting: 'Se acumulează',
   drying: 'Se usucă',
   limit: 'Limită {{amount}}',
-  dryAllYear: 'Nu se acumulează apă în nicio lună.',
+  dryAllYear: 'Straturile rămân uscate în fiecare lună.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, se acumulează',
