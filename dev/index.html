@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Dewline</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

@@ -1,4 +1,8 @@
 import { defineConfig } from 'vite';
 import { createBaseConfig } from '../desktop/createBaseConfig.mts';
 
-export default defineConfig(({ mode }) => ({ ...createBaseConfig(mode), root: import.meta.dirname }));
+export default defineConfig(({ mode }) => ({
+  ...createBaseConfig(mode),
+  root: import.meta.dirname,
+  publicDir: '../desktop/public',
+}));
