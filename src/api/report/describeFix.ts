@@ -94,7 +94,8 @@ function describeDetail(fix: Fix, catalog: MaterialCatalog, localizer: Localizer
   const position = describeInsertion(fix, catalog, localizer);
   const instruction = fix.type === 'vapourRetarder' ? t('verdict.fix.sealed', { position }) : position;
   const companions = describeCompanions(fix, catalog, localizer);
-  return [`${instruction}.`, ...companions, describeGoal(fix, localizer)].join(' ');
+  const replacement = fix.replacesEarlierFix ? [t('verdict.fix.replaces')] : [];
+  return [`${instruction}.`, ...companions, ...replacement, describeGoal(fix, localizer)].join(' ');
 }
 
 export function describeFix(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): FixDescription {

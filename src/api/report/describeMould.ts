@@ -1,6 +1,6 @@
-import type { Result } from '../calculation';
+import type { DampRoom, Result } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
-import { getDistinctDecimals, MOULD_RH } from './formatFigures';
+import { getDistinctDecimals } from './formatFigures';
 import { formatMonthRuns } from './formatMonthRuns';
 import { emphasise, fillTemplate } from './segments';
 
@@ -24,22 +24,22 @@ export function describeSurfaceMould(lead: string, result: Result, localizer: Lo
   });
 }
 
-export function describeDampRoom(lead: string, result: Result, localizer: Localizer): TextSegment[] {
+export function describeDampRoom(lead: string, dampRoom: DampRoom, localizer: Localizer): TextSegment[] {
   const { t, formatQuantity } = localizer;
-  const { month, indoorRh, indoorTempC } = result.months[result.criticalMonth - 1];
-  const hasExcess = Math.round((indoorRh - MOULD_RH) * 1000) > 0;
-  const decimals = hasExcess ? getDistinctDecimals('percentage', indoorRh, MOULD_RH, localizer) : undefined;
-  const pointCount = Number(((indoorRh - MOULD_RH) * 100).toFixed(decimals));
+  const { month, rh, tempC, rhLimit } = dampRoom;
+  const hasExcess = Math.round((rh - rhLimit) * 1000) > 0;
+  const decimals = hasExcess ? getDistinctDecimals('percentage', rh, rhLimit, localizer) : undefined;
+  const pointCount = Number(((rh - rhLimit) * 100).toFixed(decimals));
   const points = localizer.formatValue('count', pointCount);
   return fillTemplate(t('verdict.reason.roomTooDamp'), {
     lead,
     month: localizer.formatMonth(month),
-    humidity: emphasise(formatQuantity('percentage', indoorRh, decimals)),
-    temperature: formatQuantity('temperature', indoorTempC),
+    humidity: emphasise(formatQuantity('percentage', rh, decimals)),
+    temperature: formatQuantity('temperature', tempC),
     excess: hasExcess
       ? t('verdict.reason.excess', { count: pointCount, points })
       : t('verdict.reason.noExcess'),
-    threshold: formatQuantity('percentage', MOULD_RH),
+    threshold: formatQuantity('percentage', rhLimit),
   });
 }
 

@@ -1,4 +1,4 @@
-import type { CondensationInterface, LayerPosition, WallLayer } from '../calculation';
+import type { CondensationZone, LayerPosition, WallLayer } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
 import { getMaterial, getShortMaterialName } from '../material/catalog';
 import type { MaterialCatalog } from '../material/types';
@@ -38,18 +38,18 @@ export function describePosition(
   });
 }
 
-/** Names up to two positions, the wettest first. The planes of a zone inside one layer count as one. */
+/** Names up to two positions, the wettest first. Zones with the same description count as one. */
 export function describeWetPositions(
-  interfaces: CondensationInterface[],
+  zones: CondensationZone[],
   layers: WallLayer[],
   catalog: MaterialCatalog,
   localizer: Localizer,
 ): TextSegment[] {
   const groups = new Map<string, { segments: TextSegment[]; waterGm2: number }>();
-  for (const wetInterface of interfaces) {
-    const segments = describePosition(wetInterface, layers, catalog, localizer);
+  for (const zone of zones) {
+    const segments = describePosition(zone, layers, catalog, localizer);
     const key = getPlainText(segments);
-    groups.set(key, { segments, waterGm2: (groups.get(key)?.waterGm2 ?? 0) + wetInterface.maxAccumGm2 });
+    groups.set(key, { segments, waterGm2: (groups.get(key)?.waterGm2 ?? 0) + zone.maxAccumGm2 });
   }
   const [first, second] = [...groups.values()].sort((a, b) => b.waterGm2 - a.waterGm2);
   if (groups.size === 1) {

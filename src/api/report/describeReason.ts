@@ -27,10 +27,10 @@ function describeLocationLead(location: WallLocation, localizer: Localizer): str
 /** Mould always fails the wall, so it comes before water, which may be acceptable. */
 function listFindings(assessment: Assessment, catalog: MaterialCatalog, localizer: Localizer): Finding[] {
   const { input, result } = assessment;
-  const { summerMould } = result;
+  const { dampRoom, summerMould } = result;
   const findings: Finding[] = [];
-  if (result.riskCauses.includes('roomTooDamp')) {
-    findings.push(lead => [describeDampRoom(lead, result, localizer)]);
+  if (dampRoom) {
+    findings.push(lead => [describeDampRoom(lead, dampRoom, localizer)]);
   } else if (!result.mouldOk) {
     findings.push(lead => [describeSurfaceMould(lead, result, localizer)]);
   }

@@ -6,7 +6,7 @@ import { formatPeakWater, isOverWaterLimit } from './formatFigures';
 /** One short line on what decides the verdict: "Up to 5,830 g/m² of water". */
 export function describeSummary(result: Result, localizer: Localizer): string {
   const { t } = localizer;
-  if (result.riskCauses.includes('roomTooDamp')) {
+  if (result.dampRoom) {
     return t('verdict.summary.roomTooDamp');
   }
   if (!result.mouldOk || result.hasSummerMould) {

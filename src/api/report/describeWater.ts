@@ -74,7 +74,7 @@ export function describeWater(
   const condensingMonths = result.months.filter(month => month.condensateGm2 > 0).map(({ month }) => month);
   const condensation = fillTemplate(localizer.t('verdict.reason.water'), {
     lead,
-    position: describeWetPositions(result.condensationInterfaces, input.layers, catalog, localizer),
+    position: describeWetPositions(result.condensationZones, input.layers, catalog, localizer),
     months: formatMonthRuns(condensingMonths, localizer),
     amount: describeAmount(result, localizer),
   });

@@ -6,8 +6,6 @@ import type { Quantity } from '../units/types';
 
 export const EMPTY_CELL = '–';
 export const SEPARATOR = ' · ';
-/** The surface humidity from which mould can grow. */
-export const MOULD_RH = 0.8;
 
 const MAX_DISTINCT_DECIMALS = 6;
 

@@ -1,6 +1,5 @@
+import { MONTH_COUNT } from '../calculation/calendar';
 import type { Localizer } from '../i18n/types';
-
-export const MONTH_COUNT = 12;
 
 /** The month `offset` months after `month`, wrapping round December. */
 export function addMonths(month: number, offset: number): number {

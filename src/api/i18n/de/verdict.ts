@@ -87,6 +87,7 @@ export const verdict: Translation<typeof english> = {
       outerSide: 'Außen auf der Schicht {{inner}}',
     },
     sealed: '{{position}}, an allen Stößen dicht verklebt',
+    replaces: 'Ersetzt die zuvor übernommene Lösung.',
     alsoAdds: 'Zusätzlich: {{layers}}.',
     barrierRemoval: 'Diese Schicht staut im Sommer Feuchte auf der klimatisierten Seite.',
     thinnerInsulation: 'Die Wand dahinter bleibt wärmer und kann weiter zum Raum hin trocknen.',

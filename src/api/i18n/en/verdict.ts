@@ -83,6 +83,7 @@ export const verdict = {
       outerSide: 'On the outside of the {{inner}}',
     },
     sealed: '{{position}}, sealed at every joint',
+    replaces: 'Replaces what the earlier fix added.',
     alsoAdds: 'Also adds {{layers}}.',
     barrierRemoval: 'It traps summer moisture on the air-conditioned side.',
     thinnerInsulation: 'The wall behind it stays warmer and can still dry towards the room.',

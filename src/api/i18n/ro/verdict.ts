@@ -87,6 +87,7 @@ export const verdict: RomanianTranslation<typeof english> = {
       outerSide: 'Pe fața exterioară a stratului {{inner}}',
     },
     sealed: '{{position}}, etanșată la toate îmbinările',
+    replaces: 'Înlocuiește soluția aplicată anterior.',
     alsoAdds: 'Se mai adaugă {{layers}}.',
     barrierRemoval: 'Vara, acest strat reține umezeala pe partea răcită de aerul condiționat.',
     thinnerInsulation: 'Peretele din spate rămâne mai cald și se poate usca în continuare spre încăpere.',
