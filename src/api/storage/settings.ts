@@ -26,7 +26,9 @@ function getStorageKey(name: string): string {
   return `settings.${name}`;
 }
 
-export async function readSettings(store: KeyValueStore): Promise<{ settings: Settings; hasReadError: boolean }> {
+export async function readSettings(
+  store: KeyValueStore,
+): Promise<{ settings: Settings; hasReadError: boolean }> {
   const settings = { ...DEFAULT_SETTINGS };
   const outcomes = await Promise.allSettled(
     Object.entries(settingsSchema.shape).map(async ([name, schema]) => {

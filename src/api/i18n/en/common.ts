@@ -1,1 +1,16 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  done: 'Done',
+  ok: 'OK',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Try again',
+  clearSearch: 'Clear search',
+  explainTerm: 'Explain: {{term}}',
+  saveError: {
+    title: 'Your changes are not saved yet',
+    message: 'They are kept while Dewline stays open. Free some storage space, then try again.',
+  },
+} as const;

@@ -1,4 +1,20 @@
 import type { common as english } from '../en/common';
 import type { RomanianTranslation } from '../translation';
 
-export const common: RomanianTranslation<typeof english> = {};
+export const common: RomanianTranslation<typeof english> = {
+  back: 'Înapoi',
+  cancel: 'Renunță',
+  done: 'Gata',
+  ok: 'OK',
+  save: 'Salvează',
+  delete: 'Șterge',
+  undo: 'Anulează',
+  retry: 'Încearcă din nou',
+  clearSearch: 'Șterge căutarea',
+  explainTerm: 'Explică: {{term}}',
+  saveError: {
+    title: 'Modificările nu sunt încă salvate',
+    message:
+      'Ele se păstrează cât timp Dewline rămâne deschis. Eliberați spațiu de stocare, apoi încercați din nou.',
+  },
+};

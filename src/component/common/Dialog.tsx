@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import { Button } from './Button';
+import type { IconComponent } from './Icon';
+import { ActionRow } from './Row';
+import { Text } from './Text';
+import { useLocalizer } from './useLocalizer';
+
+type DialogAction = { label: string; onPress(): void; isDestructive?: boolean };
+
+export type DialogContent = {
+  title: string;
+  message?: string;
+  /** Buttons. With none and no `menuItems`, the dialog only informs. */
+  actions?: DialogAction[];
+  /** Rows with icons. On a phone a menu sits at the bottom, within reach of the thumb. */
+  menuItems?: (DialogAction & { icon: IconComponent; description?: string; isDisabled?: boolean })[];
+  /** Defaults to "Cancel", or to "OK" when the dialog only informs. */
+  dismissLabel?: string;
+};
+
+type Props = DialogContent & { onClose(): void };
+
+export function Dialog({ title, message, actions, menuItems, dismissLabel, onClose }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { t } = useLocalizer();
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+
+  function runAction(action: DialogAction): void {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.backdrop,
+          {
+            backgroundColor: colors.scrim,
+            paddingTop: insets.top + spacing.lg,
+            paddingBottom: insets.bottom + spacing.lg,
+          },
+          menuItems && !isWideLayout && styles.bottomAligned,
+        ]}
+      >
+        <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
+              {title}
+            </Text>
+            {message !== undefined && <Text color="secondaryText">{message}</Text>}
+            <View>
+              {menuItems?.map(item => (
+                <ActionRow
+                  key={item.label}
+                  title={item.label}
+                  description={item.description}
+                  icon={item.icon}
+                  titleColor={item.isDestructive ? 'risk' : undefined}
+                  hasChevron={false}
+                  isDisabled={item.isDisabled}
+                  onPress={() => runAction(item)}
+                />
+              ))}
+            </View>
+            {actions?.map(action => (
+              <Button
+                key={action.label}
+                label={action.label}
+                variant={action.isDestructive ? 'destructive' : 'primary'}
+                onPress={() => runAction(action)}
+              />
+            ))}
+            <Button
+              label={dismissLabel ?? t(actions || menuItems ? 'common.cancel' : 'common.ok')}
+              variant="secondary"
+              onPress={onClose}
+            />
+          </ScrollView>
+        </View>
+        <DismissArea onPress={onClose} />
+      </View>
+    </Modal>
+  );
+}
+
+/** Closes a dialog or sheet on a tap outside it. Its parent's other children need a `zIndex`. */
+export function DismissArea({ onPress }: { onPress(): void }): ReactElement {
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  bottomAligned: { justifyContent: 'flex-end' },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  content: { gap: spacing.sm, padding: 20 },
+});

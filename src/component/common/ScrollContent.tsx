@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme';
+import { layoutStyles } from './layoutStyles';
+
+/** Leaves room for a field's error message above the keyboard. */
+const KEYBOARD_OFFSET = 72;
+
+/** The scroll view props of a readable column that ends clear of the home indicator. Lists spread them. */
+export function useScrollContentProps(): ScrollViewProps {
+  const insets = useSafeAreaInsets();
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    // Android's bottom sheet passes a drag to a nested scroll view only.
+    nestedScrollEnabled: true,
+    contentContainerStyle: [
+      layoutStyles.column,
+      styles.content,
+      { paddingBottom: insets.bottom + spacing.xl },
+    ],
+  };
+}
+
+/** A scrolling column of cards that keeps the focused field above the keyboard. */
+export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
+  const contentProps = useScrollContentProps();
+  return (
+    <KeyboardAwareScrollView
+      {...contentProps}
+      bottomOffset={KEYBOARD_OFFSET}
+      style={layoutStyles.fill}
+      contentContainerStyle={[contentProps.contentContainerStyle, styles.cards, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.xs },
+  cards: { gap: spacing.md },
+});

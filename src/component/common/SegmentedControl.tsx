@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<Value extends string> = {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** `tablist` when the segments switch the content below, `radiogroup` when they set a value. */
+  role?: 'tablist' | 'radiogroup';
+};
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radiogroup',
+}: Props<Value>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View role={role} aria-label={label} style={[styles.track, { backgroundColor: colors.border }]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              { borderColor: colors.border },
+              isSelected && { backgroundColor: colors.surface },
+            ]}
+            {...(role === 'tablist'
+              ? { role: 'tab', 'aria-selected': isSelected }
+              : { role: 'radio', 'aria-checked': isSelected })}
+          >
+            <Text variant="label" color={isSelected ? 'accent' : 'secondaryText'} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 3,
+  },
+  label: { textAlign: 'center' },
+});

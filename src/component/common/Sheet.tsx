@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import { Button } from './Button';
+import { DismissArea } from './Dialog';
+import { layoutStyles } from './layoutStyles';
+import { SaveErrorBanner } from './SaveErrorBanner';
+import { Text } from './Text';
+import { ToastOutlet } from './Toast';
+import { useLocalizer } from './useLocalizer';
+
+const HEIGHT_FRACTION = 0.85;
+const SIDE_PANEL_WIDTH = 460;
+
+/** The options of a route that renders a `Sheet`. A browser has no native sheet, so `Sheet` draws the frame. */
+export const SHEET_OPTIONS: NativeStackNavigationOptions =
+  Platform.OS === 'web'
+    ? { presentation: 'transparentModal', contentStyle: { backgroundColor: 'transparent' } }
+    : {
+        presentation: 'formSheet',
+        sheetAllowedDetents: [HEIGHT_FRACTION],
+        sheetCornerRadius: radius.sheet,
+        sheetGrabberVisible: true,
+      };
+
+type Props = {
+  title: string;
+  /** Replaces the Done button that closes the sheet. */
+  action?: { label: string; onPress(): void };
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+export function Sheet({ title, action, footer, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const { label, onPress } = action ?? { label: t('common.done'), onPress: navigation.goBack };
+
+  const content = (
+    <View collapsable={false} style={layoutStyles.fill}>
+      <View style={styles.header}>
+        <Text role="heading" variant="title" style={layoutStyles.fill}>
+          {title}
+        </Text>
+        <Button label={label} variant="plain" size="small" onPress={onPress} />
+      </View>
+      <SaveErrorBanner />
+      <View style={layoutStyles.fill}>
+        {children}
+        <ToastOutlet />
+      </View>
+      {footer}
+    </View>
+  );
+
+  return Platform.OS === 'web' ? <DrawnSheetFrame title={title}>{content}</DrawnSheetFrame> : content;
+}
+
+/** A bottom sheet or, in the wide layout, a side panel that leaves the live result in view. */
+function DrawnSheetFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const isWideLayout = useIsWideLayout();
+  const panelRef = useRef<View>(null);
+
+  useEffect(() => panelRef.current?.focus(), []);
+
+  return (
+    <View style={[styles.backdrop, !isWideLayout && { backgroundColor: colors.scrim }]}>
+      <View
+        ref={panelRef}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        style={[
+          styles.panel,
+          isWideLayout ? styles.sidePanel : styles.bottomPanel,
+          { backgroundColor: colors.background },
+        ]}
+      >
+        {children}
+      </View>
+      <DismissArea onPress={navigation.goBack} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  panel: { zIndex: 1, overflow: 'hidden', outlineWidth: 0, outlineStyle: 'solid' },
+  bottomPanel: {
+    height: `${HEIGHT_FRACTION * 100}%`,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  sidePanel: { height: '100%', width: SIDE_PANEL_WIDTH, boxShadow: '0 0 48px rgba(0, 0, 0, 0.3)' },
+});

@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useRequiredContext } from './useRequiredContext';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 6000;
+
+type Toast = { message: string; action?: { label: string; onPress(): void } };
+type ShowToast = (toast: Toast | null) => void;
+
+const ToastContext = createContext<Toast | null>(null);
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Holds the toast above the navigator, so that it outlasts the screen that showed it. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setToast(null), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ShowToastContext>
+  );
+}
+
+/** Returns the function that shows a toast, or hides it when given null. */
+export function useShowToast(): ShowToast {
+  return useRequiredContext(ShowToastContext, 'ToastProvider');
+}
+
+/** Draws the toast at the bottom of its parent, while the screen is focused. */
+export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): ReactElement | null {
+  const { colors } = useTheme();
+  const toast = useContext(ToastContext);
+  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  if (!toast || !isFocused) {
+    return null;
+  }
+  const { message, action } = toast;
+
+  return (
+    <View style={[styles.outlet, { bottom: bottomInset + spacing.md }]}>
+      <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <Text variant="label" color="onInverseSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              showToast(null);
+              action.onPress();
+            }}
+          >
+            <Text variant="heading" color="inverseAccent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH - 2 * spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});
