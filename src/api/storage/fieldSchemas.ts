@@ -1,17 +1,26 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, type Range } from '../wall/limits';
 
-/** NUL, the byte-order mark and unpaired surrogates: SQLite drivers do not return them as written. */
-const UNSTORABLE_CHARACTERS = /[\0\uFEFF\uD800-\uDFFF]/gu;
+// Not a `u` pattern: Babel compiles that to one that also consumes the character before a low surrogate.
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uFEFF\uD800-\uDFFF]/g;
+
+/** Removes NUL, byte-order marks and unpaired surrogates, which native code does not return as written. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1');
+}
 
 export const idSchema = z.string().regex(/^[ -~]+$/);
 
-export const timestampSchema = z.iso.datetime();
+/** Normalised to UTC with milliseconds, so that timestamps sort as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform(timestamp => new Date(timestamp).toISOString())
+  .pipe(z.iso.datetime());
 
 /** The length is counted in code points, so that an emoji does not count twice. */
 export const nameSchema = z
   .string()
-  .overwrite(name => name.replace(UNSTORABLE_CHARACTERS, ''))
+  .overwrite(removeUnstorableCharacters)
   .refine(
     name => name.trim() !== '' && Array.from(name).length <= MAX_NAME_LENGTH,
     `Expected a name of 1 to ${MAX_NAME_LENGTH} characters`,
