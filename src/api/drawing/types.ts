@@ -51,4 +51,11 @@ export type DrawingColors = Record<
 export type DrawingTheme = { isDark: boolean; colors: DrawingColors };
 
 /** What a drawing with labels needs besides its data. */
-export type ChartOptions = { width: number; fontSize: number; theme: DrawingTheme; localizer: Localizer };
+export type ChartOptions = {
+  width: number;
+  /** By default it follows from `width`. */
+  plotHeight?: number;
+  fontSize: number;
+  theme: DrawingTheme;
+  localizer: Localizer;
+};

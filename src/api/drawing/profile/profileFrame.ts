@@ -101,14 +101,14 @@ function drawUncountedLabel(left: number, right: number, top: number, options: C
   ];
 }
 
-/** `profiles` are those of all twelve months, which share one temperature axis. */
+/** The temperature axis holds all of `profiles`, so it keeps still when the month changes. */
 export function drawProfileFrame(
   { input, result }: Assessment,
   profiles: MonthProfile[],
   options: ChartOptions,
 ): ProfileFrame {
   const { width, fontSize, theme } = options;
-  const plotHeight = clampValue(width * 0.62, 190, 250);
+  const plotHeight = options.plotHeight ?? clampValue(width * 0.62, 190, 250);
   const { bottomC, topC } = getAxisRange(profiles, plotHeight, fontSize);
   const ticks = getTemperatureTicks(bottomC, topC, options);
   const axisWidth = getAxisWidth(ticks, fontSize);

@@ -72,7 +72,7 @@ export function drawWaterChart(
     x: axisWidth,
     y: fontSize + 7,
     width: width - axisWidth,
-    height: clampValue(width * 0.38, 116, 150),
+    height: options.plotHeight ?? clampValue(width * 0.38, 116, 150),
   };
   const bottom = plot.y + plot.height;
   const pointsPerGm2 = (plot.height - PLOT_TOP_PADDING) / ticks[ticks.length - 1].value;

@@ -24,6 +24,22 @@ export const drawing = {
     inward: 'Further inside',
     outward: 'Further outside',
   },
+  pdf: {
+    project: 'Project',
+    client: 'Client',
+    author: 'Prepared by',
+    placeAndDate: 'Place and date',
+    signature: 'Signature',
+    page: 'Page {{page}} of {{pageCount}}',
+    continued: '{{title}} (continued)',
+    profile: 'Through the layers in {{month}} ({{unit}})',
+    water: 'Water over the year',
+    existing: 'Existing',
+    proposed: 'Proposed',
+    proposal: 'Proposal {{number}}',
+    comparisonSubtitle: 'Existing and proposed, side by side',
+    sectionScale: 'The sections share one scale. Inside is at the left.',
+  },
   summary: {
     profile:
       'Temperature and dew point through the layers in {{month}}: {{indoor}} inside, {{outdoor}} outside.',

@@ -27,6 +27,22 @@ export const drawing: RomanianTranslation<typeof english> = {
     inward: 'Spre interior',
     outward: 'Spre exterior',
   },
+  pdf: {
+    project: 'Proiect',
+    client: 'Beneficiar',
+    author: 'Întocmit de',
+    placeAndDate: 'Locul și data',
+    signature: 'Semnătura',
+    page: 'Pagina {{page}} din {{pageCount}}',
+    continued: '{{title}} (continuare)',
+    profile: 'Prin straturi în {{month}} ({{unit}})',
+    water: 'Apa pe parcursul anului',
+    existing: 'Existent',
+    proposed: 'Propus',
+    proposal: 'Varianta {{number}}',
+    comparisonSubtitle: 'Situația existentă și cea propusă',
+    sectionScale: 'Secțiunile au aceeași scară. Interiorul este în stânga.',
+  },
   summary: {
     profile:
       'Temperatura și punctul de rouă prin straturi în {{month}}: {{indoor}} la interior, {{outdoor}} la exterior.',

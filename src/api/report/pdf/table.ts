@@ -1,0 +1,88 @@
+import { sumValues } from '../../drawing/geometry';
+import type { Table, TableRow } from '../types';
+import { type Block, createIndentedBlock, createRule, stackBlocks, translateShapes } from './blocks';
+import { createHeading, createParagraph, createRightAlignedText, TEXT_STYLES } from './paragraph';
+import type { Layout } from './types';
+
+const ROW_PADDING = 2.2;
+const CELL_GAP = 12;
+const MIN_COLUMN_WIDTH = 44;
+const MARKER_INDENT = 26;
+const HEADER_STYLE = { ...TEXT_STYLES.caption, color: 'text', isStrong: true } as const;
+
+/** `rights` are the right edges of the figure columns. */
+type Columns = { labelWidth: number; rights: number[] };
+
+function measureColumns({ columns, rows }: Table, { width, measureText }: Layout): Columns {
+  const widths = columns.map(({ label, unit }, index) => {
+    const textWidths = [
+      measureText(label, HEADER_STYLE.fontSize, true),
+      measureText(unit, TEXT_STYLES.caption.fontSize),
+      ...rows.map(row => measureText(row.cells[index], TEXT_STYLES.body.fontSize)),
+    ];
+    return Math.max(MIN_COLUMN_WIDTH, Math.max(...textWidths) + CELL_GAP);
+  });
+  return {
+    labelWidth: width - sumValues(widths),
+    rights: widths.map((_, index) => width - sumValues(widths.slice(index + 1))),
+  };
+}
+
+/** Pads `content` and rules it off from the next row. */
+export function createRuledRow(content: Block, { width, colors }: Layout): Block {
+  const height = content.height + 2 * ROW_PADDING;
+  return {
+    height,
+    shapes: [...translateShapes(content.shapes, 0, ROW_PADDING), createRule(width, height, colors.border)],
+  };
+}
+
+function createHeaderRow({ rowHeading, columns }: Table, { rights }: Columns, layout: Layout): Block {
+  const heading = createParagraph(rowHeading, HEADER_STYLE, layout);
+  const labels = columns.map(({ label }, index) =>
+    createRightAlignedText(label, rights[index], HEADER_STYLE, layout),
+  );
+  const units = columns.map(({ unit }, index) =>
+    createRightAlignedText(unit, rights[index], TEXT_STYLES.caption, layout),
+  );
+  const height = 2 * heading.height + ROW_PADDING;
+  return {
+    height,
+    shapes: [
+      ...labels,
+      ...translateShapes([...heading.shapes, ...units], 0, heading.height),
+      createRule(layout.width, height, layout.colors.secondaryText, 0.7),
+    ],
+    keepWithNext: true,
+  };
+}
+
+function createBodyRow(row: TableRow, marker: Block | undefined, columns: Columns, layout: Layout): Block {
+  const remarks = row.remarks.map(remark => ({ text: ` · ${remark}`, color: 'secondaryText' as const }));
+  const createLabel = (labelLayout: Layout): Block =>
+    createParagraph([{ text: row.label }, ...remarks], TEXT_STYLES.body, labelLayout);
+  const labelLayout = { ...layout, width: columns.labelWidth };
+  const label = marker
+    ? createIndentedBlock(marker, MARKER_INDENT, labelLayout, createLabel)
+    : createLabel(labelLayout);
+  const cells = row.cells.map((cell, index) =>
+    createRightAlignedText(cell, columns.rights[index], TEXT_STYLES.body, layout),
+  );
+  return createRuledRow({ height: label.height, shapes: [...label.shapes, ...cells] }, layout);
+}
+
+/** A block for each row, so that the table can continue on the next page below a repeated head. */
+export function createTableBlocks(table: Table, layout: Layout, rowMarkers: Block[] = []): Block[] {
+  const columns = measureColumns(table, layout);
+  const headerRow = createHeaderRow(table, columns, layout);
+  const continuedTitle = layout.localizer.t('drawing.pdf.continued', { title: table.title });
+  const continuationHeader = stackBlocks([createHeading(continuedTitle, layout), headerRow]);
+  const rows = table.rows.map((row, index) => ({
+    ...createBodyRow(row, rowMarkers[index], columns, layout),
+    continuationHeader,
+    // Neither the first row, nor the last row, nor the footnotes stand alone on a page.
+    keepWithNext: index === 0 || index >= table.rows.length - 2,
+  }));
+  const footnotes = createParagraph(table.footnotes.join(' '), TEXT_STYLES.caption, layout, 4);
+  return [createHeading(table.title, layout), headerRow, ...rows, footnotes];
+}
