@@ -23,8 +23,9 @@ import { getUValue } from './uValue';
 import { isPassing } from './verdict';
 
 const STANDARD_RETARDER_SD_M = [0.5, 2, 5, 10, 20, 50, 100, 1500];
-const INSULATION_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, MAX_ADDED_INSULATION_MM);
+const OUTSIDE_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, MAX_ADDED_INSULATION_MM);
 const CALCIUM_SILICATE_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, 100);
+const LINING_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, 200);
 /** W/(m²·K). The second outside insulation fix reaches it. */
 const LOW_U_VALUE = 0.24;
 
@@ -114,18 +115,18 @@ function* searchOutsideInsulation(input: WallInput): Search<Fix[]> {
       thicknessRequiredMm: match.value,
     });
 
-  const minimum = yield* findFirstMatch(base, INSULATION_THICKNESSES_MM, propose);
+  const minimum = yield* findFirstMatch(base, OUTSIDE_THICKNESSES_MM, propose);
   if (!minimum) {
     return [];
   }
-  const lowUFromMm = INSULATION_THICKNESSES_MM.find(
+  const lowUFromMm = OUTSIDE_THICKNESSES_MM.find(
     thicknessMm =>
       getUValue(createBuildUp({ kind: base.kind, layers: propose(thicknessMm).layers })) <= LOW_U_VALUE,
   );
   const lowUThicknessesMm =
     lowUFromMm === undefined || lowUFromMm <= minimum.value
       ? []
-      : INSULATION_THICKNESSES_MM.filter(thicknessMm => thicknessMm >= lowUFromMm);
+      : OUTSIDE_THICKNESSES_MM.filter(thicknessMm => thicknessMm >= lowUFromMm);
   const lowU = yield* findFirstMatch(base, lowUThicknessesMm, propose);
   return [toFix(minimum, 'minimum'), ...(lowU ? [toFix(lowU, 'lowUValue')] : [])];
 }
@@ -139,7 +140,7 @@ function* searchInsideInsulation(input: WallInput): Search<Fix[]> {
   if (board) {
     return [createFix(input, board, { ...details, thicknessRequiredMm: board.value })];
   }
-  for (const thicknessMm of INSULATION_THICKNESSES_MM) {
+  for (const thicknessMm of LINING_THICKNESSES_MM) {
     const propose = (sdM: number): Proposal => proposeInsideLining(base, thicknessMm, sdM);
     const lining = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
     if (lining) {

@@ -5,7 +5,7 @@ import type { CondensationZone, NoteCode, WallLayer } from './types';
 /** Notes about a risk that the verdict does not cover. They are shown beside it. */
 export const CAUTION_NOTES: NoteCode[] = ['insideInsulation', 'sealedTimber'];
 
-/** More water than this can run off a surface that does not absorb it (EN ISO 13788). */
+/** More water than this can run off a surface that does not absorb it. */
 const RUN_OFF_GM2 = 200;
 
 function canRunOff(layers: WallLayer[], zone: CondensationZone): boolean {

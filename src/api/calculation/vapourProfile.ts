@@ -78,8 +78,9 @@ export type Hull = {
  */
 export function findHull(mesh: Mesh, limitsPa: number[], waterGm2: number[], candidateNodes: number[]): Hull {
   const { cumulativeSdM } = mesh;
-  const nodes = [candidateNodes[0]];
-  const gradients: number[] = [];
+  // Two stacks, allocated at full size; `top` is the index of the last vertex.
+  const nodes = candidateNodes.slice();
+  const gradients = new Array<number>(nodes.length);
   let top = 0;
   for (let index = 1; index < candidateNodes.length; index++) {
     const node = candidateNodes[index];
