@@ -1,4 +1,76 @@
 import type { editor as english } from '../en/editor';
 import type { Translation } from '../translation';
 
-export const editor: Translation<typeof english> = {};
+export const editor: Translation<typeof english> = {
+  name: {
+    label: 'Name',
+    rename: 'Umbenennen: {{name}}',
+    error: 'Geben Sie einen Namen mit 1 bis {{max}} Zeichen ein.',
+  },
+  locationChip: 'Ort: {{value}}',
+  roomChip: 'Raum: {{value}}',
+  ownClimate: 'eigenes Klima',
+  locationPrompt: {
+    title: 'Wo liegt dieses Bauteil?',
+    message: 'Das Urteil hängt vom Klima ab. Vorerst angenommen: {{location}}.',
+    choose: 'Ort wählen',
+    confirm: 'Stimmt so',
+  },
+  inside: 'Innen',
+  outside: 'Außen',
+  kind: 'Wand oder Dach',
+  addLayer: 'Schicht hinzufügen',
+  layerLimit:
+    'Ein Bauteil kann bis zu {{max}} Schichten haben. Löschen Sie eine, um eine weitere hinzuzufügen.',
+  empty: {
+    title: 'Noch keine Schichten',
+    message: 'Beginnen Sie auf der Raumseite und arbeiten Sie sich nach außen vor.',
+  },
+  layer: {
+    label: 'Schicht {{number}}: {{name}}',
+    menu: 'Optionen für Schicht {{number}}',
+    addedByFix: 'Aus Lösungsvorschlag',
+    notCounted: 'Nicht angerechnet',
+    wetFace: 'Hier entsteht Tauwasser',
+    wetFaceSpoken: 'An der Außenseite entsteht Tauwasser',
+    wetCore: 'Tauwasser in der Schicht',
+    moveInward: 'Nach innen verschieben',
+    moveOutward: 'Nach außen verschieben',
+    duplicate: 'Duplizieren',
+    moved: 'Jetzt Schicht {{number}} von {{total}}',
+    deleted: '„{{name}}“ gelöscht',
+  },
+  problem: {
+    noLayers: {
+      title: 'Schicht hinzufügen',
+      message: 'Das Urteil erscheint hier, während Sie aufbauen.',
+    },
+    ventilatedFirst: {
+      title: 'Noch nichts zu prüfen',
+      message: 'Nur Schichten raumseitig der Hinterlüftung zählen. Verschieben Sie sie nach außen.',
+    },
+    tooManyLayers: {
+      title: 'Zu viele Schichten',
+      message: 'Bis zu {{maxLayerCount}} Schichten lassen sich prüfen. Löschen Sie einige.',
+    },
+    tooManyFramedLayers: {
+      title: 'Zu viele Schichten mit Holzanteil',
+      message:
+        'Bis zu {{maxFramedLayerCount}} Schichten können Ständer oder Sparren haben. Schalten Sie sie in den übrigen aus.',
+    },
+  },
+  result: 'Ergebnis: {{value}}',
+  uValue: 'U-Wert',
+  menu: {
+    label: 'Bauteiloptionen',
+    variant: 'Als Variante duplizieren',
+    variantDescription: 'Eine Änderung ausprobieren und dieses Bauteil behalten',
+    compare: 'Vergleichen',
+    compareDescription: 'Neben Ihren anderen Bauteilen ansehen',
+    revert: 'Zurücksetzen',
+    revertDescription: 'Zurück zum Stand beim Öffnen',
+  },
+  variantSuffix: '(Variante)',
+  variantOpened: 'Original gespeichert. Sie bearbeiten jetzt die Variante.',
+  reverted: 'Auf den Stand beim Öffnen zurückgesetzt',
+};

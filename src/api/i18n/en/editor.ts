@@ -1,1 +1,71 @@
-export const editor = {} as const;
+export const editor = {
+  name: {
+    label: 'Name',
+    rename: 'Rename: {{name}}',
+    error: 'Enter a name of 1 to {{max}} characters.',
+  },
+  locationChip: 'Place: {{value}}',
+  roomChip: 'Room: {{value}}',
+  ownClimate: 'own climate',
+  locationPrompt: {
+    title: 'Where is this wall?',
+    message: 'The verdict depends on the climate. For now it assumes: {{location}}.',
+    choose: 'Choose place',
+    confirm: 'That’s right',
+  },
+  inside: 'Inside',
+  outside: 'Outside',
+  kind: 'Wall or roof',
+  addLayer: 'Add a layer',
+  layerLimit: 'A wall can have up to {{max}} layers. Delete one to add another.',
+  empty: {
+    title: 'No layers yet',
+    message: 'Start on the room side and work outwards.',
+  },
+  layer: {
+    label: 'Layer {{number}}: {{name}}',
+    menu: 'Options for layer {{number}}',
+    addedByFix: 'Added by fix',
+    notCounted: 'Not counted',
+    wetFace: 'Water collects here',
+    wetFaceSpoken: 'Water collects on its outer face',
+    wetCore: 'Water collects inside',
+    moveInward: 'Move inwards',
+    moveOutward: 'Move outwards',
+    duplicate: 'Duplicate',
+    moved: 'Now layer {{number}} of {{total}}',
+    deleted: 'Deleted “{{name}}”',
+  },
+  problem: {
+    noLayers: {
+      title: 'Add a layer',
+      message: 'The verdict appears here as you build.',
+    },
+    ventilatedFirst: {
+      title: 'Nothing to check yet',
+      message: 'Only layers on the room side of a ventilated gap count. Move the gap outwards.',
+    },
+    tooManyLayers: {
+      title: 'Too many layers',
+      message: 'Up to {{maxLayerCount}} layers can be checked. Delete some.',
+    },
+    tooManyFramedLayers: {
+      title: 'Too many layers with studs',
+      message: 'Up to {{maxFramedLayerCount}} layers can have studs or rafters. Turn them off in the others.',
+    },
+  },
+  result: 'Result: {{value}}',
+  uValue: 'U-value',
+  menu: {
+    label: 'Wall options',
+    variant: 'Duplicate as variant',
+    variantDescription: 'Try a change and keep this wall as it is',
+    compare: 'Compare',
+    compareDescription: 'See it beside your other walls',
+    revert: 'Revert',
+    revertDescription: 'Go back to the wall as you opened it',
+  },
+  variantSuffix: '(variant)',
+  variantOpened: 'Original saved. You are now editing the variant.',
+  reverted: 'Back to the wall as you opened it',
+} as const;

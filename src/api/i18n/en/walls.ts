@@ -1,1 +1,46 @@
-export const walls = {} as const;
+export const walls = {
+  title: 'Walls',
+  newWall: 'New wall',
+  settings: 'Settings',
+  compareWalls: 'Compare walls',
+  search: 'Search by name or place',
+  loading: 'Loading more walls',
+  searching: 'Searching older walls',
+  loadError: 'Your older walls could not be loaded. They are still stored.',
+  noLayers: 'No layers yet',
+  noVerdict: 'Check the layers',
+  empty: {
+    title: 'No walls yet',
+    message: 'Find out if a wall or roof will collect water or grow mould, before you close it up.',
+    privacy: 'Works offline. Your walls stay on this device.',
+  },
+  noMatch: {
+    title: 'No matching walls',
+    message: 'No name or place contains “{{query}}”. Try fewer letters.',
+  },
+  unreadable: {
+    title: 'Nothing was deleted',
+    walls_one: '{{count}} wall could not be read and is not listed.',
+    walls_other: '{{count}} walls could not be read and are not listed.',
+    materials_one: '{{count}} of your materials could not be read.',
+    materials_other: '{{count}} of your materials could not be read.',
+    settings: 'Some settings could not be read, so their defaults apply.',
+  },
+  menu: 'Options for {{name}}',
+  duplicate: 'Duplicate',
+  compare: 'Compare',
+  export: 'Export this wall',
+  copySuffix: '(copy)',
+  duplicated: 'Added “{{name}}”',
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message: 'The wall and its layers are removed from this device. This cannot be undone.',
+    confirm: 'Delete wall',
+    done: 'Deleted “{{name}}”',
+    error: 'The wall could not be deleted. Try again.',
+  },
+  templates: {
+    intro: 'Start with the closest match. You can change every layer.',
+    blankWallName: 'My wall',
+  },
+} as const;

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SEPARATOR } from '../../api/report/formatFigures';
+import { selectEditedWall } from '../../api/store/editor';
+import { getLocationLabel } from '../../api/wall/location';
+import { Chip } from '../common/Chip';
+import { layoutStyles } from '../common/layoutStyles';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
+
+/** The open wall's location and room, each leading to its screen. */
+export function ConditionChips(): ReactElement {
+  const navigation = useNavigation();
+  const localizer = useLocalizer();
+  const location = useAppSelector(state => selectEditedWall(state).location);
+  const hasOwnClimate = useAppSelector(state => selectEditedWall(state).climateOverride !== undefined);
+  const room = useAppSelector(state => selectEditedWall(state).room);
+  const { t, formatQuantity } = localizer;
+
+  const locationParts = [
+    getLocationLabel(location, localizer),
+    hasOwnClimate ? t('editor.ownClimate') : formatQuantity('elevation', location.elevationM),
+  ];
+  const roomParts = [t(`catalog.room.${room.typeId}`), formatQuantity('temperature', room.tempC)];
+
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <Chip
+        icon={MapPin}
+        label={locationParts.join(SEPARATOR)}
+        accessibilityLabel={t('editor.locationChip', { value: locationParts.join(', ') })}
+        onPress={() => navigation.navigate('Climate')}
+      />
+      <Chip
+        icon={House}
+        label={roomParts.join(SEPARATOR)}
+        accessibilityLabel={t('editor.roomChip', { value: roomParts.join(', ') })}
+        onPress={() => navigation.navigate('Room')}
+      />
+    </View>
+  );
+}

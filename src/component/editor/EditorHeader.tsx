@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import {
+  revertEdits,
+  saveEditedWall,
+  selectCanRevert,
+  selectCanUndo,
+  selectEditedWall,
+  undoEdit,
+} from '../../api/store/editor';
+import { openVariant } from '../../api/store/variants';
+import { createCopyName } from '../../api/wall/createWall';
+import { Header } from '../common/Header';
+import { IconButton } from '../common/IconButton';
+import { useShowToast } from '../common/Toast';
+import { useLocalizer } from '../common/useLocalizer';
+import { useShortcut } from '../common/useShortcut';
+import { useShowDialog } from '../common/useShowDialog';
+import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { useUndoToast } from './useUndoToast';
+import { WallNameField } from './WallNameField';
+
+export function EditorHeader(): ReactElement {
+  const { t } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const canUndo = useAppSelector(selectCanUndo);
+  const undo = (): void => dispatch(undoEdit());
+  useShortcut('undo', undo);
+
+  return (
+    <Header
+      title={<WallNameField />}
+      actions={
+        <>
+          <IconButton label={t('common.undo')} icon={Undo2} isDisabled={!canUndo} onPress={undo} />
+          <WallMenuButton />
+        </>
+      }
+    />
+  );
+}
+
+function WallMenuButton(): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const showDialog = useShowDialog();
+  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
+  const wallId = useAppSelector(state => selectEditedWall(state).id);
+  const name = useAppSelector(state => selectEditedWall(state).name);
+  const canRevert = useAppSelector(selectCanRevert);
+
+  async function duplicateAsVariant(): Promise<void> {
+    if (await dispatch(openVariant(createCopyName(name, t('editor.variantSuffix'))))) {
+      showToast({ message: t('editor.variantOpened') });
+    }
+  }
+
+  function compareWall(): void {
+    // The picker lists saved walls only.
+    dispatch(saveEditedWall());
+    navigation.navigate('ComparePicker', { selectedWallIds: [wallId] });
+  }
+
+  function revertWall(): void {
+    dispatch(revertEdits());
+    showUndoToast(t('editor.reverted'));
+  }
+
+  function showMenu(): void {
+    showDialog({
+      title: name,
+      menuItems: [
+        {
+          label: t('editor.menu.variant'),
+          description: t('editor.menu.variantDescription'),
+          icon: CopyPlus,
+          onPress: duplicateAsVariant,
+        },
+        {
+          label: t('editor.menu.compare'),
+          description: t('editor.menu.compareDescription'),
+          icon: Columns2,
+          onPress: compareWall,
+        },
+        {
+          label: t('editor.menu.revert'),
+          description: t('editor.menu.revertDescription'),
+          icon: RotateCcw,
+          isDisabled: !canRevert,
+          onPress: revertWall,
+        },
+      ],
+    });
+  }
+
+  return <IconButton label={t('editor.menu.label')} icon={Ellipsis} onPress={showMenu} />;
+}

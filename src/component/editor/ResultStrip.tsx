@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Layers from 'lucide-react-native/icons/layers';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  type BuildUpProblem,
+  getBuildUpProblem,
+  MAX_FRAMED_LAYER_COUNT,
+  MAX_LAYER_COUNT,
+  type Result,
+} from '../../api/calculation';
+import { describeSummary } from '../../api/report';
+import { selectAssessment, selectEditedWall } from '../../api/store/editor';
+import { selectCatalog } from '../../api/store/materials';
+import { resolveWall } from '../../api/wall/resolveWall';
+import { Footer } from '../common/Footer';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
+import { VerdictBadge } from '../common/VerdictBadge';
+import { spacing } from '../theme';
+
+/** The strip is fixed, so at 200 % it would leave a small phone no room for the layers. */
+const MAX_STRIP_FONT_SCALE = 1.3;
+
+/** The open wall's live verdict, or the reason why it has none. */
+export function ResultStrip(): ReactElement {
+  const assessment = useAppSelector(selectAssessment);
+  const problem = useAppSelector(state =>
+    getBuildUpProblem(resolveWall(selectEditedWall(state), selectCatalog(state)).layers),
+  );
+  return (
+    <Footer>
+      {assessment && <ResultSummary result={assessment.result} />}
+      {problem && <ProblemMessage problem={problem} />}
+    </Footer>
+  );
+}
+
+function ResultSummary({ result }: { result: Result }): ReactElement {
+  const navigation = useNavigation();
+  const localizer = useLocalizer();
+  const { t, formatQuantity, formatValue, getUnit } = localizer;
+  const summary = describeSummary(result, localizer);
+  const spokenParts = [
+    t(`verdict.name.${result.verdict}`),
+    summary,
+    `${t('editor.uValue')} ${formatQuantity('uValue', result.uValue)}`,
+  ];
+  return (
+    <Touchable
+      label={t('editor.result', { value: spokenParts.join(', ') })}
+      onPress={() => navigation.navigate('Result')}
+      style={styles.strip}
+    >
+      <View style={styles.verdict}>
+        <VerdictBadge verdict={result.verdict} />
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          {summary}
+        </Text>
+      </View>
+      <View style={styles.uValue}>
+        <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          {formatValue('uValue', result.uValue)}
+        </Text>
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          {`U, ${getUnit('uValue')}`}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={24} />
+    </Touchable>
+  );
+}
+
+function ProblemMessage({ problem }: { problem: BuildUpProblem }): ReactElement {
+  const { t } = useLocalizer();
+  const limits = { maxLayerCount: MAX_LAYER_COUNT, maxFramedLayerCount: MAX_FRAMED_LAYER_COUNT };
+  return (
+    <View accessible role="status" style={[styles.strip, styles.problem]}>
+      {problem === 'noLayers' ? (
+        <Icon icon={Layers} color="secondaryText" size={24} />
+      ) : (
+        <Icon icon={TriangleAlert} color="acceptable" size={24} />
+      )}
+      <View style={layoutStyles.fill}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          {t(`editor.problem.${problem}.title`)}
+        </Text>
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          {t(`editor.problem.${problem}.message`, limits)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
+  problem: { gap: spacing.md },
+  verdict: { flex: 1, gap: 6 },
+  uValue: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,98 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createId } from '../../api/createId';
+import { nameSchema } from '../../api/storage/fieldSchemas';
+import { editWall, selectEditedWall } from '../../api/store/editor';
+import { MAX_NAME_LENGTH } from '../../api/wall/limits';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { TextField } from '../common/TextField';
+import { Touchable } from '../common/Touchable';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { MIN_TOUCH_SIZE, spacing } from '../theme';
+
+type Draft = {
+  text: string;
+  isValid: boolean;
+  undoKey: string;
+  initialName: string;
+  /** The name that `text` produced. Any other name came from outside, such as an undo, and ends the edit. */
+  expectedName: string;
+};
+
+/** The header's title. Valid text renames the wall at each keystroke; invalid text restores the old name. */
+export function WallNameField(): ReactElement {
+  const { t } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const name = useAppSelector(state => selectEditedWall(state).name);
+  const [draft, setDraft] = useState<Draft | null>(null);
+
+  if (draft && draft.expectedName !== name) {
+    setDraft(null);
+  }
+
+  if (!draft) {
+    return (
+      <View style={styles.titleRow}>
+        <View style={styles.spacer} />
+        <Touchable
+          label={t('editor.name.rename', { name })}
+          onPress={() =>
+            setDraft({
+              text: name,
+              isValid: true,
+              undoKey: createId(),
+              initialName: name,
+              expectedName: name,
+            })
+          }
+          style={styles.title}
+        >
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Icon icon={Pencil} color="secondaryText" size={14} />
+        </Touchable>
+      </View>
+    );
+  }
+
+  const changeText = (text: string): void => {
+    const parsed = nameSchema.safeParse(text.trim());
+    const expectedName = parsed.data ?? draft.initialName;
+    setDraft({ ...draft, text, isValid: parsed.success, expectedName });
+    dispatch(editWall({ name: expectedName }, draft.undoKey));
+  };
+
+  const finishEditing = (): void => {
+    // Text that is too long stays, with its error, so that it can be shortened.
+    if (draft.isValid || draft.text.trim() === '') {
+      setDraft(null);
+    }
+  };
+
+  return (
+    <TextField
+      label={t('editor.name.label')}
+      isLabelHidden
+      autoFocus
+      selectTextOnFocus
+      value={draft.text}
+      onChangeText={changeText}
+      onBlur={finishEditing}
+      error={draft.isValid ? undefined : t('editor.name.error', { max: MAX_NAME_LENGTH })}
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', justifyContent: 'center' },
+  /** Centres the title between one button and two, and gives way first to a long name. */
+  spacer: { width: MIN_TOUCH_SIZE, flexShrink: 10000 },
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  name: { flexShrink: 1, textAlign: 'center', fontSize: 17 },
+  field: { margin: spacing.xs },
+});
