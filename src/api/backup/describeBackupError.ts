@@ -1,7 +1,13 @@
 import type { backup } from '../i18n/en/backup';
 import type { Localizer } from '../i18n/types';
 import type { Quantity } from '../units/types';
-import type { BackupError, BackupProblem, RecordReference, ValuePath } from './errors';
+import {
+  BackupError,
+  type BackupProblem,
+  type DeviceFailure,
+  type RecordReference,
+  type ValuePath,
+} from './errors';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES, MAX_BACKUP_WALL_COUNT } from './format';
 
 type Field = { label: keyof typeof backup.error.field; quantity?: Quantity };
@@ -107,4 +113,14 @@ export function describeBackupError({ problem }: BackupError, localizer: Localiz
         wallCount: formatValue('count', MAX_BACKUP_WALL_COUNT),
       });
   }
+}
+
+/** Describes anything thrown. An error that is no `BackupError` is attributed to `defaultCause`. */
+export function describeBackupFailure(
+  error: unknown,
+  defaultCause: DeviceFailure,
+  localizer: Localizer,
+): string {
+  const backupError = error instanceof BackupError ? error : new BackupError({ cause: defaultCause }, error);
+  return describeBackupError(backupError, localizer);
 }

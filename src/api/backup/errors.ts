@@ -4,10 +4,14 @@ export type RecordReference = { kind: 'wall' | 'material'; index: number; name: 
 /** The keys and array indices that lead from a record to one of its values. */
 export type ValuePath = readonly PropertyKey[];
 
+/** The step at which the device failed. */
+export type DeviceFailure = 'readFailed' | 'shareFailed' | 'databaseReadFailed' | 'databaseWriteFailed';
+
 export type BackupProblem =
   | {
       cause:
-        | 'readFailed'
+        | DeviceFailure
+        | 'unwrittenEdits'
         | 'empty'
         | 'truncated'
         | 'foreign'

@@ -1,1 +1,15 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  deviceLanguage: 'Same as the device',
+  units: 'Units',
+  unitSystem: { metric: 'Metric', us: 'US units' },
+  data: 'Your data',
+  materials: 'My materials',
+  writeError: {
+    title: 'This setting is not saved',
+    message: 'It applies until Dewline is closed. Free some storage space, then try again.',
+  },
+  readError:
+    'A setting could not be read at the start and went back to its default. Your walls are not affected.',
+} as const;

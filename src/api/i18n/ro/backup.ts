@@ -2,7 +2,66 @@ import type { backup as english } from '../en/backup';
 import type { RomanianTranslation } from '../translation';
 
 export const backup: RomanianTranslation<typeof english> = {
+  title: 'Copie de rezervă',
+  lastBackup: 'Ultima copie: {{date}}',
+  noBackup: 'Nicio copie încă',
+  noCloud:
+    'Elementele se află doar pe acest dispozitiv. Nu există nicio copie în cloud, deci păstrați o copie de rezervă în altă parte.',
+  wallCount_one: '{{number}} element',
+  wallCount_few: '{{number}} elemente',
+  wallCount_other: '{{number}} de elemente',
+  materialCount_one: '{{number}} material propriu',
+  materialCount_few: '{{number}} materiale proprii',
+  materialCount_other: '{{number}} de materiale proprii',
+  export: {
+    all: 'Exportă totul',
+    allTitle: 'Exportați {{records}}?',
+    allCoordinates:
+      'Fișierul conține coordonatele exacte ale elementelor. Păstrați-l acolo unde îl pot deschide doar persoane de încredere.',
+    unreadable_one: '{{number}} înregistrare nu poate fi citită și lipsește din fișier.',
+    unreadable_few: '{{number}} înregistrări nu pot fi citite și lipsesc din fișier.',
+    unreadable_other: '{{number}} de înregistrări nu pot fi citite și lipsesc din fișier.',
+    wallTitle: 'Exportați „{{name}}”?',
+    wallCoordinates:
+      'Fișierul conține coordonatele exacte ale elementului, straturile lui și materialele proprii folosite. Oricine îl primește poate vedea unde se află elementul.',
+    wallHint: 'Un singur element se exportă din meniul său din listă.',
+    confirm: 'Exportă fișierul',
+    emptyTitle: 'Încă nu este nimic de exportat',
+    emptyMessage: 'Creați mai întâi un element sau un material propriu.',
+    done: 'Copia de rezervă a fost exportată',
+    dateNotSaved: 'Copia de rezervă a fost exportată, dar data ei nu a putut fi salvată.',
+    failed: 'Nu s-a exportat nimic',
+  },
+  import: {
+    title: 'Import',
+    intro:
+      'Adăugați elemente dintr-o copie de rezervă sau de la un coleg. Vedeți mai întâi ce se adaugă și nimic nu este suprascris.',
+    choose: 'Alege un fișier',
+    checking: 'Se verifică fișierul',
+    action: { add: 'Noi', copy: 'Ca o copie', skip: 'Omise' },
+    explanation: {
+      add: 'Încă nu sunt pe acest dispozitiv.',
+      copy: 'Acestea diferă de versiunea de pe acest dispozitiv. Le păstrați pe amândouă.',
+      skip: 'Sunt deja pe acest dispozitiv, neschimbate.',
+    },
+    ownMaterial: 'Material propriu',
+    confirm: 'Adaugă {{records}}',
+    adding: 'Se adaugă…',
+    nothingNew: 'Tot ce conține acest fișier se află deja pe dispozitiv.',
+    noRecords: 'Acest fișier nu conține elemente sau materiale.',
+    done: 'Ați adăugat {{records}}',
+    doneNotListed: 'Ați adăugat {{records}}. Reporniți Dewline pentru a actualiza lista.',
+    failed: 'Nu s-a importat nimic',
+  },
   error: {
+    unwrittenEdits:
+      'Ultimele modificări nu sunt încă salvate. Eliberați spațiu de stocare, apoi încercați din nou.',
+    databaseReadFailed:
+      'Elementele de pe acest dispozitiv nu au putut fi citite. Reporniți Dewline și încercați din nou.',
+    databaseWriteFailed:
+      'Importul nu a putut fi salvat. Eliberați spațiu de stocare, apoi încercați din nou.',
+    shareFailed:
+      'Fișierul nu a putut fi creat sau trimis. Verificați spațiul de stocare liber și încercați din nou.',
     readFailed: 'Fișierul nu a putut fi citit. Salvați-l pe acest dispozitiv și încercați din nou.',
     empty: 'Fișierul este gol. Copiați-l sau exportați-l din nou.',
     truncated: 'Fișierul este incomplet sau deteriorat. Copiați-l sau exportați-l din nou.',

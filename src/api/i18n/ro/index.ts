@@ -1,3 +1,4 @@
+export { about } from './about';
 export { backup } from './backup';
 export { catalog } from './catalog';
 export { climate } from './climate';
@@ -7,6 +8,7 @@ export { drawing } from './drawing';
 export { editor } from './editor';
 export { layer } from './layer';
 export { materials } from './materials';
+export { pdf } from './pdf';
 export { report } from './report';
 export { result } from './result';
 export { room } from './room';

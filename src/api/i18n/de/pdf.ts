@@ -1,0 +1,34 @@
+import type { pdf as english } from '../en/pdf';
+import type { Translation } from '../translation';
+
+export const pdf: Translation<typeof english> = {
+  title: 'PDF-Bericht',
+  details: 'Auf der ersten Seite (optional)',
+  field: { project: 'Projekt', client: 'Auftraggeber', author: 'Erstellt von' },
+  authorHint: 'Wird für den nächsten Bericht gespeichert.',
+  contents: 'Inhalt',
+  wallContents:
+    'Bewertung und Begründung, Zeichnung, Tauwasserdiagramm, Schichten, Klima und Raum, Monatstabelle, Lösungsvorschläge, Hinweise, Verfahren und Unterschriftszeile.',
+  comparisonContents:
+    'Bestand und Planung nebeneinander; je Bauteil Bewertung, Zeichnung, Tauwasserdiagramm, Schichten, Klima und Raum; Verfahren und Unterschriftszeile.',
+  paper: { metric: 'Format A4, metrische Einheiten', us: 'Format Letter, US-Einheiten' },
+  paperHint: 'Sprache, Einheiten und Format folgen den Einstellungen.',
+  share: 'PDF exportieren',
+  creating: 'PDF wird erstellt …',
+  failed: {
+    title: 'Das PDF konnte nicht exportiert werden',
+    message:
+      'Ihre Eingaben bleiben erhalten. Prüfen Sie den freien Speicherplatz und versuchen Sie es erneut.',
+  },
+  unassessable: {
+    title: 'Noch kein Ergebnis für einen Bericht',
+    message: 'Gehen Sie zurück und vervollständigen Sie zuerst die Schichten.',
+  },
+  discard: {
+    title: 'Eingaben verwerfen?',
+    message: 'Sie stehen noch in keinem PDF.',
+    confirm: 'Verwerfen',
+    keep: 'Weiter bearbeiten',
+  },
+  authorNotSaved: 'Der Name unter „Erstellt von“ konnte nicht gespeichert werden.',
+};
