@@ -2,7 +2,7 @@ import type { Fix, WallLayer } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { formatSd } from './describeLayerFigures';
-import { formatInlineName } from './describePosition';
+import { formatInlineName, formatLayerName, listLayerNames } from './describePosition';
 import type { FixDescription } from './types';
 
 /** The classes of the US building codes, with their highest permeance in perms. */
@@ -45,11 +45,14 @@ function describeTitle(fix: Fix, catalog: MaterialCatalog, localizer: Localizer)
 function describeInsertion(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): string {
   const { t } = localizer;
   const proposedFlags = fix.layers.map(isProposed);
-  const names = fix.layers.map(layer => formatInlineName(layer.materialId, catalog, localizer));
-  const inner: string | undefined = names[proposedFlags.indexOf(true) - 1];
-  const outer: string | undefined = names[proposedFlags.lastIndexOf(true) + 1];
+  const names = listLayerNames(fix.layers, catalog, localizer);
+  const [inner, outer] = [proposedFlags.indexOf(true) - 1, proposedFlags.lastIndexOf(true) + 1].map(index =>
+    index in names ? formatLayerName(names, index, localizer) : undefined,
+  );
   if (inner === undefined) {
-    return t('verdict.fix.position.roomSide', { outer });
+    return outer === undefined
+      ? t('verdict.fix.position.alone')
+      : t('verdict.fix.position.roomSide', { outer });
   }
   if (outer === undefined) {
     return t('verdict.fix.position.outerSide', { inner });

@@ -17,37 +17,46 @@ export function formatInlineName(materialId: string, catalog: MaterialCatalog, l
   return localizer.t('verdict.quoted', { name });
 }
 
-/** "between the mineral wool and the lime plaster" or "inside the aerated concrete". */
-export function describePosition(
-  { innerLayerIndex, outerLayerIndex }: LayerPosition,
+export function listLayerNames(
   layers: WallLayer[],
   catalog: MaterialCatalog,
   localizer: Localizer,
+): string[] {
+  return layers.map(layer => formatInlineName(layer.materialId, catalog, localizer));
+}
+
+/** Adds the layer's number where another layer has the same name. */
+export function formatLayerName(names: string[], layerIndex: number, { t }: Localizer): string {
+  const name = names[layerIndex];
+  const isUnique = names.indexOf(name) === names.lastIndexOf(name);
+  return isUnique ? name : t('verdict.numbered', { name, number: layerIndex + 1 });
+}
+
+/** "between the mineral wool and the lime plaster" or "inside the aerated concrete". */
+export function describePosition(
+  { innerLayerIndex, outerLayerIndex }: LayerPosition,
+  names: string[],
+  localizer: Localizer,
 ): TextSegment[] {
   const { t } = localizer;
-  const names = layers.map(layer => formatInlineName(layer.materialId, catalog, localizer));
   const inner = names[innerLayerIndex];
   const outer = names[outerLayerIndex];
   if (inner !== outer) {
     return fillTemplate(t('verdict.position.between'), { inner: emphasise(inner), outer: emphasise(outer) });
   }
-  const isNameUnique = names.indexOf(inner) === names.lastIndexOf(inner);
-  return fillTemplate(t(isNameUnique ? 'verdict.position.inside' : 'verdict.position.insideNumbered'), {
-    layer: emphasise(inner),
-    number: localizer.formatValue('count', innerLayerIndex + 1),
-  });
+  const layer = emphasise(formatLayerName(names, innerLayerIndex, localizer));
+  return fillTemplate(t('verdict.position.inside'), { layer });
 }
 
 /** Names up to two positions, the wettest first. Zones with the same description count as one. */
 export function describeWetPositions(
   zones: CondensationZone[],
-  layers: WallLayer[],
-  catalog: MaterialCatalog,
+  names: string[],
   localizer: Localizer,
 ): TextSegment[] {
   const groups = new Map<string, { segments: TextSegment[]; waterGm2: number }>();
   for (const zone of zones) {
-    const segments = describePosition(zone, layers, catalog, localizer);
+    const segments = describePosition(zone, names, localizer);
     const key = getPlainText(segments);
     groups.set(key, { segments, waterGm2: (groups.get(key)?.waterGm2 ?? 0) + zone.maxAccumGm2 });
   }

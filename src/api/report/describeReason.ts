@@ -5,7 +5,7 @@ import type { Assessment } from '../wall/assessment';
 import { formatCoordinates } from '../wall/location';
 import type { Wall, WallLocation } from '../wall/types';
 import { describeDampRoom, describeSummerMould, describeSurfaceMould } from './describeMould';
-import { describePosition } from './describePosition';
+import { describePosition, listLayerNames } from './describePosition';
 import { describeWater } from './describeWater';
 import { fillTemplate, joinSentences } from './segments';
 
@@ -28,6 +28,7 @@ function describeLocationLead(location: WallLocation, localizer: Localizer): str
 function listFindings(assessment: Assessment, catalog: MaterialCatalog, localizer: Localizer): Finding[] {
   const { input, result } = assessment;
   const { dampRoom, summerMould } = result;
+  const layerNames = listLayerNames(input.layers, catalog, localizer);
   const findings: Finding[] = [];
   if (dampRoom) {
     findings.push(lead => [describeDampRoom(lead, dampRoom, localizer)]);
@@ -35,11 +36,11 @@ function listFindings(assessment: Assessment, catalog: MaterialCatalog, localize
     findings.push(lead => [describeSurfaceMould(lead, result, localizer)]);
   }
   if (summerMould) {
-    const position = describePosition(summerMould, input.layers, catalog, localizer);
+    const position = describePosition(summerMould, layerNames, localizer);
     findings.push(lead => [describeSummerMould(lead, summerMould, position, localizer)]);
   }
   if (result.condensationInterfaces.length > 0) {
-    findings.push(lead => describeWater(lead, assessment, catalog, localizer));
+    findings.push(lead => describeWater(lead, result, layerNames, localizer));
   }
   if (findings.length === 0) {
     findings.push(lead => [fillTemplate(localizer.t(`verdict.reason.safe.${input.kind}`), { lead })]);

@@ -1,8 +1,6 @@
 import type { Result } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
-import type { MaterialCatalog } from '../material/types';
 import { isWaterTrace } from '../units/createQuantityFormatter';
-import type { Assessment } from '../wall/assessment';
 import { describeWetPositions } from './describePosition';
 import { formatPeakWater, getWaterDecimals, isOverWaterLimit } from './formatFigures';
 import { addMonths, formatMonthRuns } from './formatMonthRuns';
@@ -67,14 +65,14 @@ function describeAccumulation(result: Result, localizer: Localizer): TextSegment
 /** The sentences on where, when and how much water condenses, and whether it dries. */
 export function describeWater(
   lead: string,
-  { input, result }: Assessment,
-  catalog: MaterialCatalog,
+  result: Result,
+  layerNames: string[],
   localizer: Localizer,
 ): TextSegment[][] {
   const condensingMonths = result.months.filter(month => month.condensateGm2 > 0).map(({ month }) => month);
   const condensation = fillTemplate(localizer.t('verdict.reason.water'), {
     lead,
-    position: describeWetPositions(result.condensationZones, input.layers, catalog, localizer),
+    position: describeWetPositions(result.condensationZones, layerNames, localizer),
     months: formatMonthRuns(condensingMonths, localizer),
     amount: describeAmount(result, localizer),
   });

@@ -2,6 +2,7 @@ import type { Result, WallLayer } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import { isWaterTrace, TRACE_WATER_GM2 } from '../units/createQuantityFormatter';
 import { NO_BREAK_SPACE } from '../units/formatNumber';
+import { UNITS } from '../units/quantities';
 import type { Quantity } from '../units/types';
 
 export const EMPTY_CELL = '–';
@@ -14,13 +15,12 @@ export function getDistinctDecimals(
   quantity: Quantity,
   value: number,
   limit: number,
-  { formatValue }: Localizer,
+  { formatValue, unitSystem }: Localizer,
 ): number | undefined {
   if (formatValue(quantity, value) !== formatValue(quantity, limit)) {
     return undefined;
   }
-  const usualDecimals = quantity === 'factor' ? 2 : 0;
-  let decimals = usualDecimals + 1;
+  let decimals = UNITS[quantity][unitSystem].decimals + 1;
   while (
     decimals < MAX_DISTINCT_DECIMALS &&
     formatValue(quantity, value, decimals) === formatValue(quantity, limit, decimals)

@@ -49,7 +49,7 @@ export const UNITS: Record<Quantity, Record<UnitSystem, Unit>> = {
     metric: createUnit('mm', 1, { significantDigits: 3 }),
     us: createUnit('in', 2, {
       ...createLinearConversion(MM_PER_INCH),
-      significantDigits: 3,
+      significantDigits: 2,
       aliases: ['"', 'inch', 'inches', 'Zoll', 'țoli'],
     }),
   },

@@ -17,7 +17,7 @@ const MONTH_PATTERNS = [
 ];
 
 /** A comma that cannot be a decimal comma: before a space, or in one word with a letter or second separator. */
-const DELIMITING_COMMA = /\d, |[a-z%"],|\.\d+,|,-?\d+[.,]/i;
+const DELIMITING_COMMA = /\d, |[a-z%"], ?[-\d"]|\.\d+,|,-?\d+[.,]/i;
 const UNQUOTED_COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 /** Spaces, except those inside "20 °C", "61 %" and "− 3". */
 const DELIMITING_SPACE = /(?<!(?:^|\s)[−–-])\s+(?![°º%\s])/;

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const verdict: Translation<typeof english> = {
   name: { Safe: 'Unbedenklich', Acceptable: 'Vertretbar', AtRisk: 'Gefährdet' },
   quoted: '„{{name}}“',
+  numbered: '{{name}} (Nr. {{number}})',
   lead: {
     city: 'In {{name}}',
     nearCity: 'In der Nähe von {{name}}',
@@ -18,7 +19,6 @@ export const verdict: Translation<typeof english> = {
   position: {
     between: 'zwischen {{inner}} und {{outer}}',
     inside: 'in der Schicht {{layer}}',
-    insideNumbered: 'in der Schicht {{layer}} (Nr. {{number}})',
     two: '{{first}} sowie {{second}}',
     several: 'an mehreren Stellen, vor allem {{position}},',
   },
@@ -31,7 +31,7 @@ export const verdict: Translation<typeof english> = {
     amount: {
       peak: 'bis zu {{water}}',
       firstYear: 'im ersten Jahr bis zu {{water}}',
-      trace: 'jedoch {{water}}',
+      trace: 'insgesamt {{water}}',
     },
     driesOut: 'Es trocknet bis {{month}} aus',
     staysDamp: 'Es trocknet nie ganz aus, reichert sich aber nicht an',
@@ -52,7 +52,7 @@ export const verdict: Translation<typeof english> = {
     innerSurface: 'Innenoberfläche',
     surfacePasses: 'Die Innenoberfläche bleibt warm genug, um Schimmel zu vermeiden.',
     roomTooDamp:
-      '{{lead}} ist die Raumluft für jeden Aufbau zu feucht oder zu kalt. Im {{month}} erreicht sie {{humidity}} Luftfeuchte bei {{temperature}} und liegt damit {{excess}} den {{threshold}}, ab denen Schimmel wachsen kann. Der Raum braucht zuerst trockenere Luft.',
+      '{{lead}} ist die Raumluft für jeden Aufbau zu feucht oder zu kalt. Im {{month}} erreicht sie {{humidity}} Luftfeuchte bei {{temperature}} und liegt damit {{excess}} den {{threshold}}, ab denen Schimmel wachsen kann. Der Raum braucht zuerst trockenere oder wärmere Luft.',
     excess_one: '{{points}} Prozentpunkt über',
     excess_other: '{{points}} Prozentpunkte über',
     noExcess: 'genau bei',
@@ -61,7 +61,7 @@ export const verdict: Translation<typeof english> = {
     ownClimate: 'Grundlage sind Ihre eigenen Klimawerte.',
   },
   summary: {
-    safe: 'Kein Tauwasser, kein Schimmel',
+    safe: 'Kein Tauwasser oder Schimmel ermittelt',
     water: 'Bis zu {{water}} Tauwasser',
     trace: 'Tauwasser: {{water}}',
     sealedTimber: 'Tauwasser an eingeschlossenem Holz',
@@ -81,6 +81,7 @@ export const verdict: Translation<typeof english> = {
     },
     retarderClass: '{{permeance}} (US-Klasse {{retarderClass}})',
     position: {
+      alone: 'Anstelle der bisherigen Schichten',
       behind: 'Hinter der Schicht {{inner}}',
       between: 'Zwischen {{inner}} und {{outer}}',
       roomSide: 'Raumseitig auf der Schicht {{outer}}',

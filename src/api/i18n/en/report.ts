@@ -77,7 +77,7 @@ export const report = {
     humidityClasses:
       'Indoor humidity follows the class lines of the 2001 edition with its factor of 1.1, unless it was measured.',
     limits: 'The limits on the amount of water are Dewline’s own.',
-    disclaimer: 'This is a simplified calculation for orientation and no formal proof under building law.',
+    disclaimer: 'This is a simplified calculation for guidance, not a formal proof under building law.',
   },
   comparison: {
     title: 'Comparison',

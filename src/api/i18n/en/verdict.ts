@@ -1,6 +1,7 @@
 export const verdict = {
   name: { Safe: 'Safe', Acceptable: 'Acceptable', AtRisk: 'At risk' },
   quoted: '“{{name}}”',
+  numbered: '{{name}} (layer {{number}})',
   lead: {
     city: 'In {{name}}',
     nearCity: 'Near {{name}}',
@@ -15,7 +16,6 @@ export const verdict = {
   position: {
     between: 'between the {{inner}} and the {{outer}}',
     inside: 'inside the {{layer}}',
-    insideNumbered: 'inside the {{layer}} (layer {{number}})',
     two: '{{first}} as well as {{second}}',
     several: 'in several places, mostly {{position}},',
   },
@@ -28,7 +28,7 @@ export const verdict = {
     amount: {
       peak: 'up to {{water}}',
       firstYear: 'up to {{water}} in the first year',
-      trace: 'but {{water}}',
+      trace: '{{water}} in all',
     },
     driesOut: 'It dries out by {{month}}',
     staysDamp: 'It never dries completely, though it does not build up',
@@ -48,7 +48,7 @@ export const verdict = {
     innerSurface: 'inner surface',
     surfacePasses: 'The inner surface stays warm enough to avoid mould.',
     roomTooDamp:
-      '{{lead}}, the room’s air is too damp or too cold for any build-up. In {{month}} it reaches {{humidity}} humidity at {{temperature}}, {{excess}} the {{threshold}} at which mould can grow. The room needs drier air first.',
+      '{{lead}}, the room’s air is too damp or too cold for any build-up. In {{month}} it reaches {{humidity}} humidity at {{temperature}}, {{excess}} the {{threshold}} at which mould can grow. The room needs drier or warmer air first.',
     excess_one: '{{points}} percentage point above',
     excess_other: '{{points}} percentage points above',
     noExcess: 'right at',
@@ -77,6 +77,7 @@ export const verdict = {
     },
     retarderClass: '{{permeance}} (Class {{retarderClass}})',
     position: {
+      alone: 'In place of the present layers',
       behind: 'Behind the {{inner}}',
       between: 'Between the {{inner}} and the {{outer}}',
       roomSide: 'On the room side of the {{outer}}',

@@ -4,6 +4,7 @@ import type { RomanianTranslation } from '../translation';
 export const verdict: RomanianTranslation<typeof english> = {
   name: { Safe: 'Fără risc', Acceptable: 'Acceptabil', AtRisk: 'Cu risc' },
   quoted: '„{{name}}”',
+  numbered: '{{name}} (nr. {{number}})',
   lead: {
     city: 'La {{name}}',
     nearCity: 'Lângă {{name}}',
@@ -18,7 +19,6 @@ export const verdict: RomanianTranslation<typeof english> = {
   position: {
     between: 'între {{inner}} și {{outer}}',
     inside: 'în stratul {{layer}}',
-    insideNumbered: 'în stratul {{layer}} (nr. {{number}})',
     two: '{{first}}, precum și {{second}}',
     several: 'în mai multe locuri, mai ales {{position}}',
   },
@@ -31,7 +31,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     amount: {
       peak: 'până la {{water}}',
       firstYear: 'până la {{water}} în primul an',
-      trace: 'dar {{water}}',
+      trace: 'în total {{water}}',
     },
     driesOut: 'Se usucă până în {{month}}',
     staysDamp: 'Nu se usucă niciodată complet, însă nici nu se acumulează',
@@ -51,7 +51,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     innerSurface: 'suprafața interioară',
     surfacePasses: 'Suprafața interioară rămâne destul de caldă ca să nu apară mucegai.',
     roomTooDamp:
-      '{{lead}}, aerul din încăpere este prea umed sau prea rece pentru orice alcătuire. În {{month}}, la {{temperature}}, umiditatea ajunge la {{humidity}}, {{excess}} pragul de {{threshold}} de la care poate apărea mucegai. Încăperea are nevoie mai întâi de aer mai uscat.',
+      '{{lead}}, aerul din încăpere este prea umed sau prea rece pentru orice alcătuire. În {{month}}, la {{temperature}}, umiditatea ajunge la {{humidity}}, {{excess}} pragul de {{threshold}} de la care poate apărea mucegai. Încăperea are nevoie mai întâi de aer mai uscat sau mai cald.',
     excess_one: 'cu {{points}} punct procentual peste',
     excess_few: 'cu {{points}} puncte procentuale peste',
     excess_other: 'cu {{points}} de puncte procentuale peste',
@@ -61,7 +61,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     ownClimate: 'Calculul folosește datele climatice introduse de dumneavoastră.',
   },
   summary: {
-    safe: 'Fără condens și fără mucegai',
+    safe: 'Nu rezultă condens sau mucegai',
     water: 'Până la {{water}} de condens',
     trace: 'Urme de condens, {{water}}',
     sealedTimber: 'Condens la lemn închis etanș',
@@ -81,6 +81,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     },
     retarderClass: '{{permeance}} (clasa {{retarderClass}} SUA)',
     position: {
+      alone: 'În locul straturilor actuale',
       behind: 'În spatele stratului {{inner}}',
       between: 'Între {{inner}} și {{outer}}',
       roomSide: 'Pe fața interioară a stratului {{outer}}',

@@ -1,0 +1,49 @@
+import { COLDER_YEAR_K, type SafetyMargin } from '../calculation';
+import type { Localizer } from '../i18n/types';
+import type { Assessment } from '../wall/assessment';
+
+function describeHumidity(margin: SafetyMargin, { input }: Assessment, localizer: Localizer): string | null {
+  const { t } = localizer;
+  const { rhFinding, maxPassingRh, assumedRh, assumedRhRange } = margin;
+  const formatRh = (rh: number): string => localizer.formatQuantity('percentage', rh);
+  if (rhFinding === 'failsAtAnyRh') {
+    return t('result.margin.failsAtAnyRh');
+  }
+  if (rhFinding === 'notApplicable' || maxPassingRh === null) {
+    return null;
+  }
+  const limit = formatRh(maxPassingRh);
+  if (rhFinding === 'seasonalLimit') {
+    const { min, max } = assumedRhRange;
+    return t('result.margin.seasonalLimit', { limit, min: formatRh(min), max: formatRh(max) });
+  }
+  // The calculation can raise a measured humidity, as in an indoor pool; it is then an assumption.
+  const humidity = formatRh(assumedRh);
+  const { measuredRh } = input.room;
+  const isMeasured = measuredRh !== undefined && formatRh(measuredRh) === humidity;
+  return t(isMeasured ? 'result.margin.measuredLimit' : 'result.margin.assumedLimit', { limit, humidity });
+}
+
+function describeColderYear(
+  { colderVerdict }: SafetyMargin,
+  { result }: Assessment,
+  localizer: Localizer,
+): string {
+  const { t } = localizer;
+  const difference = localizer.formatQuantity('temperatureDifference', COLDER_YEAR_K);
+  return colderVerdict === result.verdict
+    ? t('result.margin.holds', { difference })
+    : t('result.margin.changes', { difference, verdict: t(`verdict.name.${colderVerdict}`) });
+}
+
+/** The sentences on winter humidity and on a colder year. `humidity` is null when no limit applies. */
+export function describeSafetyMargin(
+  margin: SafetyMargin,
+  assessment: Assessment,
+  localizer: Localizer,
+): { humidity: string | null; colderYear: string } {
+  return {
+    humidity: describeHumidity(margin, assessment, localizer),
+    colderYear: describeColderYear(margin, assessment, localizer),
+  };
+}

@@ -1,0 +1,39 @@
+import type { TargetInsulation } from '../calculation';
+import type { Localizer } from '../i18n/types';
+import type { MaterialCatalog } from '../material/types';
+import { describeFix } from './describeFix';
+import { formatInlineName } from './describePosition';
+import type { FixDescription } from './types';
+
+/** The change that reaches a U-value target, in the words of a fix. */
+export function describeTargetInsulation(
+  insulation: Extract<TargetInsulation, { status: 'found' }>,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): FixDescription {
+  const { t, formatQuantity } = localizer;
+  const { change, materialId, thicknessMm, addedThicknessMm, layers, result } = insulation;
+  if (change === 'thicken') {
+    return {
+      title: t('result.target.thicken', {
+        material: formatInlineName(materialId, catalog, localizer),
+        thickness: formatQuantity('thickness', thicknessMm),
+      }),
+      detail: t('result.target.addedThickness', { thickness: formatQuantity('thickness', addedThicknessMm) }),
+    };
+  }
+  return describeFix(
+    {
+      type: 'insulation',
+      position: 'outside',
+      goal: 'lowUValue',
+      replacesEarlierFix: false,
+      thicknessRequiredMm: thicknessMm,
+      materialId,
+      layers,
+      result,
+    },
+    catalog,
+    localizer,
+  );
+}
