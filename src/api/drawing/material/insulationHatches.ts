@@ -5,7 +5,7 @@ import { createArc, scatterMarks } from './hatchPrimitives';
 /** The drafting symbol for soft insulation: one line that loops from face to face. */
 export function createLoopHatch(width: number, height: number): Polyline[] {
   const margin = Math.min(1.5, width / 6);
-  const radius = Math.min(clampValue(width / 7, 3, 7.5), Math.max(1, width / 2 - margin));
+  const radius = Math.min(clampValue(0.8 * Math.sqrt(width), 3, 14), Math.max(1, width / 2 - margin));
   const period = 2 * radius;
   const [innerX, outerX] = [margin + radius, width - margin - radius];
   // The angle past a half circle at which each arc meets the tangent that leads to the next.

@@ -56,7 +56,7 @@ function drawDryYear(result: Result, selectedMonth: number | null, options: Char
   return { width, height: plot.height + getMonthAxisHeight(fontSize), shapes, plot };
 }
 
-/** The stored water at the end of each month of the moisture year, against the limit. */
+/** The stored water at the end of each month of the moisture year, against the limit. The caller names the unit. */
 export function drawWaterChart(
   result: Result,
   selectedMonth: number | null,
@@ -96,15 +96,6 @@ export function drawWaterChart(
   const shapes: Shape[] = [
     ...drawMonthAxis(months, selectedMonth, plot, options),
     ...drawAxis(ticks, getY, plot, options),
-    {
-      type: 'text',
-      text: localizer.getUnit('water'),
-      x: 0,
-      y: fontSize,
-      fontSize,
-      fill: theme.colors.secondaryText,
-      anchor: 'start',
-    },
     ...bars.map(
       ({ bounds, phase }): Shape => ({
         type: 'rect',

@@ -36,7 +36,7 @@ export const drawing: Translation<typeof english> = {
     page: 'Seite {{page}} von {{pageCount}}',
     continued: '{{title}} (Fortsetzung)',
     profile: 'Verlauf im Bauteil im {{month}} ({{unit}})',
-    water: 'Tauwasser im Jahresverlauf',
+    water: 'Tauwasser im Jahresverlauf ({{unit}})',
     existing: 'Bestand',
     proposed: 'Planung',
     proposal: 'Variante {{number}}',

@@ -5,7 +5,7 @@ import { resolveLayer } from '../../wall/resolveWall';
 import type { Wall } from '../../wall/types';
 import { createComparison } from '../createComparison';
 import { createReport } from '../createReport';
-import { getTotalThicknessMm, SEPARATOR } from '../formatFigures';
+import { getTotalThicknessMm, joinWithoutBreak, SEPARATOR } from '../formatFigures';
 import type { Comparison, ComparisonRow } from '../types';
 import { type Block, createColumns, createIndentedBlock, scaleDrawing, stackBlocks } from './blocks';
 import { createCharts, createLayerBlocks, getPrintTheme, PRINT_SCALE } from './drawingBlocks';
@@ -18,9 +18,9 @@ import { writeDocument } from './writeDocument';
 
 type ComparisonPdfOptions = PdfOptions & { walls: Wall[] };
 
-const ROW_LABEL_WIDTH = 140;
+const ROW_LABEL_WIDTH = 165;
 const WALL_COLUMN_GAP = 14;
-const SECTION_HEIGHT = 110;
+const SECTION_HEIGHT = 90;
 
 /** The first wall is the existing one. Several proposals are numbered. */
 function getRoleName(wallIndex: number, wallCount: number, { t }: Localizer): string {
@@ -68,7 +68,10 @@ function createFigureRow(
   { walls }: Comparison,
   layout: Layout,
 ): Block {
-  const labelSegments = [{ text: label }, { text: ` ${unit}`, color: 'secondaryText' as const }];
+  const labelSegments = [
+    { text: label },
+    { text: ` ${joinWithoutBreak(...unit.split(' '))}`, color: 'secondaryText' as const },
+  ];
   const createLabel = (labelLayout: Layout): Block =>
     createParagraph(labelSegments, TEXT_STYLES.body, labelLayout);
   const row = createOverviewRow(createLabel, cells, layout, (text, cell, index) => {
@@ -80,29 +83,33 @@ function createFigureRow(
   return createRuledRow(row, layout);
 }
 
-/** The evidence for one wall. A wall that cannot be assessed has none. */
-function createWallBlocks(wallIndex: number, options: ComparisonPdfOptions, layout: Layout): Block[] {
+/** The verdict, drawings and layers of each wall that can be assessed. A shared climate and room appear once. */
+function createEvidenceBlocks(
+  options: ComparisonPdfOptions,
+  { notices }: Comparison,
+  layout: Layout,
+): Block[] {
   const { walls, catalog, localizer } = options;
-  const wall = walls[wallIndex];
-  const assessment = getAssessment(wall, catalog);
-  if (!assessment) {
-    return [];
-  }
-  const report = createReport({ ...options, wall, fixes: [] });
-  const title = [
-    { text: getRoleName(wallIndex, walls.length, localizer), color: 'accent' as const },
-    { text: SEPARATOR + wall.name },
-  ];
-  return [
-    stackBlocks([
-      createParagraph(title, TEXT_STYLES.figure, layout, 24),
-      { ...createVerdictCard(report, layout), spaceBefore: 6 },
-      createCharts(assessment, layout),
-    ]),
-    ...createLayerBlocks(report, assessment, layout),
-    createConditions(report, layout),
-    ...createBulletSection(report.notes, layout),
-  ];
+  const assessedWalls = walls.flatMap((wall, index) => {
+    const assessment = getAssessment(wall, catalog);
+    return assessment ? [{ wall, assessment, role: getRoleName(index, walls.length, localizer) }] : [];
+  });
+  return assessedWalls.flatMap(({ wall, assessment, role }, index) => {
+    const report = createReport({ ...options, wall, fixes: [] });
+    const title = [{ text: role, color: 'accent' as const }, { text: SEPARATOR + wall.name }];
+    const layerTable = { ...report.layerTable, title: role + SEPARATOR + report.layerTable.title };
+    const showsConditions = notices.length > 0 || index === assessedWalls.length - 1;
+    return [
+      stackBlocks([
+        createParagraph(title, TEXT_STYLES.figure, layout, 20),
+        { ...createVerdictCard(report, layout), spaceBefore: 6 },
+        createCharts(assessment, layout),
+      ]),
+      ...createLayerBlocks(layerTable, assessment, layout),
+      ...createBulletSection(report.notes, layout),
+      ...(showsConditions ? [createConditions(report, layout)] : []),
+    ];
+  });
 }
 
 /** Resolves to a comparison in base64, with the first of `walls` as existing and the others as proposed. */
@@ -117,7 +124,7 @@ export async function createComparisonPdf(options: ComparisonPdfOptions): Promis
       ...createBulletItem(notice, TEXT_STYLES.body, layout),
       spaceBefore: 5,
     })),
-    ...walls.flatMap((_, index) => createWallBlocks(index, options, layout)),
+    ...createEvidenceBlocks(options, comparison, layout),
     ...createClosingBlocks(details, layout),
   ]);
 }

@@ -1,5 +1,6 @@
 import { getAssessment } from '../../wall/assessment';
 import { createReport, type ReportOptions } from '../createReport';
+import { stackBlocks } from './blocks';
 import { createCharts, createLayerBlocks } from './drawingBlocks';
 import { createTableBlocks } from './table';
 import { createBulletSection, createClosingBlocks, createConditions, createTitleBlocks } from './textBlocks';
@@ -20,10 +21,10 @@ export async function createWallPdf(options: PdfOptions & ReportOptions): Promis
     createVerdictCard(report, layout),
     createKeyFigureRow(report, layout),
     createCharts(assessment, layout),
-    ...createLayerBlocks(report, assessment, layout),
+    ...createLayerBlocks(report.layerTable, assessment, layout),
     ...createFixBlocks(report, layout),
     createConditions(report, layout),
-    ...createTableBlocks(report.monthTable, layout),
+    stackBlocks(createTableBlocks(report.monthTable, layout)),
     ...createBulletSection(report.notes, layout),
     ...createClosingBlocks(details, layout),
   ]);

@@ -7,7 +7,7 @@ import type { ChartOptions, DrawingTheme } from '../../drawing/types';
 import { isDryAllYear } from '../../drawing/water/moistureYear';
 import { drawWaterChart } from '../../drawing/water/waterChart';
 import type { Assessment } from '../../wall/assessment';
-import type { Report } from '../types';
+import type { Table } from '../types';
 import {
   type Block,
   COLUMN_GAP,
@@ -24,7 +24,7 @@ import type { Layout } from './types';
 export const PRINT_SCALE = 0.62;
 
 const CHART_FONT_SIZE = 12;
-const PLOT_HEIGHT = 205;
+const PLOT_HEIGHT = 195;
 const PROFILE_WIDTH_SHARE = 0.56;
 const SWATCH_SIZE = { width: 32, height: 19 };
 
@@ -73,36 +73,41 @@ function createProfileFigure(assessment: Assessment, layout: Layout): Block {
   ]);
 }
 
-function createWaterFigure({ result }: Assessment, layout: Layout): Block {
-  const { localizer, colors } = layout;
-  const heading = createHeading(localizer.t('drawing.pdf.water'), layout);
-  const chart = scaleDrawing(drawWaterChart(result, null, getChartOptions(layout)), PRINT_SCALE);
-  return stackBlocks(
-    isDryAllYear(result)
-      ? [
-          heading,
-          createParagraph(localizer.t('drawing.dryAllYear'), TEXT_STYLES.body, layout),
-          { ...chart, spaceBefore: 3 },
-        ]
-      : [heading, chart, createLegend(getWaterLegend(localizer, colors), layout)],
-  );
+function createWaterChart({ result }: Assessment, layout: Layout): Block {
+  return scaleDrawing(drawWaterChart(result, null, getChartOptions(layout)), PRINT_SCALE);
 }
 
-/** The coldest month's profile beside the water chart. */
+/** The coldest month's profile beside the water chart, or above the low chart of a dry wall. */
 export function createCharts(assessment: Assessment, layout: Layout): Block {
-  const profileWidth = layout.width * PROFILE_WIDTH_SHARE;
-  const profile = createProfileFigure(assessment, { ...layout, width: profileWidth });
-  return createIndentedBlock(profile, profileWidth + COLUMN_GAP, layout, content =>
-    createWaterFigure(assessment, content),
+  const { localizer, colors } = layout;
+  const heading = createHeading(
+    localizer.t('drawing.pdf.water', { unit: localizer.getUnit('water') }),
+    layout,
+  );
+  const leftLayout = { ...layout, width: layout.width * PROFILE_WIDTH_SHARE };
+  const indent = leftLayout.width + COLUMN_GAP;
+
+  if (isDryAllYear(assessment.result)) {
+    const caption = stackBlocks([
+      heading,
+      createParagraph(localizer.t('drawing.dryAllYear'), TEXT_STYLES.body, leftLayout),
+    ]);
+    const dryRow = createIndentedBlock(caption, indent, layout, content =>
+      createWaterChart(assessment, content),
+    );
+    return stackBlocks([createProfileFigure(assessment, layout), { ...dryRow, spaceBefore: 10 }]);
+  }
+  return createIndentedBlock(createProfileFigure(assessment, leftLayout), indent, layout, content =>
+    stackBlocks([
+      heading,
+      createWaterChart(assessment, content),
+      createLegend(getWaterLegend(localizer, colors), content),
+    ]),
   );
 }
 
 /** The layer table, with each material's swatch as the key to the drawing. */
-export function createLayerBlocks(
-  { layerTable }: Report,
-  { input, result }: Assessment,
-  layout: Layout,
-): Block[] {
+export function createLayerBlocks(layerTable: Table, { input, result }: Assessment, layout: Layout): Block[] {
   const swatches = input.layers.map((layer, index) => {
     const swatch = {
       ...layer,

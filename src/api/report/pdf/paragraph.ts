@@ -96,6 +96,10 @@ export function createHeading(text: string, layout: Layout): Block {
   return { ...paragraph, height: paragraph.height + 3, keepWithNext: true };
 }
 
+export function createContinuedHeading(title: string, layout: Layout): Block {
+  return createHeading(layout.localizer.t('drawing.pdf.continued', { title }), layout);
+}
+
 export function createBulletItem(text: string, style: TextStyle, layout: Layout): Block {
   const bullet = createParagraph('•', { ...style, color: 'secondaryText' }, layout);
   return createIndentedBlock(bullet, 9, layout, content => createParagraph(text, style, content, 1.5));

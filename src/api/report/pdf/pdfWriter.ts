@@ -36,6 +36,10 @@ function applyPaint(pdf: jsPDF, { fill, stroke, strokeWidth = 1, opacity }: Pain
 }
 
 function paintGraphic(pdf: jsPDF, shape: Exclude<Shape, TextShape>): void {
+  // The hatch of a very thin layer can be empty, and PDF forbids stroking an empty path.
+  if (shape.type === 'path' && shape.polylines.length === 0) {
+    return;
+  }
   pdf.saveGraphicsState();
   const style = applyPaint(pdf, shape);
   if (shape.type === 'path') {

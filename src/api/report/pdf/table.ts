@@ -1,7 +1,13 @@
 import { sumValues } from '../../drawing/geometry';
 import type { Table, TableRow } from '../types';
 import { type Block, createIndentedBlock, createRule, stackBlocks, translateShapes } from './blocks';
-import { createHeading, createParagraph, createRightAlignedText, TEXT_STYLES } from './paragraph';
+import {
+  createContinuedHeading,
+  createHeading,
+  createParagraph,
+  createRightAlignedText,
+  TEXT_STYLES,
+} from './paragraph';
 import type { Layout } from './types';
 
 const ROW_PADDING = 2.2;
@@ -75,8 +81,7 @@ function createBodyRow(row: TableRow, marker: Block | undefined, columns: Column
 export function createTableBlocks(table: Table, layout: Layout, rowMarkers: Block[] = []): Block[] {
   const columns = measureColumns(table, layout);
   const headerRow = createHeaderRow(table, columns, layout);
-  const continuedTitle = layout.localizer.t('drawing.pdf.continued', { title: table.title });
-  const continuationHeader = stackBlocks([createHeading(continuedTitle, layout), headerRow]);
+  const continuationHeader = stackBlocks([createContinuedHeading(table.title, layout), headerRow]);
   const rows = table.rows.map((row, index) => ({
     ...createBodyRow(row, rowMarkers[index], columns, layout),
     continuationHeader,

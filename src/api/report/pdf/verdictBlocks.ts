@@ -10,7 +10,7 @@ import {
   stackBlocks,
   translateShapes,
 } from './blocks';
-import { createHeading, createParagraph, TEXT_STYLES } from './paragraph';
+import { createContinuedHeading, createHeading, createParagraph, TEXT_STYLES } from './paragraph';
 import type { Layout, PdfColors } from './types';
 
 const VERDICT_COLORS = {
@@ -118,8 +118,9 @@ function createFix({ title, detail, verdict, outcome }: ReportFix, index: number
 }
 
 export function createFixBlocks({ fixes }: Report, layout: Layout): Block[] {
+  const continuationHeader = createContinuedHeading(fixes.title, layout);
   const blocks = fixes.emptyText
     ? [createParagraph(fixes.emptyText, TEXT_STYLES.body, layout)]
-    : fixes.items.map((fix, index) => createFix(fix, index, layout));
+    : fixes.items.map((fix, index) => ({ ...createFix(fix, index, layout), continuationHeader }));
   return blocks.length === 0 ? [] : [createHeading(fixes.title, layout), ...blocks];
 }
