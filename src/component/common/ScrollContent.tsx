@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { layoutStyles } from './layoutStyles';
@@ -23,8 +23,10 @@ export function useScrollContentProps(): ScrollViewProps {
   };
 }
 
+type Props = ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> };
+
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
+export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: Props): ReactElement {
   const contentProps = useScrollContentProps();
   return (
     <KeyboardAwareScrollView
