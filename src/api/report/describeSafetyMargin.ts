@@ -1,4 +1,4 @@
-import { COLDER_YEAR_K, type SafetyMargin } from '../calculation';
+import { COLDER_YEAR_K, isPassing, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { Assessment } from '../wall/assessment';
 
@@ -32,7 +32,7 @@ function describeColderYear(
   const { t } = localizer;
   const difference = localizer.formatQuantity('temperatureDifference', COLDER_YEAR_K);
   return colderVerdict === result.verdict
-    ? t('result.margin.holds', { difference })
+    ? t(isPassing(colderVerdict) ? 'result.margin.holds' : 'result.margin.staysAtRisk', { difference })
     : t('result.margin.changes', { difference, verdict: t(`verdict.name.${colderVerdict}`) });
 }
 

@@ -1,0 +1,102 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WallLayer } from '../../api/calculation';
+import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
+import type { MaterialCatalog } from '../../api/material/types';
+import type { Assessment } from '../../api/wall/assessment';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { ProfileDrawing } from '../drawing/ProfileDrawing';
+import { WaterChart } from '../drawing/WaterChart';
+import { spacing } from '../theme';
+
+const MONTH_COUNT = 12;
+
+function MonthStepper({ month, onChange }: { month: number; onChange(month: number): void }): ReactElement {
+  const { t, formatMonth } = useLocalizer();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        label={t('result.profile.previousMonth')}
+        icon={ChevronLeft}
+        size={20}
+        onPress={() => onChange(month === 1 ? MONTH_COUNT : month - 1)}
+      />
+      <Text aria-live="polite" variant="label" color="accent" style={styles.month}>
+        {formatMonth(month)}
+      </Text>
+      <IconButton
+        label={t('result.profile.nextMonth')}
+        icon={ChevronRight}
+        size={20}
+        onPress={() => onChange(month === MONTH_COUNT ? 1 : month + 1)}
+      />
+    </View>
+  );
+}
+
+function LayerNames({ layers, catalog }: { layers: WallLayer[]; catalog: MaterialCatalog }): ReactElement {
+  const { formatValue, language } = useLocalizer();
+  return (
+    <View style={styles.layerNames}>
+      {layers.map(({ materialId }, index) => (
+        <Text key={index} variant="caption" color="secondaryText" style={styles.layerName}>
+          <Text variant="captionStrong">{formatValue('count', index + 1)}</Text>
+          {` ${getShortMaterialName(getMaterial(catalog, materialId), language)}`}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+type Props = { assessment: Assessment; catalog: MaterialCatalog };
+
+/** The section drawing and the water chart, which share one selected month. */
+export const ChartCards = memo(function ChartCardsView({ assessment, catalog }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const [selectedMonth, setSelectedMonth] = useState<number | null>(null);
+  const { input, result } = assessment;
+  const month = selectedMonth ?? result.coldestMonth;
+
+  return (
+    <>
+      <Card style={styles.profileCard}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading">
+            {t(input.kind === 'roof' ? 'result.profile.roofTitle' : 'result.profile.title')}
+          </Text>
+          <MonthStepper month={month} onChange={setSelectedMonth} />
+        </View>
+        <ProfileDrawing assessment={assessment} month={month} />
+        <LayerNames layers={input.layers} catalog={catalog} />
+      </Card>
+      <Card>
+        <Text role="heading" variant="heading">
+          {t('result.waterTitle')}
+        </Text>
+        <WaterChart result={result} selectedMonth={month} onSelectMonth={setSelectedMonth} />
+      </Card>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  profileCard: { gap: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -11, marginHorizontal: -14 },
+  // As wide as the longest month name, so that the buttons stay under the finger.
+  month: { minWidth: 78, marginHorizontal: -spacing.xs, textAlign: 'center' },
+  layerNames: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
+  layerName: { maxWidth: '100%' },
+});

@@ -1,0 +1,121 @@
+import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CAUTION_NOTES, isPassing, type Result } from '../../api/calculation';
+import { createMethodSection, describeNote, describeOmissions, type KeyFigure } from '../../api/report';
+import { createClimateSection, createRoomSection } from '../../api/report/createConditions';
+import { joinWithoutBreak, SEPARATOR } from '../../api/report/formatFigures';
+import type { Assessment } from '../../api/wall/assessment';
+import { getLocationLabel } from '../../api/wall/location';
+import type { Wall } from '../../api/wall/types';
+import { Card, RowGroup } from '../common/Card';
+import { DisclosureRow } from '../common/Row';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { spacing } from '../theme';
+import { IconLine } from './IconLine';
+import { MonthTable } from './MonthTable';
+import { SafetyMarginDetails } from './SafetyMargin';
+import type { ProposalActions } from './useProposalActions';
+import { UValueTarget } from './UValueTarget';
+
+function NotesCard({ result }: { result: Result }): ReactElement | null {
+  const localizer = useLocalizer();
+  const codes = result.notes.filter(code => !CAUTION_NOTES.includes(code));
+  if (codes.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.list}>
+      <Text role="heading" variant="heading">
+        {localizer.t('report.notes')}
+      </Text>
+      {codes.map(code => (
+        <IconLine key={code} icon={Info} text={describeNote(code, localizer)} />
+      ))}
+    </Card>
+  );
+}
+
+function Conditions({ wall, result }: { wall: Wall; result: Result }): ReactElement {
+  const localizer = useLocalizer();
+  const sections = [createClimateSection(wall, localizer), createRoomSection(wall, result, localizer)];
+  return (
+    <View style={styles.list}>
+      {sections
+        .flatMap(section => section.items)
+        .map(({ label, value }) => (
+          <View key={label} accessible style={styles.fact}>
+            <Text variant="caption" color="secondaryText" style={styles.factLabel}>
+              {label}
+            </Text>
+            <Text variant="caption" style={styles.factValue}>
+              {value}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+type Props = { wall: Wall; assessment: Assessment; targetFigure?: KeyFigure; actions: ProposalActions };
+
+/** The notes, the details that open on demand, and the method. */
+export function ResultDetails({ wall, assessment, targetFigure, actions }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { result } = assessment;
+  const omissions = describeOmissions(localizer);
+  const conditionsSummary = [
+    wall.climateOverride ? t('result.ownClimate') : getLocationLabel(wall.location, localizer),
+    t(`catalog.room.${wall.room.typeId}`),
+  ].join(SEPARATOR);
+
+  return (
+    <>
+      <NotesCard result={result} />
+      <RowGroup>
+        <DisclosureRow
+          title={t('report.figure.target')}
+          description={
+            targetFigure
+              ? joinWithoutBreak(targetFigure.value, targetFigure.unit) + SEPARATOR + targetFigure.detail
+              : t('result.target.none')
+          }
+        >
+          <UValueTarget wall={wall} assessment={assessment} actions={actions} />
+        </DisclosureRow>
+        {!isPassing(result.verdict) && (
+          <DisclosureRow title={t('result.margin.title')}>
+            <SafetyMarginDetails assessment={assessment} />
+          </DisclosureRow>
+        )}
+        <DisclosureRow title={t('report.months.title')}>
+          <MonthTable result={result} />
+        </DisclosureRow>
+        <DisclosureRow title={t('result.conditions')} description={conditionsSummary}>
+          <Conditions wall={wall} result={result} />
+        </DisclosureRow>
+        <DisclosureRow title={omissions.title}>
+          <View style={styles.list}>
+            {omissions.items.map(item => (
+              <IconLine key={item} icon={Minus} text={item} />
+            ))}
+          </View>
+        </DisclosureRow>
+      </RowGroup>
+      <Text variant="caption" color="secondaryText" style={styles.method}>
+        {createMethodSection(localizer).items.join(' ')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  fact: { flexDirection: 'row', gap: spacing.md },
+  factLabel: { flex: 2 },
+  factValue: { flex: 3 },
+  method: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+});

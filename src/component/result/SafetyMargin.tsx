@@ -1,0 +1,94 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import { memo, type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type SafetyMargin, searchSafetyMargin } from '../../api/calculation';
+import { describeSafetyMargin } from '../../api/report/describeSafetyMargin';
+import type { Assessment } from '../../api/wall/assessment';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { useSearch } from '../common/useSearch';
+import { spacing, useTheme } from '../theme';
+import { IconLine } from './IconLine';
+import { SearchArea } from './SearchArea';
+
+const FINDINGS_HEIGHT = 62;
+const TITLE_HEIGHT = 30;
+
+type Props = { assessment: Assessment };
+
+function useSafetyMargin({ input }: Assessment): SafetyMargin | undefined {
+  return useSearch(useCallback(() => searchSafetyMargin(input), [input]));
+}
+
+function MarginFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
+  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, useLocalizer());
+  return (
+    <>
+      {humidity !== null && <IconLine icon={Droplets} text={humidity} />}
+      <IconLine icon={Snowflake} text={colderYear} />
+    </>
+  );
+}
+
+function MarginalWarning(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <Icon icon={CircleAlert} color="acceptable" size={18} />
+        <Text role="heading" variant="heading" color="acceptable" style={layoutStyles.fill}>
+          {t('result.margin.marginalTitle')}
+        </Text>
+      </View>
+      <Text variant="label">{t('result.margin.marginal')}</Text>
+    </>
+  );
+}
+
+/** For a wall that passes: it stands where a wall at risk has its fix. */
+export const SafetyMarginCard = memo(function SafetyMarginCardView({ assessment }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const { colors } = useTheme();
+  const margin = useSafetyMargin(assessment);
+  return (
+    <Card style={margin?.isMarginal && { borderColor: colors.acceptableFill }}>
+      <SearchArea
+        searchingLabel={t('result.margin.searching')}
+        estimatedHeight={TITLE_HEIGHT + FINDINGS_HEIGHT}
+      >
+        {margin && (
+          <>
+            {margin.isMarginal ? (
+              <MarginalWarning />
+            ) : (
+              <Text role="heading" variant="heading">
+                {t('result.margin.title')}
+              </Text>
+            )}
+            <MarginFindings margin={margin} assessment={assessment} />
+          </>
+        )}
+      </SearchArea>
+    </Card>
+  );
+});
+
+/** For a wall at risk: the content of a disclosure row. */
+export function SafetyMarginDetails({ assessment }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const margin = useSafetyMargin(assessment);
+  return (
+    <SearchArea searchingLabel={t('result.margin.searching')} estimatedHeight={FINDINGS_HEIGHT}>
+      {margin && <MarginFindings margin={margin} assessment={assessment} />}
+    </SearchArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import Info from 'lucide-react-native/icons/info';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CAUTION_NOTES } from '../../api/calculation';
+import { describeNote, describeReason } from '../../api/report';
+import { selectCatalog } from '../../api/store/materials';
+import type { Assessment } from '../../api/wall/assessment';
+import type { Wall } from '../../api/wall/types';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
+import { VERDICT_APPEARANCES } from '../common/VerdictBadge';
+import { fonts, radius, spacing, useTheme } from '../theme';
+import { IconLine } from './IconLine';
+
+type Props = { wall: Wall; assessment: Assessment };
+
+export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { colors } = useTheme();
+  const catalog = useAppSelector(selectCatalog);
+  const { verdict, notes } = assessment.result;
+  const { icon, color, tint } = VERDICT_APPEARANCES[verdict];
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors[tint] }]}>
+      <View style={styles.titleRow}>
+        <Icon icon={icon} color={color} size={28} />
+        <Text
+          role="heading"
+          variant="figure"
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          style={layoutStyles.fill}
+        >
+          {localizer.t(`verdict.name.${verdict}`)}
+        </Text>
+      </View>
+      <Text>
+        {describeReason(wall, assessment, catalog, localizer).map(({ text, isStrong }, index) =>
+          isStrong ? (
+            <Text key={index} style={styles.strong}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+      {notes
+        .filter(code => CAUTION_NOTES.includes(code))
+        .map(code => (
+          <IconLine key={code} icon={Info} text={describeNote(code, localizer)} />
+        ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  strong: { fontFamily: fonts.semiBold },
+});

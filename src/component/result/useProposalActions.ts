@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+import type { WallLayer } from '../../api/calculation';
+import { editWall, selectAssessment, selectEditedWall } from '../../api/store/editor';
+import { selectCatalog } from '../../api/store/materials';
+import type { RootState } from '../../api/store/types';
+import { openVariant } from '../../api/store/variants';
+import type { Assessment } from '../../api/wall/assessment';
+import { createCopyName } from '../../api/wall/createWall';
+import { applyProposedLayers } from '../../api/wall/layerEdits';
+import type { Layer } from '../../api/wall/types';
+import { useShowToast } from '../common/Toast';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppDispatch } from '../common/useStore';
+import { useUndoToast } from '../editor/useUndoToast';
+
+export type ProposalActions = {
+  apply(proposed: WallLayer[]): void;
+  applyToVariant(proposed: WallLayer[]): void;
+};
+
+/**
+ * The two ways to accept layers that were proposed for `assessment`. Both do nothing once the open wall
+ * has changed, so a double tap applies once and a proposal never overwrites a later edit.
+ */
+export function useProposalActions(assessment: Assessment, onApplied: () => void): ProposalActions {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
+
+  function createLayers(proposed: WallLayer[]): Layer[] | null {
+    const state = store.getState();
+    return selectAssessment(state) === assessment
+      ? applyProposedLayers(selectEditedWall(state).layers, proposed, selectCatalog(state))
+      : null;
+  }
+
+  function apply(proposed: WallLayer[]): void {
+    const layers = createLayers(proposed);
+    if (layers) {
+      dispatch(editWall({ layers }));
+      showUndoToast(t('result.proposal.applied'));
+      onApplied();
+    }
+  }
+
+  function applyToVariant(proposed: WallLayer[]): void {
+    const layers = createLayers(proposed);
+    if (layers) {
+      const original = selectEditedWall(store.getState());
+      const name = createCopyName(original.name, t('editor.variantSuffix'));
+      dispatch(openVariant(name, { layers }));
+      showToast({ message: t('result.proposal.variantCreated', { name }) });
+      onApplied();
+      navigation.navigate('Compare', { wallIds: [original.id, selectEditedWall(store.getState()).id] });
+    }
+  }
+
+  return { apply, applyToVariant };
+}
