@@ -4,10 +4,14 @@ import { mapInChunks, type ProgressListener } from '../storage/mapInChunks';
 import type { Records, Repositories } from '../storage/types';
 import { createCopyName } from '../wall/createWall';
 import type { Wall } from '../wall/types';
+import type { RecordCounts } from './describeBackup';
 import { readAllWalls } from './readAllWalls';
 
+export const PLAN_ACTIONS = ['add', 'copy', 'skip'] as const;
+export type PlanAction = (typeof PLAN_ACTIONS)[number];
+
 /** `record` is what will be stored, or for `skip` what already is: a copy has its own id and name. */
-export type PlanEntry<Item> = { action: 'add' | 'copy' | 'skip'; record: Item };
+export type PlanEntry<Item> = { action: PlanAction; record: Item };
 
 /** One entry for each record of the file, in the file's order. */
 export type ImportPlan = { walls: PlanEntry<Wall>[]; materials: PlanEntry<CustomMaterial>[] };
@@ -104,6 +108,10 @@ export async function planImport(
 
 function getNewRecords<Item>(entries: PlanEntry<Item>[]): Item[] {
   return entries.filter(({ action }) => action !== 'skip').map(({ record }) => record);
+}
+
+export function countNewRecords({ walls, materials }: ImportPlan): RecordCounts {
+  return { wallCount: getNewRecords(walls).length, materialCount: getNewRecords(materials).length };
 }
 
 /** Adds the plan's new records in one transaction, and returns them. On a rejection nothing has changed. */

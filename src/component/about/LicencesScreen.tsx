@@ -1,7 +1,78 @@
-import type { ReactElement } from 'react';
+import FileText from 'lucide-react-native/icons/file-text';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { type LicenceList, loadLicenceList } from '../../api/licences';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
+import { layoutStyles } from '../common/layoutStyles';
+import { DisclosureRow } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { useScrollContentProps } from '../common/ScrollContent';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { spacing, useTheme } from '../theme';
+import { Paragraphs } from './Paragraphs';
 
 export function LicencesScreen(): ReactElement {
-  return <Screen header={<Header title="Licences" />}>{null}</Screen>;
+  const { t } = useLocalizer();
+  const { colors } = useTheme();
+  const [list, setList] = useState<LicenceList | 'loading' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (list === 'loading') {
+      loadLicenceList().then(setList, () => setList('failed'));
+    }
+  }, [list]);
+
+  return (
+    <Screen header={<Header title={t('about.licences.title')} />}>
+      {list === 'loading' && (
+        <ActivityIndicator
+          aria-label={t('about.licences.loading')}
+          color={colors.accent}
+          style={layoutStyles.fill}
+        />
+      )}
+      {list === 'failed' && (
+        <EmptyState
+          icon={FileText}
+          title={t('about.licences.title')}
+          message={t('about.licences.loadFailed')}
+        >
+          <Button label={t('common.retry')} onPress={() => setList('loading')} />
+        </EmptyState>
+      )}
+      {typeof list === 'object' && <PackageList {...list} />}
+    </Screen>
+  );
 }
+
+function PackageList({ packages, paragraphs }: LicenceList): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <FlatList
+      {...useScrollContentProps()}
+      data={packages}
+      initialNumToRender={14}
+      ListHeaderComponent={
+        <Text color="secondaryText" style={styles.intro}>
+          {t('about.licences.intro')}
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <Card style={styles.row}>
+          <DisclosureRow title={item.name} description={item.licence}>
+            <Paragraphs texts={item.paragraphIndices.map(index => paragraphs[index])} />
+          </DisclosureRow>
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { marginBottom: spacing.xs },
+  row: { marginTop: spacing.sm, paddingVertical: 0 },
+});

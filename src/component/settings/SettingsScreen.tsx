@@ -23,7 +23,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = localizer;
   const dispatch = useAppDispatch();
   const { lastBackupAt } = useAppSelector(selectSettings);
-  const hasReadError = useAppSelector(state => state.settings.hasReadError);
   const [unwrittenChanges, setUnwrittenChanges] = useState<Partial<Settings> | null>(null);
 
   /** Also writes the changes of an earlier call that failed. */
@@ -38,7 +37,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   return (
     <Screen header={<Header title={t('settings.title')} />}>
       <ScrollContent>
-        {hasReadError && <Banner tone="warning" message={t('settings.readError')} />}
         {unwrittenChanges && (
           <Banner
             tone="error"

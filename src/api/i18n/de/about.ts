@@ -42,6 +42,5 @@ export const about: Translation<typeof english> = {
     intro: 'Dewline verwendet diese Open-Source-Software und die Schrift Inter.',
     loading: 'Lizenzen werden geladen',
     loadFailed: 'Die Lizenzen konnten nicht geladen werden.',
-    noText: 'Dieses Paket nennt {{licence}} als Lizenz und enthält keinen Lizenztext.',
   },
 };

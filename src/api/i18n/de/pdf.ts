@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const pdf: Translation<typeof english> = {
   title: 'PDF-Bericht',
   details: 'Auf der ersten Seite (optional)',
-  field: { project: 'Projekt', client: 'Auftraggeber', author: 'Erstellt von' },
   authorHint: 'Wird für den nächsten Bericht gespeichert.',
   contents: 'Inhalt',
   wallContents:
@@ -19,10 +18,6 @@ export const pdf: Translation<typeof english> = {
     title: 'Das PDF konnte nicht exportiert werden',
     message:
       'Ihre Eingaben bleiben erhalten. Prüfen Sie den freien Speicherplatz und versuchen Sie es erneut.',
-  },
-  unassessable: {
-    title: 'Noch kein Ergebnis für einen Bericht',
-    message: 'Gehen Sie zurück und vervollständigen Sie zuerst die Schichten.',
   },
   discard: {
     title: 'Eingaben verwerfen?',

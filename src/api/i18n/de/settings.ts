@@ -14,6 +14,4 @@ export const settings: Translation<typeof english> = {
     message:
       'Sie gilt, bis Dewline geschlossen wird. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
   },
-  readError:
-    'Eine Einstellung konnte beim Start nicht gelesen werden und wurde zurückgesetzt. Ihre Bauteile sind nicht betroffen.',
 };

@@ -38,6 +38,5 @@ export const about = {
     intro: 'Dewline is built with this open-source software and the Inter typeface.',
     loading: 'Loading the licences',
     loadFailed: 'The licences could not be loaded.',
-    noText: 'This package names its licence as {{licence}} and includes no licence text.',
   },
 } as const;

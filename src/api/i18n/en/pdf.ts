@@ -1,7 +1,6 @@
 export const pdf = {
   title: 'PDF report',
   details: 'On the first page (optional)',
-  field: { project: 'Project', client: 'Client', author: 'Author' },
   authorHint: 'Remembered for your next report.',
   contents: 'What it holds',
   wallContents:
@@ -16,7 +15,6 @@ export const pdf = {
     title: 'The PDF could not be exported',
     message: 'What you typed is kept. Check the free storage space and try again.',
   },
-  unassessable: { title: 'No result to report yet', message: 'Go back and complete the layers first.' },
   discard: {
     title: 'Discard what you typed?',
     message: 'It is not in a PDF yet.',

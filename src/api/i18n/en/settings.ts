@@ -10,6 +10,4 @@ export const settings = {
     title: 'This setting is not saved',
     message: 'It applies until Dewline is closed. Free some storage space, then try again.',
   },
-  readError:
-    'A setting could not be read at the start and went back to its default. Your walls are not affected.',
 } as const;

@@ -39,6 +39,5 @@ export const about: RomanianTranslation<typeof english> = {
     intro: 'Dewline folosește aceste programe cu sursă deschisă și fontul Inter.',
     loading: 'Se încarcă licențele',
     loadFailed: 'Licențele nu au putut fi încărcate.',
-    noText: 'Acest pachet indică licența {{licence}} și nu include textul ei.',
   },
 };

@@ -4,7 +4,6 @@ import type { RomanianTranslation } from '../translation';
 export const pdf: RomanianTranslation<typeof english> = {
   title: 'Raport PDF',
   details: 'Pe prima pagină (opțional)',
-  field: { project: 'Proiect', client: 'Beneficiar', author: 'Întocmit de' },
   authorHint: 'Se reține pentru următorul raport.',
   contents: 'Ce conține',
   wallContents:
@@ -18,10 +17,6 @@ export const pdf: RomanianTranslation<typeof english> = {
   failed: {
     title: 'PDF-ul nu a putut fi exportat',
     message: 'Textul introdus este păstrat. Verificați spațiul de stocare liber și încercați din nou.',
-  },
-  unassessable: {
-    title: 'Încă nu există un rezultat de raportat',
-    message: 'Reveniți și completați mai întâi straturile.',
   },
   discard: {
     title: 'Renunțați la textul introdus?',

@@ -13,6 +13,4 @@ export const settings: RomanianTranslation<typeof english> = {
     title: 'Această setare nu este salvată',
     message: 'Ea se aplică până la închiderea Dewline. Eliberați spațiu de stocare, apoi încercați din nou.',
   },
-  readError:
-    'O setare nu a putut fi citită la pornire și a revenit la valoarea implicită. Elementele nu sunt afectate.',
 };

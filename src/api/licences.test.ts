@@ -1,0 +1,15 @@
+import { dependencies } from '../../package.json';
+import { loadLicenceList } from './licences';
+
+test('lists every runtime dependency; `npm run licences` updates the list', async () => {
+  const names = (await loadLicenceList()).packages.map(({ name }) => name);
+  expect(Object.keys(dependencies).filter(name => !names.includes(name))).toEqual([]);
+});
+
+test('has a licence text for every package', async () => {
+  const { packages, paragraphs } = await loadLicenceList();
+  const packagesWithoutText = packages.filter(
+    ({ paragraphIndices }) => paragraphIndices.map(index => paragraphs[index]).join('').length < 100,
+  );
+  expect(packagesWithoutText).toEqual([]);
+});
