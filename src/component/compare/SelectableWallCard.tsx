@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Wall } from '../../api/wall/types';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useLocalizer } from '../common/useLocalizer';
+import { radius, spacing, useTheme } from '../theme';
+import { useWallSummary, WallCardContent } from '../walls/WallCardContent';
+
+const MARK_SIZE = 26;
+
+type Props = {
+  wall: Wall;
+  /** The wall's index in the selection, or -1. */
+  selectionIndex: number;
+  isSelectionFull: boolean;
+  onToggle(wallId: string): void;
+};
+
+export const SelectableWallCard = memo(function SelectableWallCardView({
+  wall,
+  selectionIndex,
+  isSelectionFull,
+  onToggle,
+}: Props): ReactElement {
+  const { t, formatValue } = useLocalizer();
+  const { colors } = useTheme();
+  const summary = useWallSummary(wall);
+  const isSelected = selectionIndex !== -1;
+  const number = formatValue('count', selectionIndex + 1);
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={isSelected ? `${summary.label}, ${t('compare.picker.position', { number })}` : summary.label}
+      disabled={!isSelected && (isSelectionFull || summary.result === null)}
+      onPress={() => onToggle(wall.id)}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: isSelected ? colors.accent : colors.border },
+        isSelected && { boxShadow: `0 0 0 1px ${colors.accent}` },
+      ]}
+    >
+      <WallCardContent summary={summary} titleInset={MARK_SIZE + spacing.sm} />
+      {summary.result && (
+        <View
+          style={[
+            styles.mark,
+            isSelected
+              ? { backgroundColor: colors.accent, borderColor: colors.accent }
+              : { borderColor: colors.controlBorder },
+          ]}
+        >
+          {isSelected && (
+            <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
+              {number}
+            </Text>
+          )}
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, marginBottom: spacing.md, borderRadius: radius.card, borderWidth: 1 },
+  mark: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+  },
+});
