@@ -10,8 +10,8 @@ export type Paint = { fill?: string; stroke?: string; strokeWidth?: number; opac
 
 /** Stroked with round caps and joins. `dash` is the length of a dash and of a gap. */
 export type PathShape = Omit<Paint, 'fill'> & { type: 'path'; polylines: Polyline[]; dash?: number[] };
-export type RectShape = Paint & Bounds & { type: 'rect'; radius?: number };
-export type CircleShape = Paint & { type: 'circle'; x: number; y: number; radius: number };
+type RectShape = Paint & Bounds & { type: 'rect'; radius?: number };
+type CircleShape = Paint & { type: 'circle'; x: number; y: number; radius: number };
 
 /** One line of text. `y` is its baseline. */
 export type TextShape = {

@@ -6,7 +6,7 @@ import { getProfilePointAt } from '../../api/calculation';
 import { getProfileLegend } from '../../api/drawing/legend';
 import { describeProfile } from '../../api/drawing/profile/describeProfile';
 import { drawProfileFrame, getYearProfiles } from '../../api/drawing/profile/profileFrame';
-import { drawCursor, drawProfileLines } from '../../api/drawing/profile/profileLines';
+import { addCursor, drawProfileLines } from '../../api/drawing/profile/profileLines';
 import { getReadoutDepth, getReadoutStops } from '../../api/drawing/profile/readoutDepth';
 import { findMainWetPoint } from '../../api/drawing/profile/wetZones';
 import type { Assessment } from '../../api/wall/assessment';
@@ -71,7 +71,7 @@ export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, mon
           <DrawingView
             drawing={{
               ...frame,
-              shapes: [...frame.shapes, ...lineShapes, ...(point ? drawCursor(frame, point) : [])],
+              shapes: [...frame.shapes, ...(point ? addCursor(lineShapes, frame, point) : lineShapes)],
             }}
           />
         )}

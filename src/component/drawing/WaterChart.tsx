@@ -24,7 +24,7 @@ type Props = {
   onSelectMonth(month: number): void;
 };
 
-/** The stored water month by month, with its legend. Each month is a button. The caller names the unit. */
+/** The stored water month by month, with its unit and legend. Each month is a button. */
 export const WaterChart = memo(function WaterChartView({
   result,
   selectedMonth,

@@ -6,7 +6,7 @@ import { drawLabelPill } from './labelPill';
 import type { ProfileFrame } from './profileFrame';
 import { findMainWetPoint, getWetZones, type WetPoint } from './wetZones';
 
-export type ProfileSeries = 'tempC' | 'dewPointC';
+type ProfileSeries = 'tempC' | 'dewPointC';
 
 /** The width over which a line passes from the air's value to the surface's. */
 const BOUNDARY_LAYER_WIDTH = 7;
@@ -84,13 +84,14 @@ export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Sh
   ];
 }
 
-/** A cursor at the depth that the user is reading. */
-export function drawCursor(frame: ProfileFrame, point: ProfilePoint): Shape[] {
+/** Adds a cursor at the depth that the user is reading. Its line passes behind the condensation label. */
+export function addCursor(lineShapes: Shape[], frame: ProfileFrame, point: ProfilePoint): Shape[] {
   const { colors } = frame.options.theme;
   const x = getXAtDepth(frame.countedSpans, point.depthMm);
   const line = createLine(x, frame.plot.y - 2, x, frame.plot.y + frame.plot.height);
   return [
     { type: 'path', polylines: [line], stroke: colors.text, strokeWidth: 1.2 },
+    ...lineShapes,
     drawMarker([x, frame.getY(point.dewPointC)], 4.5, colors.water, colors),
     drawMarker([x, frame.getY(point.tempC)], 4.5, colors.temperature, colors),
   ];

@@ -9,7 +9,7 @@ import { getMoistureYear, getWaterPhase, isDryAllYear, type WaterPhase } from '.
 import { drawMonthAxis, getColumnCentre, getMonthAxisHeight } from './monthAxis';
 
 /** The twelve months divide the width of `plot` equally. */
-export type WaterDrawing = Drawing & { plot: Bounds };
+type WaterDrawing = Drawing & { plot: Bounds };
 
 const MAX_TICK_STEP_COUNT = 4;
 /** Below this share of the limit, the axis follows the water and leaves the limit out. */
@@ -56,7 +56,7 @@ function drawDryYear(result: Result, selectedMonth: number | null, options: Char
   return { width, height: plot.height + getMonthAxisHeight(fontSize), shapes, plot };
 }
 
-/** The stored water at the end of each month of the moisture year, against the limit. The caller names the unit. */
+/** The stored water at the end of each month of the moisture year, against the limit. */
 export function drawWaterChart(
   result: Result,
   selectedMonth: number | null,
@@ -96,6 +96,15 @@ export function drawWaterChart(
   const shapes: Shape[] = [
     ...drawMonthAxis(months, selectedMonth, plot, options),
     ...drawAxis(ticks, getY, plot, options),
+    {
+      type: 'text',
+      text: localizer.getUnit('water'),
+      x: 0,
+      y: fontSize,
+      fontSize,
+      fill: theme.colors.secondaryText,
+      anchor: 'start',
+    },
     ...bars.map(
       ({ bounds, phase }): Shape => ({
         type: 'rect',

@@ -36,7 +36,7 @@ export const drawing: Translation<typeof english> = {
     page: 'Seite {{page}} von {{pageCount}}',
     continued: '{{title}} (Fortsetzung)',
     profile: 'Verlauf im Bauteil im {{month}} ({{unit}})',
-    water: 'Tauwasser im Jahresverlauf ({{unit}})',
+    water: 'Tauwasser im Jahresverlauf',
     existing: 'Bestand',
     proposed: 'Planung',
     proposal: 'Variante {{number}}',

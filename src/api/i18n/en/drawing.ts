@@ -33,7 +33,7 @@ export const drawing = {
     page: 'Page {{page}} of {{pageCount}}',
     continued: '{{title}} (continued)',
     profile: 'Through the layers in {{month}} ({{unit}})',
-    water: 'Water over the year ({{unit}})',
+    water: 'Water over the year',
     existing: 'Existing',
     proposed: 'Proposed',
     proposal: 'Proposal {{number}}',

@@ -36,7 +36,7 @@ export const drawing: RomanianTranslation<typeof english> = {
     page: 'Pagina {{page}} din {{pageCount}}',
     continued: '{{title}} (continuare)',
     profile: 'Prin straturi în {{month}} ({{unit}})',
-    water: 'Apa pe parcursul anului ({{unit}})',
+    water: 'Apa pe parcursul anului',
     existing: 'Existent',
     proposed: 'Propus',
     proposal: 'Varianta {{number}}',

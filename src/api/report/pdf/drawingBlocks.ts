@@ -80,10 +80,7 @@ function createWaterChart({ result }: Assessment, layout: Layout): Block {
 /** The coldest month's profile beside the water chart, or above the low chart of a dry wall. */
 export function createCharts(assessment: Assessment, layout: Layout): Block {
   const { localizer, colors } = layout;
-  const heading = createHeading(
-    localizer.t('drawing.pdf.water', { unit: localizer.getUnit('water') }),
-    layout,
-  );
+  const heading = createHeading(localizer.t('drawing.pdf.water'), layout);
   const leftLayout = { ...layout, width: layout.width * PROFILE_WIDTH_SHARE };
   const indent = leftLayout.width + COLUMN_GAP;
 
