@@ -1,4 +1,90 @@
 import type { layer as english } from '../en/layer';
 import type { Translation } from '../translation';
 
-export const layer: Translation<typeof english> = {};
+export const layer: Translation<typeof english> = {
+  title: 'Schicht {{number}} von {{total}}',
+  change: 'Ändern',
+  changeLabel: 'Baustoff ändern: {{material}}',
+  notCounted: 'Zählt nicht mit: Sie liegt außerhalb der Hinterlüftung.',
+  delete: 'Schicht löschen',
+  choice: {
+    addTitle: 'Schicht hinzufügen',
+    changeTitle: 'Baustoff wählen',
+    search: 'Baustoffe suchen',
+    filter: 'Kategorie',
+    all: 'Alle',
+    hint: 'Typische Werte, jeweils mit der Bewertung und dem U-Wert, die sich ergeben.',
+    current: 'Gewählt',
+    notFirst: 'Nicht als erste Schicht möglich',
+    noMatchTitle: 'Kein Baustoff gefunden',
+    noMatchMessage:
+      'Versuchen Sie ein anderes Wort, oder wählen Sie einen ähnlichen Baustoff und tragen Sie die Werte aus Ihrem Datenblatt ein.',
+    noCustomMessage:
+      'Wählen Sie einen ähnlichen Baustoff, tragen Sie die Werte aus dem Datenblatt ein und tippen Sie auf „Als eigenen Baustoff speichern“.',
+    showAll: 'Alle Baustoffe anzeigen',
+    fullTitle: 'Kein Platz für eine weitere Schicht',
+  },
+  position: {
+    title: 'Position',
+    question: 'Wohin kommt die Schicht?',
+    inside: 'Innen',
+    outside: 'Außen',
+    between: 'Zwischen Schicht {{inner}} und {{outer}}',
+    nextTo: 'Grenzt an: {{material}}',
+  },
+  thickness: {
+    label: 'Dicke',
+    slider: 'Schichtdicke',
+    decrease: 'Dünner',
+    increase: 'Dicker',
+    sheetHint: 'Nur für die Zeichnung: Das Ergebnis ändert sich dadurch nicht.',
+    airHint: 'Ruhende Luft dämmt ein wenig, ab {{thickness}} aber nicht mehr besser.',
+    ventilatedHint:
+      'Hier strömt Außenluft. Diese Schicht und alle weiter außen werden deshalb gezeichnet, zählen aber nicht mit.',
+  },
+  band: {
+    pending: 'Die Farbe zeigt die Bewertung bei jeder Dicke.',
+    passing: 'Vertretbar oder besser {{ranges}}.',
+    safe: 'Unbedenklich {{ranges}}.',
+    atRisk: 'Gefährdet {{ranges}}.',
+    single: 'bei {{to}}',
+    closed: 'von {{from}} bis {{to}}',
+    open: 'von {{from}} bis mindestens {{to}}',
+    whole: 'bei jeder Dicke von {{from}} bis {{to}}',
+  },
+  figures: {
+    title: 'Werte aus einem Datenblatt',
+    inUse: 'Ihre eigenen Werte',
+    intro: 'Gilt nur für diese Schicht. Ein leeres Feld behält den Wert des Baustoffs.',
+    sheetIntro:
+      'Eine Folie bremst Dampf, nicht Wärme. Tragen Sie den Wert aus Ihrem Datenblatt ein, falls vorhanden.',
+    resistance: 'R-Wert der ganzen Schicht',
+    resistanceTerm:
+      'Der R-Wert gibt an, wie gut die ganze Schicht dämmt: je höher, desto besser. Stellen Sie zuerst die Dicke ein, denn der R-Wert ändert sich mit ihr.',
+    overridden: 'Ihr Wert, anstelle von {{value}}.',
+    replaced: 'Gilt nicht, solange „{{field}}“ ausgefüllt ist.',
+    fixedSd: 'Er bleibt gleich, wenn sich die Dicke ändert.',
+    reset: 'Zurücksetzen: {{field}}',
+  },
+  framing: {
+    title: 'Zwischen Ständern oder Sparren',
+    limit:
+      'Höchstens {{max}} Schichten können Ständer oder Sparren haben. Schalten Sie sie zuerst in einer anderen Schicht aus.',
+    mode: 'Holz angeben als',
+    dimensions: 'Breite und Abstand',
+    percentage: 'Prozent',
+    presets: 'Übliche Breiten und Abstände',
+    presetLabel: '{{width}} breit, alle {{spacing}}',
+    widthMm: 'Breite',
+    spacingMm: 'Achsabstand',
+    fraction: 'Holzanteil',
+    fractionHint: 'An der ganzen Fläche, mit Schwellen und Stürzen.',
+    steel: 'Nur für Holz: Stahlprofile erfasst dieses Verfahren nicht, und sie leiten viel mehr Wärme ab.',
+  },
+  saveMaterial: {
+    title: 'Als eigenen Baustoff speichern',
+    name: 'Name des Baustoffs',
+    submit: 'Baustoff speichern',
+    saved: 'Unter „Meine Baustoffe“ gespeichert',
+  },
+};

@@ -1,4 +1,86 @@
 import type { materials as english } from '../en/materials';
 import type { Translation } from '../translation';
 
-export const materials: Translation<typeof english> = {};
+export const materials: Translation<typeof english> = {
+  title: 'Meine Baustoffe',
+  add: 'Neuer Baustoff',
+  edit: 'Baustoff bearbeiten',
+  saved: 'Baustoff gespeichert',
+  empty: {
+    title: 'Noch keine eigenen Baustoffe',
+    message:
+      'Tragen Sie die Werte aus dem Datenblatt eines Produkts einmal ein und verwenden Sie es in jedem Bauteil.',
+  },
+  unreadable_one: 'Ein gespeicherter Baustoff ist nicht lesbar. Er bleibt gespeichert.',
+  unreadable_other: '{{count}} gespeicherte Baustoffe sind nicht lesbar. Sie bleiben gespeichert.',
+  figure: {
+    metric: {
+      lambda: 'Wärmeleitfähigkeit λ',
+      mu: 'Diffusionswiderstandszahl μ',
+      sd: 'sd-Wert',
+    },
+    us: {
+      lambda: 'R pro Zoll',
+      mu: 'Permeabilität',
+      sd: 'Permeanz',
+    },
+  },
+  form: {
+    name: 'Name',
+    namePlaceholder: 'Wie im Datenblatt',
+    kind: 'Art',
+    solid: 'Feste Schicht',
+    sheet: 'Folie',
+    solidHint: 'Platte, Stein, Matte oder Putz: Die Dicke zählt.',
+    sheetHint: 'Folie, Bahn oder Anstrich: Sie bremsen nur den Dampf.',
+    kindLocked: 'Die Art lässt sich nicht ändern, solange der Baustoff verwendet wird.',
+    category: 'Kategorie',
+    figures: 'Aus dem Datenblatt',
+    vapourFigure: 'Für Wasserdampf nennt das Datenblatt',
+    vapourOption: {
+      metric: {
+        mu: 'μ',
+        sd: 'sd',
+      },
+      us: {
+        mu: 'perm-in',
+        sd: 'perm',
+      },
+    },
+    usualThicknessHint: 'Eine neue Schicht beginnt mit dieser Dicke.',
+    statedThicknessHint: 'Die Dicke, für die das Datenblatt diesen Wert angibt.',
+    density: 'Rohdichte (optional)',
+    capillaryActive: 'Kapillaraktiv',
+    capillaryActiveHint: 'Leitet flüssiges Wasser ab, wie Calciumsilikat.',
+    woodBased: 'Auf Holzbasis',
+    woodBasedHint: 'Holz und Pflanzenfasern können faulen, daher ist weniger Wasser erlaubt.',
+  },
+  usage: {
+    notice: 'Verwendet in {{walls}}. Beim Speichern werden die Ergebnisse neu berechnet.',
+    more: '{{number}} weiteren',
+    unknown: 'Dewline konnte nicht prüfen, wo dieser Baustoff verwendet wird.',
+  },
+  delete: {
+    action: 'Baustoff löschen',
+    title: '„{{name}}“ löschen?',
+    message: 'Kein Bauteil verwendet ihn. Das lässt sich nicht rückgängig machen.',
+    refusedTitle: 'Dieser Baustoff wird verwendet',
+    refusedMessage: 'Um ihn zu löschen, ersetzen Sie ihn zuerst in {{walls}}.',
+    done: 'Baustoff gelöscht',
+    failed: 'Der Baustoff konnte nicht gelöscht werden. Versuchen Sie es erneut.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben sind nicht gespeichert.',
+    confirm: 'Verwerfen',
+    dismiss: 'Weiter bearbeiten',
+  },
+  error: {
+    nameMissing: 'Geben Sie einen Namen ein.',
+    nameTooLong: 'Verwenden Sie höchstens {{max}} Zeichen.',
+    sdAtThickness: 'Geben Sie bei dieser Dicke einen Wert von {{min}} bis {{max}} ein.',
+    invalidFields: 'Korrigieren Sie die oben markierten Felder.',
+    saveFailed:
+      'Der Baustoff konnte nicht gespeichert werden. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
+  },
+};

@@ -1,1 +1,81 @@
-export const materials = {} as const;
+export const materials = {
+  title: 'My materials',
+  add: 'New material',
+  edit: 'Edit material',
+  saved: 'Material saved',
+  empty: {
+    title: 'No materials of your own yet',
+    message: 'Enter a product’s figures from its data sheet once, then use it in any wall or roof.',
+  },
+  unreadable_one: 'One saved material cannot be read. It stays stored.',
+  unreadable_other: '{{count}} saved materials cannot be read. They stay stored.',
+  figure: {
+    metric: {
+      lambda: 'Thermal conductivity λ',
+      mu: 'Vapour resistance factor μ',
+      sd: 'sd value',
+    },
+    us: {
+      lambda: 'R per inch',
+      mu: 'Permeability',
+      sd: 'Permeance',
+    },
+  },
+  form: {
+    name: 'Name',
+    namePlaceholder: 'As on the data sheet',
+    kind: 'Type',
+    solid: 'Solid',
+    sheet: 'Sheet',
+    solidHint: 'A board, block, batt or plaster, whose thickness counts.',
+    sheetHint: 'A foil, membrane or paint, which only holds back vapour.',
+    kindLocked: 'The type cannot change while the material is in use.',
+    category: 'Category',
+    figures: 'From the data sheet',
+    vapourFigure: 'For vapour, the data sheet gives',
+    vapourOption: {
+      metric: {
+        mu: 'μ',
+        sd: 'sd',
+      },
+      us: {
+        mu: 'Perm-inches',
+        sd: 'Perms',
+      },
+    },
+    usualThicknessHint: 'A new layer starts with this thickness.',
+    statedThicknessHint: 'The thickness for which the data sheet states that figure.',
+    density: 'Density (optional)',
+    capillaryActive: 'Capillary-active',
+    capillaryActiveHint: 'Draws liquid water away, as calcium silicate does.',
+    woodBased: 'Wood-based',
+    woodBasedHint: 'Wood or plant fibre can rot, so less water is allowed.',
+  },
+  usage: {
+    notice: 'Used in {{walls}}. Saving recalculates the results.',
+    more: '{{number}} more',
+    unknown: 'Dewline could not check where this material is used.',
+  },
+  delete: {
+    action: 'Delete material',
+    title: 'Delete “{{name}}”?',
+    message: 'No wall or roof uses it. This cannot be undone.',
+    refusedTitle: 'This material is in use',
+    refusedMessage: 'To delete it, first replace it in {{walls}}.',
+    done: 'Material deleted',
+    failed: 'The material could not be deleted. Try again.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    dismiss: 'Keep editing',
+  },
+  error: {
+    nameMissing: 'Enter a name.',
+    nameTooLong: 'Use at most {{max}} characters.',
+    sdAtThickness: 'At this thickness, enter a value from {{min}} to {{max}}.',
+    invalidFields: 'Correct the fields marked above.',
+    saveFailed: 'The material could not be saved. Free some storage space, then try again.',
+  },
+} as const;

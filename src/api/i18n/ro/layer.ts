@@ -1,4 +1,88 @@
 import type { layer as english } from '../en/layer';
 import type { RomanianTranslation } from '../translation';
 
-export const layer: RomanianTranslation<typeof english> = {};
+export const layer: RomanianTranslation<typeof english> = {
+  title: 'Stratul {{number}} din {{total}}',
+  change: 'Schimbă',
+  changeLabel: 'Schimbă materialul: {{material}}',
+  notCounted: 'Nu intră în calcul: se află dincolo de stratul de aer ventilat.',
+  delete: 'Șterge stratul',
+  choice: {
+    addTitle: 'Adaugă un strat',
+    changeTitle: 'Alegeți un material',
+    search: 'Caută materiale',
+    filter: 'Categorie',
+    all: 'Toate',
+    hint: 'Valori tipice, fiecare cu verdictul și valoarea U care ar rezulta.',
+    current: 'Ales',
+    notFirst: 'Nu poate fi primul strat',
+    noMatchTitle: 'Niciun material găsit',
+    noMatchMessage:
+      'Încercați alt cuvânt sau alegeți un material asemănător și introduceți valorile din fișa tehnică.',
+    noCustomMessage:
+      'Alegeți un material asemănător, introduceți valorile din fișa tehnică, apoi apăsați „Salvează ca material propriu”.',
+    showAll: 'Arată toate materialele',
+    fullTitle: 'Nu mai încape niciun strat',
+  },
+  position: {
+    title: 'Poziție',
+    question: 'Unde vine stratul?',
+    inside: 'La interior',
+    outside: 'La exterior',
+    between: 'Între straturile {{inner}} și {{outer}}',
+    nextTo: 'Lângă: {{material}}',
+  },
+  thickness: {
+    label: 'Grosime',
+    slider: 'Grosimea stratului',
+    decrease: 'Mai subțire',
+    increase: 'Mai gros',
+    sheetHint: 'Doar pentru desen: nu schimbă rezultatul.',
+    airHint: 'Aerul neventilat izolează puțin, iar peste {{thickness}} nu izolează mai bine.',
+    ventilatedHint:
+      'Pe aici circulă aer exterior, așa că acest strat și cele de dincolo de el sunt desenate, dar nu intră în calcul.',
+  },
+  band: {
+    pending: 'Culoarea arată verdictul la fiecare grosime.',
+    passing: 'Acceptabil sau mai bine {{ranges}}.',
+    safe: 'Fără risc {{ranges}}.',
+    atRisk: 'Cu risc {{ranges}}.',
+    single: 'la {{to}}',
+    closed: 'de la {{from}} la {{to}}',
+    open: 'de la {{from}} la cel puțin {{to}}',
+    whole: 'la orice grosime de la {{from}} la {{to}}',
+  },
+  figures: {
+    title: 'Valori din fișa tehnică',
+    inUse: 'Valori proprii',
+    intro: 'Doar pentru acest strat. Un câmp gol păstrează valoarea materialului.',
+    sheetIntro: 'O folie oprește vaporii, nu căldura. Introduceți valoarea din fișa tehnică, dacă o aveți.',
+    resistance: 'Valoarea R a întregului strat',
+    resistanceTerm:
+      'Valoarea R arată cât de bine izolează întregul strat: cu cât este mai mare, cu atât mai bine. Stabiliți întâi grosimea, fiindcă valoarea R se schimbă odată cu ea.',
+    overridden: 'Valoare proprie, în loc de {{value}}.',
+    replaced: 'Nu se folosește cât timp „{{field}}” este completat.',
+    fixedSd: 'Rămâne aceeași când se schimbă grosimea.',
+    reset: 'Resetează: {{field}}',
+  },
+  framing: {
+    title: 'Între montanți sau căpriori',
+    limit: 'Cel mult {{max}} straturi pot avea montanți sau căpriori. Dezactivați-i mai întâi în alt strat.',
+    mode: 'Lemnul este dat ca',
+    dimensions: 'Lățime și pas',
+    percentage: 'Procent',
+    presets: 'Lățimi și pași uzuali',
+    presetLabel: 'Lățime {{width}}, la fiecare {{spacing}}',
+    widthMm: 'Lățime',
+    spacingMm: 'Pas între axe',
+    fraction: 'Ponderea lemnului',
+    fractionHint: 'Din toată suprafața, cu tălpi și buiandrugi.',
+    steel: 'Doar pentru lemn: metoda nu acoperă montanții din oțel, care pierd mult mai multă căldură.',
+  },
+  saveMaterial: {
+    title: 'Salvează ca material propriu',
+    name: 'Numele materialului',
+    submit: 'Salvează materialul',
+    saved: 'Salvat în „Materialele mele”',
+  },
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { createLocalizer } from '../../api/i18n/createLocalizer';
+import {
+  type FramingDimensions,
+  type FramingPreset,
+  getDimensionRanges,
+  listFramingPresets,
+} from '../../api/wall/framingInput';
+import { Chip } from '../common/Chip';
+import { layoutStyles } from '../common/layoutStyles';
+import { QuantityField } from '../common/QuantityField';
+import { useLocalizer } from '../common/useLocalizer';
+
+const DIMENSION_NAMES = ['widthMm', 'spacingMm'] as const;
+
+type Props = {
+  dimensions: FramingDimensions;
+  onChange(dimensions: FramingDimensions, undoKey?: string): void;
+};
+
+export function FramingDimensionFields({ dimensions, onChange }: Props): ReactElement {
+  const { t, language, unitSystem } = useLocalizer();
+  const ranges = getDimensionRanges(dimensions);
+
+  function renderPreset(preset: FramingPreset): ReactElement {
+    const { formatValue, formatQuantity } = createLocalizer(language, preset.unitSystem);
+    const { widthMm, spacingMm } = preset.dimensions;
+    const spacing = formatQuantity('thickness', spacingMm);
+    return (
+      <Chip
+        key={spacingMm}
+        label={`${formatValue('thickness', widthMm)} / ${spacing}`}
+        accessibilityLabel={t('layer.framing.presetLabel', {
+          width: formatQuantity('thickness', widthMm),
+          spacing,
+        })}
+        isSelected={shallowEqual(preset.dimensions, dimensions)}
+        onPress={() => onChange(preset.dimensions)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={[layoutStyles.wrappingRow, styles.fields]}>
+        {DIMENSION_NAMES.map(name => (
+          <QuantityField
+            key={name}
+            label={t(`layer.framing.${name}`)}
+            quantity="thickness"
+            range={ranges[name]}
+            value={dimensions[name]}
+            onChange={(valueMm, undoKey) => onChange({ ...dimensions, [name]: valueMm }, undoKey)}
+            style={styles.field}
+          />
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('layer.framing.presets')} style={layoutStyles.wrappingRow}>
+        {listFramingPresets(unitSystem).map(renderPreset)}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 120 },
+});

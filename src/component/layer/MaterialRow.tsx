@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getMaterialName } from '../../api/material/catalog';
+import type { Material } from '../../api/material/types';
+import { describeMaterialFigures } from '../../api/report';
+import { SEPARATOR } from '../../api/report/formatFigures';
+import type { MaterialPreview } from '../../api/wall/materialChoice';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useLocalizer } from '../common/useLocalizer';
+import { VerdictBadge } from '../common/VerdictBadge';
+import { MaterialTile } from '../materials/MaterialTile';
+import { spacing, useTheme } from '../theme';
+
+type Props = {
+  material: Material;
+  /** Undefined while it is being computed, or when this choice cannot be assessed. */
+  preview: MaterialPreview | undefined;
+  isCurrent: boolean;
+  isAllowed: boolean;
+  onChoose(material: Material): void;
+};
+
+export const MaterialRow = memo(function MaterialRowView(props: Props): ReactElement {
+  const { material, preview, isCurrent, isAllowed, onChoose } = props;
+  const localizer = useLocalizer();
+  const { t, language, formatValue, formatQuantity } = localizer;
+  const { colors } = useTheme();
+  const name = getMaterialName(material, language);
+  const figures = isAllowed ? describeMaterialFigures(material, localizer) : t('layer.choice.notFirst');
+  // The thickness can change with the material, and the U-value depends on it.
+  const details =
+    preview && material.kind === 'solid'
+      ? [figures, formatQuantity('thickness', preview.thicknessMm)]
+      : [figures];
+  const spokenPreview = preview
+    ? [t(`verdict.name.${preview.verdict}`), `U ${formatQuantity('uValue', preview.uValue)}`]
+    : [];
+
+  return (
+    <Touchable
+      label={[name, ...(isCurrent ? [t('layer.choice.current')] : []), ...details, ...spokenPreview].join(
+        ', ',
+      )}
+      disabled={!isAllowed}
+      onPress={() => onChoose(material)}
+      style={[styles.row, isCurrent && { backgroundColor: colors.accentTint }]}
+    >
+      <MaterialTile material={material} />
+      <View style={[layoutStyles.fill, layoutStyles.wrappingRow]}>
+        <View style={styles.texts}>
+          {isCurrent && (
+            <Text variant="captionStrong" color="accent">
+              {t('layer.choice.current')}
+            </Text>
+          )}
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="secondaryText">
+            {details.join(SEPARATOR)}
+          </Text>
+        </View>
+        <View style={styles.preview}>
+          {preview && (
+            <>
+              <View>
+                <VerdictBadge verdict={preview.verdict} />
+              </View>
+              <Text variant="caption" color="secondaryText" style={styles.uValue}>
+                {'U '}
+                <Text variant="captionStrong" isTabular>
+                  {formatValue('uValue', preview.uValue)}
+                </Text>
+              </Text>
+            </>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  preview: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  uValue: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,27 @@
+import { useCallback, useMemo } from 'react';
+import type { VerdictRange } from '../../api/calculation';
+import { selectAssessment, selectEditedWall } from '../../api/store/editor';
+import { selectCatalog } from '../../api/store/materials';
+import { clipVerdictBand, hasSameBand, searchVerdictBand } from '../../api/wall/verdictBand';
+import { useSearch } from '../common/useSearch';
+import { useAppSelector } from '../common/useStore';
+
+/**
+ * The open wall's verdict at each thickness of one layer, up to `endMm`. All of `stopsMm` are assessed, so
+ * neither a change of that thickness nor of the scale starts a new search.
+ */
+export function useVerdictBand(
+  layerId: string,
+  stopsMm: number[],
+  endMm: number,
+): VerdictRange[] | undefined {
+  const catalog = useAppSelector(selectCatalog);
+  const wall = useAppSelector(selectEditedWall, (first, second) => hasSameBand(first, second, layerId));
+  const isAssessable = useAppSelector(state => selectAssessment(state) !== null);
+  const createSearch = useCallback(
+    () => searchVerdictBand(wall, layerId, stopsMm, catalog),
+    [wall, layerId, stopsMm, catalog],
+  );
+  const band = useSearch(isAssessable ? createSearch : null);
+  return useMemo(() => band && clipVerdictBand(band, endMm), [band, endMm]);
+}

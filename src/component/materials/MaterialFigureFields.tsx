@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useField } from 'react-final-form';
+import {
+  type MaterialFormValues,
+  QUANTITY_FIELDS,
+  type QuantityFieldName,
+} from '../../api/material/materialForm';
+import { Card } from '../common/Card';
+import { getNumberInputProps } from '../common/getNumberInputProps';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
+import type { TextFieldProps } from '../common/TextField';
+import { useLocalizer } from '../common/useLocalizer';
+import { FieldButtons } from './FieldButtons';
+import { type Figure, FigureTermButton, getFigureLabel } from './FigureTermButton';
+import { FormTextField } from './FormTextField';
+
+const VAPOUR_FIGURES = ['mu', 'sd'] as const;
+
+function NumberField({ name, ...fieldProps }: TextFieldProps & { name: QuantityFieldName }): ReactElement {
+  const { getUnit, unitSystem } = useLocalizer();
+  const { quantity } = QUANTITY_FIELDS[name];
+  return (
+    <FormTextField
+      name={name}
+      unit={getUnit(quantity)}
+      {...getNumberInputProps(quantity, unitSystem)}
+      {...fieldProps}
+    />
+  );
+}
+
+function FigureField({ figure }: { figure: Figure }): ReactElement {
+  return (
+    <NumberField
+      name={figure}
+      label={getFigureLabel(figure, useLocalizer())}
+      trailing={
+        <FieldButtons>
+          <FigureTermButton figure={figure} />
+        </FieldButtons>
+      }
+    />
+  );
+}
+
+function SolidFields(): ReactElement {
+  const { t, unitSystem } = useLocalizer();
+  const { input } = useField<MaterialFormValues['vapourFigure']>('vapourFigure');
+  return (
+    <>
+      <FigureField figure="lambda" />
+      <Text aria-hidden variant="label">
+        {t('materials.form.vapourFigure')}
+      </Text>
+      <SegmentedControl
+        label={t('materials.form.vapourFigure')}
+        options={VAPOUR_FIGURES.map(value => ({
+          value,
+          label: t(`materials.form.vapourOption.${unitSystem}.${value}`),
+        }))}
+        value={input.value}
+        onChange={input.onChange}
+      />
+      <FigureField key={input.value} figure={input.value} />
+      <NumberField
+        name="solidThickness"
+        label={t('layer.thickness.label')}
+        hint={t(
+          input.value === 'sd' ? 'materials.form.statedThicknessHint' : 'materials.form.usualThicknessHint',
+        )}
+      />
+    </>
+  );
+}
+
+/** The numeric fields of the material form. */
+export function MaterialFigureFields({ kind }: Pick<MaterialFormValues, 'kind'>): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Card>
+      {kind === 'solid' ? (
+        <SolidFields />
+      ) : (
+        <>
+          <FigureField figure="sd" />
+          <NumberField
+            name="sheetThickness"
+            label={t('layer.thickness.label')}
+            hint={t('layer.thickness.sheetHint')}
+          />
+        </>
+      )}
+      <NumberField name="density" label={t('materials.form.density')} />
+    </Card>
+  );
+}
