@@ -37,6 +37,7 @@ export default defineConfig(({ mode }) =>
     root: import.meta.dirname,
     base: './',
     plugins: [offlinePlugin],
+    worker: { rolldownOptions: { checks: { bundlerTimings: false } } },
     build: {
       outDir: '../dist',
       emptyOutDir: true,
