@@ -62,12 +62,12 @@ body,
 }
 
 /* The ring is inset, so it follows the control's radius and no card or scroll view clips it. */
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
 
 /* The inner line keeps the ring visible on a control that is filled with the accent colour. */
-:focus-visible:not(input, textarea) {
+:focus-visible:not(input, textarea, [role='dialog']) {
   box-shadow: inset 0 0 0 4px var(--background);
 }

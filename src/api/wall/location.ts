@@ -1,6 +1,6 @@
 import type { ClimateMonth } from '../calculation/types';
 import { findNearbyCity, getCity } from '../climate/cities';
-import type { City, Coordinates } from '../climate/types';
+import type { City, Climate, ClimateQuery, Coordinates } from '../climate/types';
 import type { Localizer } from '../i18n/types';
 import type { Wall, WallLocation } from './types';
 
@@ -45,4 +45,22 @@ export function getLocationLabel(location: WallLocation, localizer: Localizer): 
 /** The user's own monthly figures if there are any, otherwise the bundled ones. */
 export function getWallClimate(wall: Wall): ClimateMonth[] {
   return wall.climateOverride ?? wall.location.monthly;
+}
+
+/** The location at coordinates that the user typed or the device reported, with its looked-up climate. */
+export function createCoordinateLocation(
+  source: 'location' | 'coords',
+  query: ClimateQuery,
+  { elevationM, monthly }: Climate,
+): WallLocation {
+  const { lat, lon } = query;
+  return {
+    source,
+    lat,
+    lon,
+    elevationM,
+    isElevationEntered: query.elevationM !== undefined,
+    isConfirmed: true,
+    monthly,
+  };
 }

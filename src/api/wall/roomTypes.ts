@@ -24,3 +24,8 @@ export function resolveRoom({ typeId, tempC, measuredRh }: WallRoom): Room {
 export function changeRoomType(room: WallRoom, typeId: RoomTypeId): WallRoom {
   return { ...room, typeId, tempC: room.isTempEntered ? room.tempC : getRoomType(typeId).defaultTempC };
 }
+
+/** A temperature other than the room type's default counts as entered, and outlasts a change of type. */
+export function changeRoomTemperature(room: WallRoom, tempC: number): WallRoom {
+  return { ...room, tempC, isTempEntered: tempC !== getRoomType(room.typeId).defaultTempC };
+}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-type AsyncAction<Args extends unknown[]> = { isRunning: boolean; run(...args: Args): Promise<void> };
+export type AsyncAction<Args extends unknown[]> = { isRunning: boolean; run(...args: Args): Promise<void> };
 
 /** Runs `action` at most once at a time, so that a double tap has the effect of one tap. */
 export function useAsyncAction<Args extends unknown[]>(

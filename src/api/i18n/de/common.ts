@@ -12,6 +12,12 @@ export const common: Translation<typeof english> = {
   retry: 'Erneut versuchen',
   clearSearch: 'Suche leeren',
   explainTerm: 'Erklären: {{term}}',
+  discard: {
+    title: 'Eingaben verwerfen?',
+    message: 'Sie wurden noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    keep: 'Weiter bearbeiten',
+  },
   saveError: {
     title: 'Ihre Änderungen sind noch nicht gespeichert',
     message:

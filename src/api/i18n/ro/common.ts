@@ -12,6 +12,12 @@ export const common: RomanianTranslation<typeof english> = {
   retry: 'Încearcă din nou',
   clearSearch: 'Șterge căutarea',
   explainTerm: 'Explică: {{term}}',
+  discard: {
+    title: 'Renunțați la datele introduse?',
+    message: 'Ele nu au fost salvate.',
+    confirm: 'Renunță la date',
+    keep: 'Continuă editarea',
+  },
   saveError: {
     title: 'Modificările nu sunt încă salvate',
     message:

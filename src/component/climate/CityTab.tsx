@@ -1,0 +1,92 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { getCountryName, searchCities } from '../../api/climate/cities';
+import type { City } from '../../api/climate/types';
+import { createCityLocation } from '../../api/wall/location';
+import { Button } from '../common/Button';
+import { Divider, SectionTitle } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { layoutStyles } from '../common/layoutStyles';
+import { ChoiceRow } from '../common/Row';
+import { useScrollContentProps } from '../common/ScrollContent';
+import { SearchField } from '../common/SearchField';
+import { useLocalizer } from '../common/useLocalizer';
+import { spacing } from '../theme';
+import { ClimateCard } from './ClimateCard';
+import type { LocationCallbacks } from './useLocationRequest';
+
+type Props = Pick<LocationCallbacks, 'onLocation'> & { selectedCityId?: string; onEnterCoordinates(): void };
+
+export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Props): ReactElement {
+  const { t, language, formatQuantity } = useLocalizer();
+  const scrollContentProps = useScrollContentProps();
+  const listRef = useRef<FlatList<City>>(null);
+  const [query, setQuery] = useState('');
+  const cities = useMemo(() => searchCities(query, language), [query, language]);
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function selectCity(city: City): void {
+    Keyboard.dismiss();
+    changeQuery('');
+    onLocation(createCityLocation(city));
+  }
+
+  function renderCity({ item: city }: { item: City }): ReactElement {
+    return (
+      <View style={styles.row}>
+        <ChoiceRow
+          title={city.names[language]}
+          description={[city.state, getCountryName(city.country, language)].filter(Boolean).join(', ')}
+          value={formatQuantity('elevation', city.elevationM)}
+          isSelected={city.id === selectedCityId}
+          onPress={() => selectCity(city)}
+        />
+      </View>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ClimateCard />
+      <SectionTitle>{t('climate.city.all')}</SectionTitle>
+    </View>
+  );
+  const noMatch = (
+    <EmptyState
+      icon={SearchX}
+      title={t('climate.city.noMatch.title')}
+      message={t('climate.city.noMatch.message')}
+    >
+      <Button label={t('climate.city.noMatch.action')} variant="secondary" onPress={onEnterCoordinates} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <View style={[layoutStyles.column, styles.search]}>
+        <SearchField label={t('climate.city.search')} query={query} onChange={changeQuery} />
+      </View>
+      <FlatList
+        {...scrollContentProps}
+        ref={listRef}
+        data={cities}
+        renderItem={renderCity}
+        windowSize={5}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={query.trim() === '' ? header : null}
+        ListEmptyComponent={noMatch}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { gap: spacing.sm },
+  row: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getColdestMonth, getIndoorClimate } from '../../api/calculation';
+import { editWall, selectEditedWall, undoEdit } from '../../api/store/editor';
+import { LIMITS } from '../../api/wall/limits';
+import { getWallClimate } from '../../api/wall/location';
+import {
+  changeRoomTemperature,
+  changeRoomType,
+  getRoomType,
+  resolveRoom,
+  ROOM_TYPES,
+} from '../../api/wall/roomTypes';
+import type { WallRoom } from '../../api/wall/types';
+import { Card, RowGroup } from '../common/Card';
+import { layoutStyles } from '../common/layoutStyles';
+import { QuantityField } from '../common/QuantityField';
+import { ChoiceRow } from '../common/Row';
+import { ScrollContent } from '../common/ScrollContent';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { useShortcut } from '../common/useShortcut';
+import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { VerdictFooter } from '../common/VerdictFooter';
+import { ROOM_ICONS } from './roomIcons';
+
+export function RoomSheet(): ReactElement {
+  const { t, formatMonth, formatQuantity } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const wall = useAppSelector(selectEditedWall);
+  const { room } = wall;
+  const climate = getWallClimate(wall);
+  const coldestMonth = getColdestMonth(climate);
+  const month = formatMonth(coldestMonth);
+  useShortcut('undo', () => dispatch(undoEdit()));
+
+  function formatWinterRh(candidateRoom: WallRoom): string {
+    return formatQuantity(
+      'percentage',
+      getIndoorClimate(resolveRoom(candidateRoom), climate[coldestMonth - 1]).rh,
+    );
+  }
+
+  function editRoom(editedRoom: WallRoom, undoKey?: string): void {
+    dispatch(editWall({ room: editedRoom }, undoKey));
+  }
+
+  return (
+    <Sheet title={t('room.title')} footer={<VerdictFooter />}>
+      <ScrollContent>
+        <Card>
+          <View style={layoutStyles.fieldRow}>
+            <QuantityField
+              label={t('room.temperature')}
+              quantity="temperature"
+              range={LIMITS.roomTempC}
+              value={room.tempC}
+              onChange={(tempC, undoKey) => editRoom(changeRoomTemperature(room, tempC), undoKey)}
+              style={layoutStyles.rowField}
+            />
+            <QuantityField
+              label={t('room.measuredRh')}
+              placeholder={t('room.optional')}
+              quantity="percentage"
+              range={LIMITS.measuredRh}
+              value={room.measuredRh}
+              onChange={(measuredRh, undoKey) => editRoom({ ...room, measuredRh }, undoKey)}
+              onClear={undoKey => editRoom({ ...room, measuredRh: undefined }, undoKey)}
+              style={layoutStyles.rowField}
+            />
+          </View>
+          <Text variant="caption" color="secondaryText">
+            {room.measuredRh === undefined
+              ? t('room.summary', {
+                  humidityClass: getRoomType(room.typeId).humidityClass,
+                  humidity: formatWinterRh(room),
+                  month,
+                })
+              : t('room.measuredSummary', { humidity: formatWinterRh(room), month })}
+          </Text>
+        </Card>
+        <RowGroup title={t('room.types')} role="radiogroup">
+          {ROOM_TYPES.map(({ id, humidityClass }) => (
+            <ChoiceRow
+              key={id}
+              icon={ROOM_ICONS[id]}
+              title={t(`catalog.room.${id}`)}
+              description={t('room.humidityClass', { humidityClass })}
+              value={formatWinterRh({ ...changeRoomType(room, id), measuredRh: undefined })}
+              isSelected={id === room.typeId}
+              onPress={() => editRoom(changeRoomType(room, id))}
+            />
+          ))}
+        </RowGroup>
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
+          {t('room.hint', { month })}
+        </Text>
+      </ScrollContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });
