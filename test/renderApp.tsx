@@ -19,6 +19,8 @@ type Options = {
 };
 
 async function mountApp(services: Services) {
+  // Autosave and searches run on real timers, as on a phone, so their updates lie outside any act() call.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={services} />);
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 }

@@ -8,3 +8,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15000 });
+
+// React Native defines this global at start-up, and jsPDF reads it on import. The Jest preset does not.
+globalThis.navigator ??= {};

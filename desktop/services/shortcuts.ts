@@ -7,17 +7,26 @@ function isUndo(event: KeyboardEvent): boolean {
   return hasModifier && event.key.toLowerCase() === 'z';
 }
 
-/** Reports Escape, and Ctrl/Cmd+Z outside text fields, which keep their own undo. */
+/** Reports Escape outside dialogs, and Ctrl/Cmd+Z outside text fields, which keep their own undo. */
 export function subscribeToShortcuts(onShortcut: (shortcut: 'undo' | 'escape') => void): () => void {
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key === 'Escape' && !event.repeat && !event.isComposing) {
-      onShortcut('escape');
-    } else if (isUndo(event) && !isTextField(event.target)) {
+    if (isUndo(event) && !isTextField(event.target)) {
       event.preventDefault();
       onShortcut('undo');
     }
   }
-  // react-native-web's TextInput stops key events from bubbling, so listen in the capture phase.
-  window.addEventListener('keydown', handleKeyDown, { capture: true });
-  return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
+
+  // An open Modal of react-native-web closes on this event and stops it before it reaches the window.
+  function handleKeyUp(event: KeyboardEvent): void {
+    if (event.key === 'Escape') {
+      onShortcut('escape');
+    }
+  }
+
+  window.addEventListener('keydown', handleKeyDown);
+  window.addEventListener('keyup', handleKeyUp);
+  return () => {
+    window.removeEventListener('keydown', handleKeyDown);
+    window.removeEventListener('keyup', handleKeyUp);
+  };
 }
