@@ -4,26 +4,20 @@ import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  type BuildUpProblem,
-  getBuildUpProblem,
-  MAX_FRAMED_LAYER_COUNT,
-  MAX_LAYER_COUNT,
-  type Result,
-} from '../../api/calculation';
+import type { Result } from '../../api/calculation';
 import { describeSummary } from '../../api/report';
-import { selectAssessment, selectEditedWall } from '../../api/store/editor';
-import { selectCatalog } from '../../api/store/materials';
-import { resolveWall } from '../../api/wall/resolveWall';
+import { selectAssessment } from '../../api/store/editor';
 import { Footer } from '../common/Footer';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { spacing } from '../theme';
+import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem';
 
 /** The strip is fixed, so at 200 % it would leave a small phone no room for the layers. */
 const MAX_STRIP_FONT_SCALE = 1.3;
@@ -31,13 +25,11 @@ const MAX_STRIP_FONT_SCALE = 1.3;
 /** The open wall's live verdict, or the reason why it has none. */
 export function ResultStrip(): ReactElement {
   const assessment = useAppSelector(selectAssessment);
-  const problem = useAppSelector(state =>
-    getBuildUpProblem(resolveWall(selectEditedWall(state), selectCatalog(state)).layers),
-  );
+  const problem = useBuildUpProblem();
   return (
     <Footer>
       {assessment && <ResultSummary result={assessment.result} />}
-      {problem && <ProblemMessage problem={problem} />}
+      {problem && <ProblemMessage {...problem} />}
     </Footer>
   );
 }
@@ -77,9 +69,8 @@ function ResultSummary({ result }: { result: Result }): ReactElement {
   );
 }
 
-function ProblemMessage({ problem }: { problem: BuildUpProblem }): ReactElement {
-  const { t } = useLocalizer();
-  const limits = { maxLayerCount: MAX_LAYER_COUNT, maxFramedLayerCount: MAX_FRAMED_LAYER_COUNT };
+function ProblemMessage({ problem, title, message }: ProblemDescription): ReactElement {
+  useAnnouncement(title);
   return (
     <View accessible role="status" style={[styles.strip, styles.problem]}>
       {problem === 'noLayers' ? (
@@ -89,10 +80,10 @@ function ProblemMessage({ problem }: { problem: BuildUpProblem }): ReactElement 
       )}
       <View style={layoutStyles.fill}>
         <Text variant="heading" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-          {t(`editor.problem.${problem}.title`)}
+          {title}
         </Text>
         <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-          {t(`editor.problem.${problem}.message`, limits)}
+          {message}
         </Text>
       </View>
     </View>

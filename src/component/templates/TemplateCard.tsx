@@ -1,34 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectCatalog } from '../../api/store/materials';
-import { resolveLayer } from '../../api/wall/resolveWall';
-import { createTemplateLayers } from '../../api/wall/templates';
 import type { TemplateId } from '../../api/wall/types';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
-import { useAppSelector } from '../common/useStore';
-import { WallSection } from '../drawing/WallSection';
 import { radius, spacing, useTheme } from '../theme';
+import { TemplateSection } from './TemplateSection';
 
 const THUMBNAIL_HEIGHT = 72;
-
-export function TemplateSection({
-  templateId,
-  height,
-}: {
-  templateId: TemplateId;
-  height: number;
-}): ReactElement {
-  const catalog = useAppSelector(selectCatalog);
-  const layers = useMemo(
-    () => createTemplateLayers(templateId).map(layer => resolveLayer(layer, catalog)),
-    [templateId, catalog],
-  );
-  return <WallSection layers={layers} height={height} />;
-}
 
 type Props = {
   /** Absent on the blank template. */

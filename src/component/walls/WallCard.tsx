@@ -1,32 +1,59 @@
-import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openWall } from '../../api/store/editor';
 import type { Wall } from '../../api/wall/types';
-import { Touchable } from '../common/Touchable';
-import { useAppDispatch } from '../common/useStore';
-import { radius, spacing, useTheme } from '../theme';
+import { GestureTouchable } from '../common/GestureTouchable';
+import { getAccessibilityActionProps } from '../common/getAccessibilityActionProps';
+import { Icon } from '../common/Icon';
+import { SwipeToDelete } from '../common/SwipeToDelete';
+import { useLocalizer } from '../common/useLocalizer';
+import { useShowDialog } from '../common/useShowDialog';
+import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { useWallActions } from './useWallActions';
 import { useWallSummary, WallCardContent } from './WallCardContent';
 
 export const WallCard = memo(function WallCardView({ wall }: { wall: Wall }): ReactElement {
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const { t } = useLocalizer();
+  const showDialog = useShowDialog();
   const summary = useWallSummary(wall);
+  const { openEditor, addCopy, confirmDeletion, menuItems } = useWallActions(wall);
+
   return (
-    <Touchable
-      label={summary.label}
-      onPress={() => {
-        dispatch(openWall(wall));
-        navigation.navigate('Editor');
-      }}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
-    >
-      <WallCardContent summary={summary} />
-    </Touchable>
+    <SwipeToDelete onDelete={confirmDeletion} style={[styles.card, { borderColor: colors.border }]}>
+      <GestureTouchable
+        label={summary.label}
+        onPress={openEditor}
+        onLongPress={addCopy}
+        style={styles.content}
+        {...getAccessibilityActionProps(menuItems)}
+      >
+        <WallCardContent summary={summary} titleInset={MIN_TOUCH_SIZE - spacing.md} />
+      </GestureTouchable>
+      <GestureTouchable
+        label={t('walls.menu', { name: wall.name })}
+        onPress={() => showDialog({ title: wall.name, menuItems })}
+        style={styles.menuButton}
+      >
+        <Icon icon={Ellipsis} color="secondaryText" />
+      </GestureTouchable>
+    </SwipeToDelete>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, marginBottom: spacing.md, borderRadius: radius.card, borderWidth: 1 },
+  card: { marginBottom: spacing.md, borderRadius: radius.card, borderWidth: 1 },
+  // The card clips its content, so the focus ring is drawn inside.
+  content: { padding: spacing.md, borderRadius: radius.card, outlineOffset: -3 },
+  menuButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    outlineOffset: -3,
+  },
 });

@@ -1,36 +1,89 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { selectWalls } from '../../api/store/walls';
+import type { Wall } from '../../api/wall/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
+import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
+import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
+import { spacing } from '../theme';
+import { NoWalls } from './NoWalls';
+import { PagingFooter } from './PagingFooter';
+import { UnreadableDataNotice } from './UnreadableDataNotice';
+import { useWallList } from './useWallList';
 import { WallCard } from './WallCard';
 import { WallsHeader } from './WallsHeader';
 
+/** A phone shows about this many cards. A longer list gets a search field. */
+const VISIBLE_WALL_COUNT = 7;
+
+function renderWall({ item }: ListRenderItemInfo<Wall>): ReactElement {
+  return <WallCard wall={item} />;
+}
+
 export function WallsScreen({ navigation }: ScreenProps<'Walls'>): ReactElement {
   const { t } = useLocalizer();
-  const walls = useAppSelector(selectWalls);
+  const scrollContentProps = useScrollContentProps();
+  const loadedCount = useAppSelector(state => selectWalls(state).length);
+  const [query, setQuery] = useState('');
+  const { walls, pagingStatus, loadNextPage } = useWallList(query);
+
+  const emptyState =
+    loadedCount === 0 ? (
+      <NoWalls />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={t('walls.noMatch.title')}
+        message={t('walls.noMatch.message', { query: query.trim() })}
+      />
+    );
+
+  function openTemplates(): void {
+    // A query would hide the new wall on the way back.
+    setQuery('');
+    navigation.navigate('Templates');
+  }
+
   return (
     <Screen
-      header={<WallsHeader canCompare={walls.length >= 2} />}
+      header={<WallsHeader canCompare={loadedCount >= 2} />}
       footer={
         <Footer variant="plain">
-          <Button label={t('walls.newWall')} icon={Plus} onPress={() => navigation.navigate('Templates')} />
+          <Button label={t('walls.newWall')} icon={Plus} onPress={openTemplates} />
         </Footer>
       }
     >
+      {(loadedCount > VISIBLE_WALL_COUNT || query !== '') && (
+        <View style={[layoutStyles.column, styles.search]}>
+          <SearchField label={t('walls.search')} query={query} onChange={setQuery} />
+        </View>
+      )}
       <FlatList
-        {...useScrollContentProps()}
+        {...scrollContentProps}
         data={walls}
-        renderItem={({ item }) => <WallCard wall={item} />}
-        ListEmptyComponent={<EmptyState title={t('walls.empty.title')} message={t('walls.empty.message')} />}
+        renderItem={renderWall}
+        initialNumToRender={VISIBLE_WALL_COUNT}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        keyboardDismissMode="on-drag"
+        onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
+        ListHeaderComponent={UnreadableDataNotice}
+        ListEmptyComponent={pagingStatus === 'complete' ? emptyState : null}
+        ListFooterComponent={
+          <PagingFooter status={pagingStatus} isSearching={query !== ''} onRetry={loadNextPage} />
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });

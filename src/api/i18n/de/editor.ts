@@ -12,7 +12,7 @@ export const editor: Translation<typeof english> = {
   ownClimate: 'eigenes Klima',
   locationPrompt: {
     title: 'Wo liegt dieses Bauteil?',
-    message: 'Das Urteil hängt vom Klima ab. Vorerst angenommen: {{location}}.',
+    message: 'Vorerst gilt die Bewertung für {{location}}.',
     choose: 'Ort wählen',
     confirm: 'Stimmt so',
   },
@@ -43,7 +43,7 @@ export const editor: Translation<typeof english> = {
   problem: {
     noLayers: {
       title: 'Schicht hinzufügen',
-      message: 'Das Urteil erscheint hier, während Sie aufbauen.',
+      message: 'Die Bewertung erscheint hier nach der ersten Schicht.',
     },
     ventilatedFirst: {
       title: 'Noch nichts zu prüfen',

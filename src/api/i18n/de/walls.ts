@@ -15,7 +15,7 @@ export const walls: Translation<typeof english> = {
   empty: {
     title: 'Noch keine Bauteile',
     message:
-      'Finden Sie heraus, ob in Wand oder Dach Tauwasser oder Schimmel entsteht, bevor Sie sie schließen.',
+      'Finden Sie heraus, ob in Wand oder Dach Tauwasser oder Schimmel entsteht, bevor Sie den Aufbau schließen.',
     privacy: 'Funktioniert offline. Ihre Bauteile bleiben auf diesem Gerät.',
   },
   noMatch: {
@@ -23,7 +23,7 @@ export const walls: Translation<typeof english> = {
     message: 'Kein Name und kein Ort enthält „{{query}}“. Versuchen Sie es mit weniger Buchstaben.',
   },
   unreadable: {
-    title: 'Es wurde nichts gelöscht',
+    nothingDeleted: 'Es wurde nichts gelöscht.',
     walls_one: '{{count}} Bauteil konnte nicht gelesen werden und fehlt in der Liste.',
     walls_other: '{{count}} Bauteile konnten nicht gelesen werden und fehlen in der Liste.',
     materials_one: '{{count}} Ihrer Materialien konnte nicht gelesen werden.',

@@ -9,7 +9,7 @@ export const editor = {
   ownClimate: 'own climate',
   locationPrompt: {
     title: 'Where is this wall?',
-    message: 'The verdict depends on the climate. For now it assumes: {{location}}.',
+    message: 'For now, the verdict assumes {{location}}.',
     choose: 'Choose place',
     confirm: 'That’s right',
   },
@@ -39,7 +39,7 @@ export const editor = {
   problem: {
     noLayers: {
       title: 'Add a layer',
-      message: 'The verdict appears here as you build.',
+      message: 'The verdict appears here after the first one.',
     },
     ventilatedFirst: {
       title: 'Nothing to check yet',

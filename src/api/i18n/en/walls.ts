@@ -19,7 +19,7 @@ export const walls = {
     message: 'No name or place contains “{{query}}”. Try fewer letters.',
   },
   unreadable: {
-    title: 'Nothing was deleted',
+    nothingDeleted: 'Nothing was deleted.',
     walls_one: '{{count}} wall could not be read and is not listed.',
     walls_other: '{{count}} walls could not be read and are not listed.',
     materials_one: '{{count}} of your materials could not be read.',

@@ -5,14 +5,14 @@ export const editor: RomanianTranslation<typeof english> = {
   name: {
     label: 'Nume',
     rename: 'Redenumește: {{name}}',
-    error: 'Introdu un nume de la 1 la {{max}} de caractere.',
+    error: 'Introduceți un nume de la 1 la {{max}} de caractere.',
   },
   locationChip: 'Loc: {{value}}',
   roomChip: 'Încăpere: {{value}}',
   ownClimate: 'climă proprie',
   locationPrompt: {
     title: 'Unde se află peretele?',
-    message: 'Verdictul depinde de climă. Deocamdată se presupune: {{location}}.',
+    message: 'Deocamdată, verdictul este pentru {{location}}.',
     choose: 'Alege locul',
     confirm: 'Este corect',
   },
@@ -20,10 +20,10 @@ export const editor: RomanianTranslation<typeof english> = {
   outside: 'Exterior',
   kind: 'Perete sau acoperiș',
   addLayer: 'Adaugă un strat',
-  layerLimit: 'Un perete poate avea cel mult {{max}} de straturi. Șterge unul ca să adaugi altul.',
+  layerLimit: 'Un perete poate avea cel mult {{max}} de straturi. Ștergeți unul ca să adăugați altul.',
   empty: {
     title: 'Niciun strat încă',
-    message: 'Începe dinspre încăpere și continuă spre exterior.',
+    message: 'Începeți dinspre încăpere și continuați spre exterior.',
   },
   layer: {
     label: 'Stratul {{number}}: {{name}}',
@@ -42,21 +42,21 @@ export const editor: RomanianTranslation<typeof english> = {
   problem: {
     noLayers: {
       title: 'Adaugă un strat',
-      message: 'Verdictul apare aici pe măsură ce construiești.',
+      message: 'Verdictul apare aici după primul strat.',
     },
     ventilatedFirst: {
       title: 'Încă nimic de verificat',
       message:
-        'Contează doar straturile dinspre interior ale stratului de aer ventilat. Mută-l spre exterior.',
+        'Contează doar straturile dinspre interior ale stratului de aer ventilat. Mutați-l spre exterior.',
     },
     tooManyLayers: {
       title: 'Prea multe straturi',
-      message: 'Pot fi verificate cel mult {{maxLayerCount}} de straturi. Șterge câteva.',
+      message: 'Pot fi verificate cel mult {{maxLayerCount}} de straturi. Ștergeți câteva.',
     },
     tooManyFramedLayers: {
       title: 'Prea multe straturi cu montanți',
       message:
-        'Cel mult {{maxFramedLayerCount}} straturi pot avea montanți sau căpriori. Dezactivează-i în celelalte.',
+        'Cel mult {{maxFramedLayerCount}} straturi pot avea montanți sau căpriori. Dezactivați-i în celelalte.',
     },
   },
   result: 'Rezultat: {{value}}',
@@ -64,13 +64,13 @@ export const editor: RomanianTranslation<typeof english> = {
   menu: {
     label: 'Opțiunile peretelui',
     variant: 'Duplică drept variantă',
-    variantDescription: 'Încearcă o schimbare și păstrează acest perete',
+    variantDescription: 'Încercați o schimbare și păstrați acest perete',
     compare: 'Compară',
-    compareDescription: 'Vezi-l alături de ceilalți pereți',
+    compareDescription: 'Alături de ceilalți pereți',
     revert: 'Revino la început',
-    revertDescription: 'Revino la peretele așa cum l-ai deschis',
+    revertDescription: 'Înapoi la peretele de la deschidere',
   },
   variantSuffix: '(variantă)',
-  variantOpened: 'Originalul a fost salvat. Acum editezi varianta.',
-  reverted: 'Peretele este din nou așa cum l-ai deschis',
+  variantOpened: 'Originalul a fost salvat. Acum editați varianta.',
+  reverted: 'Peretele este din nou așa cum l-ați deschis',
 };

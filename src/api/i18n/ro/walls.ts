@@ -11,18 +11,18 @@ export const walls: RomanianTranslation<typeof english> = {
   searching: 'Se caută în pereții mai vechi',
   loadError: 'Pereții mai vechi nu au putut fi încărcați. Sunt în continuare salvați.',
   noLayers: 'Niciun strat încă',
-  noVerdict: 'Verifică straturile',
+  noVerdict: 'Verificați straturile',
   empty: {
     title: 'Niciun perete încă',
-    message: 'Află dacă un perete sau un acoperiș va face condens sau mucegai, înainte să îl închizi.',
-    privacy: 'Funcționează offline. Pereții tăi rămân pe acest dispozitiv.',
+    message: 'Aflați dacă un perete sau un acoperiș va face condens sau mucegai, înainte să îl închideți.',
+    privacy: 'Funcționează offline. Pereții rămân pe acest dispozitiv.',
   },
   noMatch: {
     title: 'Niciun perete găsit',
-    message: 'Niciun nume sau loc nu conține „{{query}}”. Încearcă mai puține litere.',
+    message: 'Niciun nume sau loc nu conține „{{query}}”. Încercați mai puține litere.',
   },
   unreadable: {
-    title: 'Nu s-a șters nimic',
+    nothingDeleted: 'Nu s-a șters nimic.',
     walls_one: '{{count}} perete nu a putut fi citit și nu apare în listă.',
     walls_few: '{{count}} pereți nu au putut fi citiți și nu apar în listă.',
     walls_other: '{{count}} de pereți nu au putut fi citiți și nu apar în listă.',
@@ -38,15 +38,15 @@ export const walls: RomanianTranslation<typeof english> = {
   copySuffix: '(copie)',
   duplicated: 'S-a adăugat „{{name}}”',
   delete: {
-    title: 'Ștergi „{{name}}”?',
+    title: 'Ștergeți „{{name}}”?',
     message:
       'Peretele și straturile lui sunt eliminate de pe acest dispozitiv. Ștergerea nu poate fi anulată.',
     confirm: 'Șterge peretele',
     done: 'S-a șters „{{name}}”',
-    error: 'Peretele nu a putut fi șters. Încearcă din nou.',
+    error: 'Peretele nu a putut fi șters. Încercați din nou.',
   },
   templates: {
-    intro: 'Începe cu alcătuirea cea mai apropiată. Poți schimba orice strat.',
+    intro: 'Începeți cu alcătuirea cea mai apropiată. Puteți schimba orice strat.',
     blankWallName: 'Peretele meu',
   },
 };

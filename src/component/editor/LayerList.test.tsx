@@ -1,0 +1,93 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { buildWall } from '../../../test/builders';
+import { pressButton, renderEditor } from '../../../test/renderApp';
+import { MAX_LAYER_COUNT } from '../../api/calculation';
+
+const WALL = buildWall({ templateId: 'insideInsulation' });
+
+function getRow(layerNumber: number) {
+  return screen.getByRole('button', { name: new RegExp(`^Layer ${layerNumber}: `) });
+}
+
+async function chooseMenuItem(layerNumber: number, label: string) {
+  await pressButton(`Options for layer ${layerNumber}`);
+  await pressButton(label);
+}
+
+describe('rows', () => {
+  test('give material, thickness and figures', async () => {
+    await renderEditor(WALL);
+    expect(getRow(4)).toHaveAccessibleName('Layer 4: Solid brick, 380 mm, λ 0.8 · μ 10');
+  });
+
+  test('mark the face where water collects', async () => {
+    await renderEditor(WALL);
+    expect(within(getRow(2)).getByText('Water collects here')).toBeOnTheScreen();
+  });
+
+  test('mark a layer with water inside it', async () => {
+    await renderEditor(
+      buildWall({
+        layers: [['aerated_concrete', 365]],
+        cityId: 'fi-helsinki',
+        room: { ...WALL.room, measuredRh: 0.7 },
+      }),
+    );
+    expect(within(getRow(1)).getByText('Water collects inside')).toBeOnTheScreen();
+  });
+
+  test('mark a layer that a fix added', async () => {
+    await renderEditor(buildWall({ layers: [['solid_brick'], ['eps', 100, { fixType: 'insulation' }]] }));
+    expect(within(getRow(2)).getByText('Added by fix')).toBeOnTheScreen();
+  });
+
+  test('mark the cladding outside a ventilated gap as not counted', async () => {
+    await renderEditor(buildWall({ templateId: 'timberFrame' }));
+    expect(within(getRow(7)).getByText('Not counted')).toBeOnTheScreen();
+  });
+});
+
+describe('menu', () => {
+  test.each([
+    ['Move inwards', 1],
+    ['Move outwards', 3],
+    ['Duplicate', 3],
+  ])('"%s" on layer 2 puts its material at layer %i', async (label, expectedNumber) => {
+    await renderEditor(WALL);
+    await chooseMenuItem(2, label);
+    expect(getRow(expectedNumber)).toHaveAccessibleName(/Mineral wool/);
+  });
+
+  test('the first layer cannot move inwards', async () => {
+    await renderEditor(WALL);
+    await pressButton('Options for layer 1');
+    expect(screen.getByRole('button', { name: 'Move inwards' })).toBeDisabled();
+  });
+
+  test('a screen reader can move a layer', async () => {
+    await renderEditor(WALL);
+    fireEvent(getRow(1), 'accessibilityAction', { nativeEvent: { actionName: 'Move outwards' } });
+    expect(getRow(2)).toHaveAccessibleName(/Plasterboard/);
+  });
+
+  test("the toast's undo restores a deleted layer", async () => {
+    await renderEditor(WALL);
+    await chooseMenuItem(2, 'Delete');
+    expect(getRow(2)).toHaveAccessibleName(/Lime plaster/);
+    fireEvent.press(screen.getByText('Undo'));
+    expect(getRow(2)).toHaveAccessibleName(/Mineral wool/);
+  });
+
+  test('a later edit withdraws the offer to undo a deletion', async () => {
+    await renderEditor(WALL);
+    await chooseMenuItem(2, 'Delete');
+    await chooseMenuItem(1, 'Move outwards');
+    expect(screen.queryByText('Deleted “Mineral wool”')).toBeNull();
+  });
+});
+
+test('a full wall takes no further layer and says why', async () => {
+  await renderEditor(buildWall({ layers: Array(MAX_LAYER_COUNT).fill(['lime_plaster']) }));
+  expect(screen.getByRole('button', { name: 'Add a layer' })).toBeDisabled();
+  expect(screen.getByText(/up to 20 layers/)).toBeOnTheScreen();
+});

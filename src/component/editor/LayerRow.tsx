@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
+import { describeLayerFigures } from '../../api/report';
+import { selectCatalog } from '../../api/store/materials';
+import type { LayerState } from '../../api/wall/layerStates';
+import { resolveLayer } from '../../api/wall/resolveWall';
+import { GestureTouchable } from '../common/GestureTouchable';
+import { getAccessibilityActionProps } from '../common/getAccessibilityActionProps';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
+import { SwipeToDelete } from '../common/SwipeToDelete';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { useShowDialog } from '../common/useShowDialog';
+import { useAppSelector } from '../common/useStore';
+import { MIN_TOUCH_SIZE, spacing, useTheme } from '../theme';
+import { LayerSection, WET_LINE_WIDTH } from './LayerSection';
+import { LayerTag, type LayerTagKind } from './LayerTag';
+import { useLayerActions } from './useLayerActions';
+
+/** With less room for the name, the thickness moves to a line of its own. */
+const MIN_NAME_WIDTH = 112;
+
+type Props = LayerState & { layerIndex: number };
+
+function getTagKinds({ layer, isCounted, wetRange }: LayerState): LayerTagKind[] {
+  const kinds = [layer.fixType && 'addedByFix', !isCounted && 'notCounted', wetRange && 'wetCore'] as const;
+  return kinds.filter(kind => typeof kind === 'string');
+}
+
+export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const localizer = useLocalizer();
+  const { fontScale } = useWindowDimensions();
+  const showDialog = useShowDialog();
+  const catalog = useAppSelector(selectCatalog);
+  const { t, language, formatQuantity, formatValue, getUnit } = localizer;
+  const { layer, isCounted, hasWetOuterFace, wetRange } = state;
+
+  const name = getShortMaterialName(getMaterial(catalog, layer.materialId), language);
+  const { deleteWithUndo, menuItems } = useLayerActions(layer.id, layerIndex, name);
+  const title = t('editor.layer.label', { number: layerIndex + 1, name });
+  const figures = describeLayerFigures(layer, catalog, localizer);
+  const tagKinds = getTagKinds(state);
+  const spokenParts = [
+    title,
+    formatQuantity('thickness', layer.thicknessMm),
+    figures,
+    ...tagKinds.map(kind => t(`editor.layer.${kind}`)),
+    ...(hasWetOuterFace ? [t('editor.layer.wetFaceSpoken')] : []),
+  ];
+  const textColor = isCounted ? 'text' : 'secondaryText';
+
+  return (
+    <SwipeToDelete onDelete={deleteWithUndo}>
+      <View style={styles.row}>
+        <GestureTouchable
+          label={spokenParts.join(', ')}
+          onPress={() => navigation.navigate('Layer', { layerId: layer.id })}
+          style={[layoutStyles.fill, styles.row, styles.control]}
+          {...getAccessibilityActionProps(menuItems)}
+        >
+          <LayerSection layer={resolveLayer(layer, catalog)} isCounted={isCounted} wetRange={wetRange} />
+          <View style={styles.body}>
+            <View style={styles.summary}>
+              <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+                <Text variant="heading" color={textColor} style={styles.name}>
+                  {name}
+                </Text>
+                <Text variant="caption" color="secondaryText">
+                  {figures}
+                </Text>
+                {tagKinds.map(kind => (
+                  <LayerTag key={kind} kind={kind} />
+                ))}
+              </View>
+              <Text variant="heading" color={textColor}>
+                {formatValue('thickness', layer.thicknessMm)}
+                <Text variant="caption" color="secondaryText">
+                  {` ${getUnit('thickness')}`}
+                </Text>
+              </Text>
+            </View>
+            {hasWetOuterFace && <LayerTag kind="wetFace" style={styles.wetFaceTag} />}
+          </View>
+        </GestureTouchable>
+        <Sortable.Handle>
+          <GestureTouchable
+            label={t('editor.layer.menu', { number: layerIndex + 1 })}
+            onPress={() => showDialog({ title, menuItems })}
+            style={[styles.grip, styles.control, hasWetOuterFace && styles.raisedGrip]}
+          >
+            <Icon icon={GripVertical} color="secondaryText" />
+          </GestureTouchable>
+        </Sortable.Handle>
+      </View>
+      {hasWetOuterFace && <View style={{ height: WET_LINE_WIDTH, backgroundColor: colors.water }} />}
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  // The row clips its content, so the focus ring is drawn inside.
+  control: { outlineOffset: -3 },
+  body: { flex: 1, paddingLeft: spacing.md },
+  summary: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  name: { fontSize: 15, lineHeight: 20 },
+  wetFaceTag: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.xs,
+    paddingTop: 2,
+    paddingBottom: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  grip: { flexGrow: 1, width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  /** Keeps the grip level with the thickness, above the wet face's tag. */
+  raisedGrip: { paddingBottom: spacing.lg },
+});

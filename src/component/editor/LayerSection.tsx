@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { WallLayer } from '../../api/calculation';
+import type { WetRange } from '../../api/wall/layerStates';
+import { MaterialSwatch } from '../drawing/MaterialSwatch';
+import { useTheme } from '../theme';
+
+const WIDTH = 80;
+/** On a small phone, or with large text, the name needs the room. */
+const NARROW_WIDTH = 44;
+const NARROW_WINDOW_WIDTH = 360;
+const MIN_HEIGHT = 52;
+const MAX_HEIGHT = 220;
+const POINTS_PER_MM = 0.28;
+const SHEET_HEIGHT = 10;
+export const WET_LINE_WIDTH = 3;
+
+type Props = { layer: WallLayer; isCounted: boolean; wetRange: WetRange | null };
+
+/** The hatched start of a layer's row. It makes the row taller with the thickness, and grows with its text. */
+export function LayerSection({ layer, isCounted, wetRange }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < NARROW_WINDOW_WIDTH ? NARROW_WIDTH : WIDTH;
+  const minHeight = Math.round(Math.min(MAX_HEIGHT, MIN_HEIGHT + layer.thicknessMm * POINTS_PER_MM));
+  const [stretchedHeight, setStretchedHeight] = useState(0);
+
+  function measureHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers reports a height of 0 in the browser.
+    if (layout.height > 0) {
+      setStretchedHeight(layout.height > minHeight + 1 ? layout.height : 0);
+    }
+  }
+
+  return (
+    <View style={[styles.section, { width, minHeight }]} onLayout={measureHeight}>
+      <View style={styles.swatch}>
+        <MaterialSwatch
+          materialId={layer.materialId}
+          category={layer.category}
+          woodBased={layer.woodBased}
+          hasFraming={layer.framing !== undefined}
+          isFaded={!isCounted}
+          width={width}
+          height={layer.kind === 'sheet' ? SHEET_HEIGHT : Math.max(minHeight, stretchedHeight)}
+        />
+      </View>
+      {wetRange && (
+        <View
+          style={[
+            styles.wetBand,
+            { top: `${wetRange.from * 100}%`, height: `${(wetRange.to - wetRange.from) * 100}%` },
+            { borderColor: colors.water, backgroundColor: `${colors.water}40` },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { overflow: 'hidden' },
+  swatch: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
+  wetBand: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderTopWidth: WET_LINE_WIDTH / 2,
+    borderBottomWidth: WET_LINE_WIDTH / 2,
+  },
+});
