@@ -33,7 +33,7 @@ function convertToMm(displayValue: number, unitSystem: UnitSystem): number {
   return removeRoundingNoise(UNITS.thickness[unitSystem].toSi(displayValue));
 }
 
-/** The round thicknesses in mm, ascending, that the steppers and the slider set. They display unrounded. */
+/** The round thicknesses in mm, ascending, that the steppers and the slider set. */
 export function listThicknessStops(kind: MaterialKind, unitSystem: UnitSystem): number[] {
   const stopsMm: number[] = [];
   let displayValue = 0;

@@ -1,24 +1,12 @@
 import { isPassing, type Search, searchVerdictRanges, type Verdict, type VerdictRange } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
+import { joinWithoutBreak } from '../report/formatFigures';
+import { withLayerChanges } from './layerVariants';
 import { resolveWall } from './resolveWall';
 import type { Wall } from './types';
 
 type Span = Pick<VerdictRange, 'fromMm' | 'toMm'>;
-
-function withThickness(wall: Wall, layerId: string, thicknessMm: number): Wall {
-  return {
-    ...wall,
-    layers: wall.layers.map(layer => (layer.id === layerId ? { ...layer, thicknessMm } : layer)),
-  };
-}
-
-/** True when two versions of a wall differ at most in the thickness of layer `layerId`. */
-export function hasSameBand(first: Wall, second: Wall, layerId: string): boolean {
-  const serialise = (wall: Wall): string =>
-    JSON.stringify({ ...withThickness(wall, layerId, 0), updatedAt: '' });
-  return serialise(first) === serialise(second);
-}
 
 /** The wall's verdict with layer `layerId` at each of `stopsMm`. The wall must have no build-up problem. */
 export function searchVerdictBand(
@@ -27,7 +15,9 @@ export function searchVerdictBand(
   stopsMm: number[],
   catalog: MaterialCatalog,
 ): Search<VerdictRange[]> {
-  return searchVerdictRanges(stopsMm, stopMm => resolveWall(withThickness(wall, layerId, stopMm), catalog));
+  return searchVerdictRanges(stopsMm, thicknessMm =>
+    resolveWall(withLayerChanges(wall, layerId, { thicknessMm }), catalog),
+  );
 }
 
 /** The part of `band` up to `endMm`, which must be one of its stops. */
@@ -54,8 +44,12 @@ function listSpans(band: VerdictRange[], isIncluded: (verdict: Verdict) => boole
 }
 
 function describeSpan({ fromMm, toMm }: Span, scale: Span, localizer: Localizer): string {
-  const { t, formatValue, formatQuantity } = localizer;
-  const ends = { from: formatValue('thickness', fromMm), to: formatQuantity('thickness', toMm) };
+  const { t, formatInput, getUnit } = localizer;
+  // Unlike `formatValue`, this does not round an eighth of an inch.
+  const ends = {
+    from: formatInput('thickness', fromMm),
+    to: joinWithoutBreak(formatInput('thickness', toMm), getUnit('thickness')),
+  };
   if (fromMm === toMm) {
     return t('layer.band.single', ends);
   }
@@ -65,7 +59,7 @@ function describeSpan({ fromMm, toMm }: Span, scale: Span, localizer: Localizer)
   return t(fromMm === scale.fromMm ? 'layer.band.whole' : 'layer.band.open', ends);
 }
 
-/** "Acceptable or better from 10 to 175 mm. Safe from 10 to 20 mm." Every stated end was assessed. */
+/** "Acceptable or better from 10 to 175 mm.", and a line for Safe. Every stated end was assessed. */
 export function describeVerdictBand(band: VerdictRange[], localizer: Localizer): string {
   const scale = { fromMm: band[0].fromMm, toMm: band[band.length - 1].toMm };
 
@@ -81,5 +75,5 @@ export function describeVerdictBand(band: VerdictRange[], localizer: Localizer):
       : []),
     ...(safeSpans.length > 0 ? [describeSpans('safe', safeSpans)] : []),
   ];
-  return sentences.length > 0 ? sentences.join(' ') : describeSpans('atRisk', [scale]);
+  return sentences.length > 0 ? sentences.join('\n') : describeSpans('atRisk', [scale]);
 }

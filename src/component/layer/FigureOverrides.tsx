@@ -17,6 +17,7 @@ import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
 import { type Figure, FigureTermButton, getFigureLabel } from '../materials/FigureTermButton';
 import { OverrideField } from './OverrideField';
+import { SheetStrengths } from './SheetStrengths';
 
 const RANGES = { lambda: LIMITS.lambda, mu: LIMITS.mu, sd: LIMITS.sdM };
 
@@ -107,6 +108,7 @@ export function SheetFiguresCard({ layer, material }: Props<'sheet'>): ReactElem
         {t('layer.figures.sheetIntro')}
       </Text>
       <FigureOverride layer={layer} figure="sd" baseValue={material.sdM} />
+      {material.category === 'membrane' && <SheetStrengths layer={layer} materialSdM={material.sdM} />}
       <QuantityField
         label={t('layer.thickness.label')}
         hint={t('layer.thickness.sheetHint')}

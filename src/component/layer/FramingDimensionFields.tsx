@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { StyleSheet, View } from 'react-native';
 import { createLocalizer } from '../../api/i18n/createLocalizer';
 import {
   type FramingDimensions,
@@ -13,6 +13,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { QuantityField } from '../common/QuantityField';
 import { useLocalizer } from '../common/useLocalizer';
 
+const MIN_FIELD_WIDTH = 120;
 const DIMENSION_NAMES = ['widthMm', 'spacingMm'] as const;
 
 type Props = {
@@ -22,6 +23,7 @@ type Props = {
 
 export function FramingDimensionFields({ dimensions, onChange }: Props): ReactElement {
   const { t, language, unitSystem } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const ranges = getDimensionRanges(dimensions);
 
   function renderPreset(preset: FramingPreset): ReactElement {
@@ -53,7 +55,7 @@ export function FramingDimensionFields({ dimensions, onChange }: Props): ReactEl
             range={ranges[name]}
             value={dimensions[name]}
             onChange={(valueMm, undoKey) => onChange({ ...dimensions, [name]: valueMm }, undoKey)}
-            style={styles.field}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}
           />
         ))}
       </View>
@@ -66,5 +68,4 @@ export function FramingDimensionFields({ dimensions, onChange }: Props): ReactEl
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 120 },
 });

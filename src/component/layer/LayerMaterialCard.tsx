@@ -12,6 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
 import { MaterialTile } from '../materials/MaterialTile';
 import { spacing } from '../theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type Props = { layer: Layer; material: Material; onPress(): void };
 
@@ -19,6 +20,7 @@ type Props = { layer: Layer; material: Material; onPress(): void };
 export function LayerMaterialCard({ layer, material, onPress }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, language } = localizer;
+  const isNarrowLayout = useIsNarrowLayout();
   const name = getMaterialName(material, language);
   const figures = describeMaterialFigures(material, localizer, layer);
   return (
@@ -29,8 +31,8 @@ export function LayerMaterialCard({ layer, material, onPress }: Props): ReactEle
     >
       <Card style={styles.card}>
         <MaterialTile material={material} hasFraming={layer.framing !== undefined} />
-        <View style={[layoutStyles.fill, layoutStyles.wrappingRow]}>
-          <View style={styles.texts}>
+        <View style={[styles.content, !isNarrowLayout && styles.contentRow]}>
+          <View style={!isNarrowLayout && layoutStyles.fill}>
             <Text variant="heading">{name}</Text>
             <Text variant="caption" color="secondaryText">
               {figures}
@@ -52,5 +54,6 @@ export function LayerMaterialCard({ layer, material, onPress }: Props): ReactEle
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, paddingRight: spacing.lg },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  content: { flex: 1, gap: spacing.xs },
+  contentRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

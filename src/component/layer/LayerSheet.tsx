@@ -61,9 +61,14 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
   if (isLayerRemoved) {
     return null;
   }
+  // Each state mounts its own Sheet, which takes the keyboard focus from the control that is removed.
   if (!layer) {
     return (
-      <Sheet title={t('layer.choice.addTitle')} action={{ label: t('common.cancel'), onPress: closeSheet }}>
+      <Sheet
+        key="add"
+        title={t('layer.choice.addTitle')}
+        action={{ label: t('common.cancel'), onPress: closeSheet }}
+      >
         <NewLayerChoice layerId={layerId} layers={layers} onChosen={showDetails} />
       </Sheet>
     );
@@ -71,6 +76,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
   if (isChangingMaterial) {
     return (
       <Sheet
+        key="change"
         title={t('layer.choice.changeTitle')}
         action={{ label: t('common.cancel'), onPress: showDetails }}
       >
@@ -80,6 +86,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
   }
   return (
     <Sheet
+      key="details"
       title={t('layer.title', { number: layerIndex + 1, total: layers.length })}
       footer={<LayerFooter />}
     >

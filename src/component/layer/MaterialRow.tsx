@@ -12,6 +12,7 @@ import { useLocalizer } from '../common/useLocalizer';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { MaterialTile } from '../materials/MaterialTile';
 import { spacing, useTheme } from '../theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type Props = {
   material: Material;
@@ -27,13 +28,12 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
   const localizer = useLocalizer();
   const { t, language, formatValue, formatQuantity } = localizer;
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = getMaterialName(material, language);
   const figures = isAllowed ? describeMaterialFigures(material, localizer) : t('layer.choice.notFirst');
   // The thickness can change with the material, and the U-value depends on it.
-  const details =
-    preview && material.kind === 'solid'
-      ? [figures, formatQuantity('thickness', preview.thicknessMm)]
-      : [figures];
+  const thickness = preview && material.kind === 'solid' && formatQuantity('thickness', preview.thicknessMm);
+  const details = thickness ? [figures, thickness] : [figures];
   const spokenPreview = preview
     ? [t(`verdict.name.${preview.verdict}`), `U ${formatQuantity('uValue', preview.uValue)}`]
     : [];
@@ -48,8 +48,8 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
       style={[styles.row, isCurrent && { backgroundColor: colors.accentTint }]}
     >
       <MaterialTile material={material} />
-      <View style={[layoutStyles.fill, layoutStyles.wrappingRow]}>
-        <View style={styles.texts}>
+      <View style={[styles.content, !isNarrowLayout && styles.contentRow]}>
+        <View style={!isNarrowLayout && layoutStyles.fill}>
           {isCurrent && (
             <Text variant="captionStrong" color="accent">
               {t('layer.choice.current')}
@@ -60,7 +60,7 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
             {details.join(SEPARATOR)}
           </Text>
         </View>
-        <View style={styles.preview}>
+        <View style={[styles.preview, isNarrowLayout ? layoutStyles.wrappingRow : styles.previewColumn]}>
           {preview && (
             <>
               <View>
@@ -82,7 +82,10 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  preview: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  content: { flex: 1, gap: spacing.xs },
+  contentRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // About the size of a badge, so that the row keeps its layout when the preview arrives.
+  preview: { minWidth: 104, minHeight: 24 },
+  previewColumn: { alignItems: 'flex-end', gap: 2 },
   uValue: { paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
@@ -43,7 +43,7 @@ export function PositionRow({ layers, layerIndex, onChange }: Props): ReactEleme
       menuItems: Array.from({ length: layers.length + 1 }, (_, index) => ({
         label: getPositionName(index),
         description: describePosition(index),
-        icon: index === layerIndex ? CircleDot : Circle,
+        icon: index === layerIndex ? CircleCheck : Circle,
         onPress: () => onChange(index),
       })),
     });

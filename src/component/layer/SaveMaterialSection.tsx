@@ -1,4 +1,5 @@
 import type { SubmissionErrors } from 'final-form';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Form } from 'react-final-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { createMaterialFromLayer, type SolidOrSheet } from '../../api/material/m
 import { editLayer } from '../../api/store/editor';
 import type { Layer } from '../../api/wall/types';
 import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { FieldError } from '../common/TextField';
@@ -31,10 +33,18 @@ export function SaveMaterialSection(props: Props): ReactElement {
 
   return isOpen ? (
     <View style={styles.form}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      <SaveMaterialForm {...props} onClose={() => setIsOpen(false)} />
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={layoutStyles.fill}>
+          {title}
+        </Text>
+        <IconButton
+          label={t('common.cancel')}
+          icon={X}
+          color="secondaryText"
+          onPress={() => setIsOpen(false)}
+        />
+      </View>
+      <SaveMaterialForm {...props} onSaved={() => setIsOpen(false)} />
     </View>
   ) : (
     <Touchable label={title} onPress={() => setIsOpen(true)} style={styles.row}>
@@ -45,7 +55,7 @@ export function SaveMaterialSection(props: Props): ReactElement {
   );
 }
 
-function SaveMaterialForm({ layer, material, onClose }: Props & { onClose(): void }): ReactElement {
+function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): void }): ReactElement {
   const localizer = useLocalizer();
   const { t, language } = localizer;
   const dispatch = useAppDispatch();
@@ -58,7 +68,7 @@ function SaveMaterialForm({ layer, material, onClose }: Props & { onClose(): voi
     return submitMaterial(extraction.material, () => {
       dispatch(editLayer(layer.id, extraction.layerChanges));
       showToast({ message: t('layer.saveMaterial.saved') });
-      onClose();
+      onSaved();
     });
   }
 
@@ -77,24 +87,19 @@ function SaveMaterialForm({ layer, material, onClose }: Props & { onClose(): voi
             autoCorrect={false}
             selectTextOnFocus
             onSubmitEditing={form.submit}
+            // Inside the field, the button stays above the keyboard.
+            trailing={
+              <Button
+                label={t('common.save')}
+                accessibilityLabel={t('layer.saveMaterial.submit')}
+                variant="plain"
+                size="small"
+                isBusy={submitting}
+                onPress={form.submit}
+              />
+            }
           />
           {submitError && <FieldError message={submitError} />}
-          <View style={layoutStyles.wrappingRow}>
-            <Button
-              label={t('common.cancel')}
-              variant="secondary"
-              size="small"
-              onPress={onClose}
-              style={styles.button}
-            />
-            <Button
-              label={t('layer.saveMaterial.submit')}
-              size="small"
-              isBusy={submitting}
-              onPress={form.submit}
-              style={styles.button}
-            />
-          </View>
         </>
       )}
     </Form>
@@ -103,6 +108,6 @@ function SaveMaterialForm({ layer, material, onClose }: Props & { onClose(): voi
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, justifyContent: 'center', paddingVertical: spacing.md },
-  form: { gap: spacing.md, paddingVertical: spacing.lg },
-  button: { flexGrow: 1 },
+  form: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
 });

@@ -9,9 +9,9 @@ import {
 import type { Verdict, VerdictRange } from '../../api/calculation';
 import { createId } from '../../api/createId';
 import { useLocalizer } from '../common/useLocalizer';
+import { VERDICT_APPEARANCES } from '../common/VerdictBadge';
 import { useMeasuredWidth } from '../drawing/useMeasuredWidth';
 import { lightColors, MIN_TOUCH_SIZE, radius, useTheme } from '../theme';
-import { VERDICT_APPEARANCES } from '../common/VerdictBadge';
 import { VerdictTrack } from './VerdictTrack';
 
 const THUMB_SIZE = 28;

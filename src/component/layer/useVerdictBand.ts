@@ -1,10 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import type { VerdictRange } from '../../api/calculation';
-import { selectAssessment, selectEditedWall } from '../../api/store/editor';
+import { selectAssessment } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
-import { clipVerdictBand, hasSameBand, searchVerdictBand } from '../../api/wall/verdictBand';
+import { clipVerdictBand, searchVerdictBand } from '../../api/wall/verdictBand';
 import { useSearch } from '../common/useSearch';
 import { useAppSelector } from '../common/useStore';
+import { useWallIgnoring } from './useWallIgnoring';
 
 /**
  * The open wall's verdict at each thickness of one layer, up to `endMm`. All of `stopsMm` are assessed, so
@@ -16,7 +17,7 @@ export function useVerdictBand(
   endMm: number,
 ): VerdictRange[] | undefined {
   const catalog = useAppSelector(selectCatalog);
-  const wall = useAppSelector(selectEditedWall, (first, second) => hasSameBand(first, second, layerId));
+  const wall = useWallIgnoring(layerId, 'thicknessMm');
   const isAssessable = useAppSelector(state => selectAssessment(state) !== null);
   const createSearch = useCallback(
     () => searchVerdictBand(wall, layerId, stopsMm, catalog),

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useField } from 'react-final-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DEFAULT_CATEGORIES, type MaterialFormValues } from '../../api/material/materialForm';
 import { Card, RowGroup, SectionTitle } from '../common/Card';
 import { SwitchRow } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
+import { spacing } from '../theme';
 import { CategoryPicker } from './CategoryPicker';
 import { FormTextField } from './FormTextField';
 import { MaterialFigureFields } from './MaterialFigureFields';
@@ -54,7 +55,7 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
             onChange={changeKind}
           />
         )}
-        <Text variant="caption" color="secondaryText" style={{ marginTop: -6 }}>
+        <Text variant="caption" color="secondaryText" style={styles.kindHint}>
           {t(isKindLocked ? 'materials.form.kindLocked' : `materials.form.${kind.value}Hint`)}
         </Text>
         <CategoryPicker
@@ -88,3 +89,5 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
     </>
   );
 }
+
+const styles = StyleSheet.create({ kindHint: { marginTop: -spacing.xs } });

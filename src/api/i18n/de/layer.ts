@@ -4,24 +4,24 @@ import type { Translation } from '../translation';
 export const layer: Translation<typeof english> = {
   title: 'Schicht {{number}} von {{total}}',
   change: 'Ändern',
-  changeLabel: 'Baustoff ändern: {{material}}',
+  changeLabel: 'Material ändern: {{material}}',
   notCounted: 'Zählt nicht mit: Sie liegt außerhalb der Hinterlüftung.',
   delete: 'Schicht löschen',
   choice: {
     addTitle: 'Schicht hinzufügen',
-    changeTitle: 'Baustoff wählen',
-    search: 'Baustoffe suchen',
+    changeTitle: 'Material wählen',
+    search: 'Materialien suchen',
     filter: 'Kategorie',
     all: 'Alle',
-    hint: 'Typische Werte, jeweils mit der Bewertung und dem U-Wert, die sich ergeben.',
+    hint: 'Richtwerte, jeweils mit dem Ergebnis im Bauteil.',
     current: 'Gewählt',
     notFirst: 'Nicht als erste Schicht möglich',
-    noMatchTitle: 'Kein Baustoff gefunden',
+    noMatchTitle: 'Kein Material gefunden',
     noMatchMessage:
-      'Versuchen Sie ein anderes Wort, oder wählen Sie einen ähnlichen Baustoff und tragen Sie die Werte aus Ihrem Datenblatt ein.',
+      'Versuchen Sie ein anderes Wort, oder wählen Sie ein ähnliches Material und tragen Sie die Werte aus Ihrem Datenblatt ein.',
     noCustomMessage:
-      'Wählen Sie einen ähnlichen Baustoff, tragen Sie die Werte aus dem Datenblatt ein und tippen Sie auf „Als eigenen Baustoff speichern“.',
-    showAll: 'Alle Baustoffe anzeigen',
+      'Wählen Sie ein ähnliches Material, tragen Sie die Werte aus dem Datenblatt ein und tippen Sie auf „Als eigenes Material speichern“.',
+    showAll: 'Alle Materialien anzeigen',
     fullTitle: 'Kein Platz für eine weitere Schicht',
   },
   position: {
@@ -55,7 +55,7 @@ export const layer: Translation<typeof english> = {
   figures: {
     title: 'Werte aus einem Datenblatt',
     inUse: 'Ihre eigenen Werte',
-    intro: 'Gilt nur für diese Schicht. Ein leeres Feld behält den Wert des Baustoffs.',
+    intro: 'Gilt nur für diese Schicht. Ein leeres Feld behält den Wert des Materials.',
     sheetIntro:
       'Eine Folie bremst Dampf, nicht Wärme. Tragen Sie den Wert aus Ihrem Datenblatt ein, falls vorhanden.',
     resistance: 'R-Wert der ganzen Schicht',
@@ -64,6 +64,7 @@ export const layer: Translation<typeof english> = {
     overridden: 'Ihr Wert, anstelle von {{value}}.',
     replaced: 'Gilt nicht, solange „{{field}}“ ausgefüllt ist.',
     fixedSd: 'Er bleibt gleich, wenn sich die Dicke ändert.',
+    strengths: 'Die Bewertung bei üblichen Werten',
     reset: 'Zurücksetzen: {{field}}',
   },
   framing: {
@@ -82,9 +83,9 @@ export const layer: Translation<typeof english> = {
     steel: 'Nur für Holz: Stahlprofile erfasst dieses Verfahren nicht, und sie leiten viel mehr Wärme ab.',
   },
   saveMaterial: {
-    title: 'Als eigenen Baustoff speichern',
-    name: 'Name des Baustoffs',
-    submit: 'Baustoff speichern',
-    saved: 'Unter „Meine Baustoffe“ gespeichert',
+    title: 'Als eigenes Material speichern',
+    name: 'Name des Materials',
+    submit: 'Material speichern',
+    saved: 'Unter „Meine Materialien“ gespeichert',
   },
 };

@@ -2,21 +2,21 @@ import type { materials as english } from '../en/materials';
 import type { Translation } from '../translation';
 
 export const materials: Translation<typeof english> = {
-  title: 'Meine Baustoffe',
-  add: 'Neuer Baustoff',
-  edit: 'Baustoff bearbeiten',
-  saved: 'Baustoff gespeichert',
+  title: 'Meine Materialien',
+  add: 'Neues Material',
+  edit: 'Material bearbeiten',
+  saved: 'Material gespeichert',
   empty: {
-    title: 'Noch keine eigenen Baustoffe',
+    title: 'Noch keine eigenen Materialien',
     message:
       'Tragen Sie die Werte aus dem Datenblatt eines Produkts einmal ein und verwenden Sie es in jedem Bauteil.',
   },
-  unreadable_one: 'Ein gespeicherter Baustoff ist nicht lesbar. Er bleibt gespeichert.',
-  unreadable_other: '{{count}} gespeicherte Baustoffe sind nicht lesbar. Sie bleiben gespeichert.',
+  unreadable_one: 'Ein gespeichertes Material ist nicht lesbar. Es bleibt gespeichert.',
+  unreadable_other: '{{count}} gespeicherte Materialien sind nicht lesbar. Sie bleiben gespeichert.',
   figure: {
     metric: {
       lambda: 'Wärmeleitfähigkeit λ',
-      mu: 'Diffusionswiderstandszahl μ',
+      mu: 'Diffusionswiderstand μ',
       sd: 'sd-Wert',
     },
     us: {
@@ -33,7 +33,7 @@ export const materials: Translation<typeof english> = {
     sheet: 'Folie',
     solidHint: 'Platte, Stein, Matte oder Putz: Die Dicke zählt.',
     sheetHint: 'Folie, Bahn oder Anstrich: Sie bremsen nur den Dampf.',
-    kindLocked: 'Die Art lässt sich nicht ändern, solange der Baustoff verwendet wird.',
+    kindLocked: 'Die Art lässt sich nicht ändern, solange das Material verwendet wird.',
     category: 'Kategorie',
     figures: 'Aus dem Datenblatt',
     vapourFigure: 'Für Wasserdampf nennt das Datenblatt',
@@ -58,16 +58,16 @@ export const materials: Translation<typeof english> = {
   usage: {
     notice: 'Verwendet in {{walls}}. Beim Speichern werden die Ergebnisse neu berechnet.',
     more: '{{number}} weiteren',
-    unknown: 'Dewline konnte nicht prüfen, wo dieser Baustoff verwendet wird.',
+    unknown: 'Dewline konnte nicht prüfen, wo dieses Material verwendet wird.',
   },
   delete: {
-    action: 'Baustoff löschen',
+    action: 'Material löschen',
     title: '„{{name}}“ löschen?',
-    message: 'Kein Bauteil verwendet ihn. Das lässt sich nicht rückgängig machen.',
-    refusedTitle: 'Dieser Baustoff wird verwendet',
-    refusedMessage: 'Um ihn zu löschen, ersetzen Sie ihn zuerst in {{walls}}.',
-    done: 'Baustoff gelöscht',
-    failed: 'Der Baustoff konnte nicht gelöscht werden. Versuchen Sie es erneut.',
+    message: 'Kein Bauteil verwendet es. Das lässt sich nicht rückgängig machen.',
+    refusedTitle: 'Dieses Material wird verwendet',
+    refusedMessage: 'Um es zu löschen, ersetzen Sie es zuerst in {{walls}}.',
+    done: 'Material gelöscht',
+    failed: 'Das Material konnte nicht gelöscht werden. Versuchen Sie es erneut.',
   },
   discard: {
     title: 'Änderungen verwerfen?',
@@ -81,6 +81,6 @@ export const materials: Translation<typeof english> = {
     sdAtThickness: 'Geben Sie bei dieser Dicke einen Wert von {{min}} bis {{max}} ein.',
     invalidFields: 'Korrigieren Sie die oben markierten Felder.',
     saveFailed:
-      'Der Baustoff konnte nicht gespeichert werden. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
+      'Das Material konnte nicht gespeichert werden. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
   },
 };

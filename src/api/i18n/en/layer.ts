@@ -10,7 +10,7 @@ export const layer = {
     search: 'Search materials',
     filter: 'Category',
     all: 'All',
-    hint: 'Typical values, each with the verdict and U-value you would get.',
+    hint: 'Typical values, with the result that each would give.',
     current: 'In use',
     notFirst: 'Cannot be the first layer',
     noMatchTitle: 'No material found',
@@ -61,6 +61,7 @@ export const layer = {
     overridden: 'Your figure, in place of {{value}}.',
     replaced: 'Not used while “{{field}}” is filled in.',
     fixedSd: 'It stays the same when the thickness changes.',
+    strengths: 'The verdict at common values',
     reset: 'Reset: {{field}}',
   },
   framing: {

@@ -13,7 +13,7 @@ export const layer: RomanianTranslation<typeof english> = {
     search: 'Caută materiale',
     filter: 'Categorie',
     all: 'Toate',
-    hint: 'Valori tipice, fiecare cu verdictul și valoarea U care ar rezulta.',
+    hint: 'Valori tipice, fiecare cu rezultatul pe care l-ar da.',
     current: 'Ales',
     notFirst: 'Nu poate fi primul strat',
     noMatchTitle: 'Niciun material găsit',
@@ -63,6 +63,7 @@ export const layer: RomanianTranslation<typeof english> = {
     overridden: 'Valoare proprie, în loc de {{value}}.',
     replaced: 'Nu se folosește cât timp „{{field}}” este completat.',
     fixedSd: 'Rămâne aceeași când se schimbă grosimea.',
+    strengths: 'Verdictul la valori uzuale',
     reset: 'Resetează: {{field}}',
   },
   framing: {

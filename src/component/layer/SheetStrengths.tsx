@@ -1,0 +1,82 @@
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { editLayer } from '../../api/store/editor';
+import { selectCatalog } from '../../api/store/materials';
+import { listCommonSdValues, searchSdVerdicts } from '../../api/wall/sheetStrengths';
+import type { Layer } from '../../api/wall/types';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useLocalizer } from '../common/useLocalizer';
+import { useSearch } from '../common/useSearch';
+import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { VerdictBadge } from '../common/VerdictBadge';
+import { radius, spacing, useTheme } from '../theme';
+import { useWallIgnoring } from './useWallIgnoring';
+
+type Props = { layer: Layer; materialSdM: number };
+
+/** Common sd values with the verdict that each gives: a membrane's counterpart of the verdict band. */
+export function SheetStrengths({ layer, materialSdM }: Props): ReactElement {
+  const { t, formatQuantity, unitSystem } = useLocalizer();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const catalog = useAppSelector(selectCatalog);
+  const wall = useWallIgnoring(layer.id, 'sdOverride');
+  const verdicts = useSearch(
+    useCallback(
+      () => searchSdVerdicts(wall, layer.id, listCommonSdValues(unitSystem), catalog),
+      [wall, layer.id, unitSystem, catalog],
+    ),
+  );
+
+  function renderOption(sdM: number, index: number): ReactElement {
+    const verdict = verdicts?.[index];
+    const isSelected = sdM === (layer.sdOverride ?? materialSdM);
+    const value = formatQuantity('sd', sdM);
+    return (
+      <Touchable
+        key={sdM}
+        role="radio"
+        aria-checked={isSelected}
+        label={verdict ? `${value}, ${t(`verdict.name.${verdict}`)}` : value}
+        onPress={() => dispatch(editLayer(layer.id, { sdOverride: sdM === materialSdM ? undefined : sdM }))}
+        style={[
+          styles.option,
+          isSelected
+            ? { borderColor: colors.accent, backgroundColor: colors.accentTint }
+            : { borderColor: colors.border },
+        ]}
+      >
+        <Text variant="heading" color={isSelected ? 'accent' : 'text'}>
+          {value}
+        </Text>
+        {verdict && <VerdictBadge verdict={verdict} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.section}>
+      <Text aria-hidden variant="label">
+        {t('layer.figures.strengths')}
+      </Text>
+      <View role="radiogroup" aria-label={t('layer.figures.strengths')} style={styles.options}>
+        {listCommonSdValues(unitSystem).map(renderOption)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 6 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    minWidth: '40%',
+    minHeight: 68,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+});
