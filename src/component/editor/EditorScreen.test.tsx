@@ -91,7 +91,7 @@ describe('saving', () => {
     jest.spyOn(repositories, 'saveWall').mockRejectedValueOnce(new Error('disk full'));
     switchToRoof();
     await pressButton('Try again');
-    await waitFor(() => expect(screen.queryByText('Your changes are not saved yet')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Your changes are not saved yet')).not.toBeOnTheScreen());
     expect((await readStoredWalls(repositories))[0].kind).toBe('roof');
   });
 });

@@ -67,24 +67,26 @@ export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Pro
         >
           <LayerSection layer={resolveLayer(layer, catalog)} isCounted={isCounted} wetRange={wetRange} />
           <View style={styles.body}>
-            <View style={styles.summary}>
-              <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-                <Text variant="heading" color={textColor} style={styles.name}>
-                  {name}
+            <View style={styles.details}>
+              <View style={styles.summary}>
+                <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+                  <Text variant="heading" color={textColor} style={styles.name}>
+                    {name}
+                  </Text>
+                  <Text variant="caption" color="secondaryText">
+                    {figures}
+                  </Text>
+                </View>
+                <Text variant="heading" color={textColor}>
+                  {formatValue('thickness', layer.thicknessMm)}
+                  <Text variant="caption" color="secondaryText">
+                    {` ${getUnit('thickness')}`}
+                  </Text>
                 </Text>
-                <Text variant="caption" color="secondaryText">
-                  {figures}
-                </Text>
-                {tagKinds.map(kind => (
-                  <LayerTag key={kind} kind={kind} />
-                ))}
               </View>
-              <Text variant="heading" color={textColor}>
-                {formatValue('thickness', layer.thicknessMm)}
-                <Text variant="caption" color="secondaryText">
-                  {` ${getUnit('thickness')}`}
-                </Text>
-              </Text>
+              {tagKinds.map(kind => (
+                <LayerTag key={kind} kind={kind} />
+              ))}
             </View>
             {hasWetOuterFace && <LayerTag kind="wetFace" style={styles.wetFaceTag} />}
           </View>
@@ -109,20 +111,13 @@ const styles = StyleSheet.create({
   // The row clips its content, so the focus ring is drawn inside.
   control: { outlineOffset: -3 },
   body: { flex: 1, paddingLeft: spacing.md },
-  summary: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  details: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1 },
   name: { fontSize: 15, lineHeight: 20 },
   wetFaceTag: {
     alignSelf: 'flex-end',
-    marginTop: -spacing.xs,
+    marginTop: 0,
     paddingTop: 2,
     paddingBottom: 0,
     borderBottomLeftRadius: 0,

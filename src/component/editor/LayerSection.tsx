@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { WallLayer } from '../../api/calculation';
 import type { WetRange } from '../../api/wall/layerStates';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { MaterialSwatch } from '../drawing/MaterialSwatch';
 import { useTheme } from '../theme';
 
 const WIDTH = 80;
-/** On a small phone, or with large text, the name needs the room. */
 const NARROW_WIDTH = 44;
-const NARROW_WINDOW_WIDTH = 360;
-const MIN_HEIGHT = 52;
+const MIN_HEIGHT = 50;
 const MAX_HEIGHT = 220;
 const POINTS_PER_MM = 0.28;
 const SHEET_HEIGHT = 10;
@@ -20,8 +19,7 @@ type Props = { layer: WallLayer; isCounted: boolean; wetRange: WetRange | null }
 /** The hatched start of a layer's row. It makes the row taller with the thickness, and grows with its text. */
 export function LayerSection({ layer, isCounted, wetRange }: Props): ReactElement {
   const { colors } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth / fontScale < NARROW_WINDOW_WIDTH ? NARROW_WIDTH : WIDTH;
+  const width = useIsNarrowLayout() ? NARROW_WIDTH : WIDTH;
   const minHeight = Math.round(Math.min(MAX_HEIGHT, MIN_HEIGHT + layer.thicknessMm * POINTS_PER_MM));
   const [stretchedHeight, setStretchedHeight] = useState(0);
 

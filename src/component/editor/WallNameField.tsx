@@ -50,7 +50,7 @@ export function WallNameField(): ReactElement {
           }
           style={styles.title}
         >
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
             {name}
           </Text>
           <Icon icon={Pencil} color="secondaryText" size={14} />
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   /** Centres the title between one button and two, and gives way first to a long name. */
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 10000 },
   title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
-  name: { flexShrink: 1, textAlign: 'center', fontSize: 17 },
+  name: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontSize: 17 },
   field: { margin: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { resolveWall } from '../../api/wall/resolveWall';
 import type { Wall } from '../../api/wall/types';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { UValueLabel } from '../common/UValueLabel';
@@ -17,6 +18,7 @@ import { WallSection } from '../drawing/WallSection';
 import { radius, spacing, useTheme } from '../theme';
 
 const THUMBNAIL_WIDTH = 64;
+const NARROW_THUMBNAIL_WIDTH = 40;
 const THUMBNAIL_HEIGHT = 72;
 
 export type WallSummary = {
@@ -63,15 +65,18 @@ type Props = {
 /** The inside of a wall's card. The caller supplies the frame and the control. */
 export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElement {
   const { colors } = useTheme();
+  const width = useIsNarrowLayout() ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
   const { name, subtitle, layers, result, status } = summary;
   return (
     <View style={styles.content}>
       {layers.length > 0 ? (
-        <View style={styles.thumbnail}>
-          <WallSection layers={layers} width={THUMBNAIL_WIDTH} height={THUMBNAIL_HEIGHT} />
+        <View style={[styles.thumbnail, { width }]}>
+          <WallSection layers={layers} width={width} height={THUMBNAIL_HEIGHT} />
         </View>
       ) : (
-        <View style={[styles.thumbnail, styles.emptyThumbnail, { borderColor: colors.controlBorder }]} />
+        <View
+          style={[styles.thumbnail, styles.emptyThumbnail, { width, borderColor: colors.controlBorder }]}
+        />
       )}
       <View style={styles.texts}>
         <View style={{ paddingRight: titleInset }}>
@@ -98,7 +103,6 @@ export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElemen
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.md },
   thumbnail: {
-    width: THUMBNAIL_WIDTH,
     height: THUMBNAIL_HEIGHT,
     borderRadius: radius.small,
     overflow: 'hidden',
