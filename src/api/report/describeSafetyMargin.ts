@@ -17,7 +17,7 @@ function describeHumidity(margin: SafetyMargin, { input }: Assessment, localizer
     const { min, max } = assumedRhRange;
     return t('result.margin.seasonalLimit', { limit, min: formatRh(min), max: formatRh(max) });
   }
-  // The calculation can raise a measured humidity, as in an indoor pool; it is then an assumption.
+  // The calculation raises a measured humidity that is drier than heated outdoor air.
   const humidity = formatRh(assumedRh);
   const { measuredRh } = input.room;
   const isMeasured = measuredRh !== undefined && formatRh(measuredRh) === humidity;

@@ -14,7 +14,7 @@ import { useMeasuredWidth } from '../drawing/useMeasuredWidth';
 import { WallSection } from '../drawing/WallSection';
 import { radius, spacing, useTheme } from '../theme';
 
-const MIN_COLUMN_WIDTH = 87;
+const MIN_COLUMN_WIDTH = 83;
 const SECTION_HEIGHT = 88;
 
 /** The causes for which a row's figure is marked as failing. */
@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.md },
   columns: { flexDirection: 'row', gap: 6 },
   name: { marginTop: 2 },
-  section: { height: SECTION_HEIGHT },
+  section: { height: SECTION_HEIGHT, marginRight: 6 },
   verdict: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm, borderRadius: radius.small },
   verdictName: { fontSize: 12, letterSpacing: -0.3 },
   figureRow: { gap: 2, paddingVertical: 10, borderTopWidth: 1 },

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    rowGap: spacing.md,
+    gap: spacing.md,
     marginBottom: spacing.xs,
   },
   stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -11, marginHorizontal: -14 },

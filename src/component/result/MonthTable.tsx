@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Result } from '../../api/calculation';
+import type { MonthResult, Result } from '../../api/calculation';
 import { createMonthTable, type TableColumn, type TableRow } from '../../api/report';
 import { SEPARATOR } from '../../api/report/formatFigures';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -55,15 +55,9 @@ function TableHeader({ columns }: { columns: Column[] }): ReactElement {
   );
 }
 
-function MonthRow({
-  month,
-  row,
-  columns,
-}: {
-  month: number;
-  row: TableRow;
-  columns: Column[];
-}): ReactElement {
+type MonthRowProps = { month: MonthResult; row: TableRow; columns: Column[] };
+
+function MonthRow({ month, row, columns }: MonthRowProps): ReactElement {
   const { formatMonth } = useLocalizer();
   const { colors } = useTheme();
   const { label, cells, remarks } = row;
@@ -77,7 +71,7 @@ function MonthRow({
     >
       <View style={styles.cells}>
         <Text variant="captionStrong" style={styles.monthCell}>
-          {formatMonth(month, 'abbreviated')}
+          {formatMonth(month.month, 'abbreviated')}
         </Text>
         {columns.map(({ id, cellIndex, width }) => (
           <Text key={id} variant="caption" isTabular style={[styles.cell, { flex: width }]}>
@@ -86,7 +80,7 @@ function MonthRow({
         ))}
       </View>
       {remarks.length > 0 && (
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color={month.hasSurfaceMould ? 'risk' : 'secondaryText'}>
           {remarks.join(SEPARATOR)}
         </Text>
       )}
@@ -116,7 +110,7 @@ export function MonthTable({ result }: { result: Result }): ReactElement {
       <TableScroller minWidth={MIN_TABLE_WIDTH}>
         <TableHeader columns={columns} />
         {table.rows.map((row, index) => (
-          <MonthRow key={row.label} month={index + 1} row={row} columns={columns} />
+          <MonthRow key={row.label} month={result.months[index]} row={row} columns={columns} />
         ))}
       </TableScroller>
       <Text variant="caption" color="secondaryText">

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CAUTION_NOTES, isPassing, type Result } from '../../api/calculation';
 import { createMethodSection, describeNote, describeOmissions, type KeyFigure } from '../../api/report';
 import { createClimateSection, createRoomSection } from '../../api/report/createConditions';
@@ -19,6 +19,9 @@ import { MonthTable } from './MonthTable';
 import { SafetyMarginDetails } from './SafetyMargin';
 import type { ProposalActions } from './useProposalActions';
 import { UValueTarget } from './UValueTarget';
+
+/** From this text scale on, a value stands below its label. */
+const STACKED_FONT_SCALE = 1.3;
 
 function NotesCard({ result }: { result: Result }): ReactElement | null {
   const localizer = useLocalizer();
@@ -40,17 +43,18 @@ function NotesCard({ result }: { result: Result }): ReactElement | null {
 
 function Conditions({ wall, result }: { wall: Wall; result: Result }): ReactElement {
   const localizer = useLocalizer();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const sections = [createClimateSection(wall, localizer), createRoomSection(wall, result, localizer)];
   return (
     <View style={styles.list}>
       {sections
         .flatMap(section => section.items)
         .map(({ label, value }) => (
-          <View key={label} accessible style={styles.fact}>
-            <Text variant="caption" color="secondaryText" style={styles.factLabel}>
+          <View key={label} accessible style={!isStacked && styles.fact}>
+            <Text variant="caption" color="secondaryText" style={!isStacked && styles.factLabel}>
               {label}
             </Text>
-            <Text variant="caption" style={styles.factValue}>
+            <Text variant="caption" style={!isStacked && styles.factValue}>
               {value}
             </Text>
           </View>
@@ -115,7 +119,7 @@ export function ResultDetails({ wall, assessment, targetFigure, actions }: Props
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.md },
-  factLabel: { flex: 2 },
-  factValue: { flex: 3 },
+  factLabel: { flex: 5 },
+  factValue: { flex: 6 },
   method: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { saveEditedWall, selectEditedWall } from '../../api/store/editor';
 import type { FixFindings } from '../../api/wall/fixFindings';
 import { Button } from '../common/Button';
@@ -14,6 +14,9 @@ import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
 import { useCopyReport } from './useCopyReport';
 
+/** On a narrower screen the icon would push Save into a second row. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 type Props = {
   findings: FixFindings | undefined;
   /** For a layout without the header's share button. */
@@ -23,6 +26,7 @@ type Props = {
 export function ResultFooter({ findings, hasPdfButton }: Props): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const name = useAppSelector(state => selectEditedWall(state).name);
@@ -49,7 +53,7 @@ export function ResultFooter({ findings, hasPdfButton }: Props): ReactElement {
       <View style={styles.buttons}>
         <Button
           label={t('result.copy')}
-          icon={Copy}
+          icon={width >= MIN_WIDTH_FOR_ICON ? Copy : undefined}
           variant="secondary"
           isBusy={isWaiting}
           style={styles.button}

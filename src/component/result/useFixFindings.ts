@@ -1,9 +1,15 @@
 import { useMemo } from 'react';
+import { isPassing } from '../../api/calculation';
 import type { Assessment } from '../../api/wall/assessment';
-import { type FixFindings, searchFixFindings } from '../../api/wall/fixFindings';
+import { type FixFindings, NO_FIX_FINDINGS, searchFixFindings } from '../../api/wall/fixFindings';
 import { useSearch } from '../common/useSearch';
 
-/** Undefined while the search runs, and without an assessment. */
+/** Undefined while the search runs. Only a wall at risk needs one. */
 export function useFixFindings(assessment: Assessment | null): FixFindings | undefined {
-  return useSearch(useMemo(() => assessment && (() => searchFixFindings(assessment)), [assessment]));
+  const createSearch = useMemo(
+    () => (assessment && !isPassing(assessment.result.verdict) ? () => searchFixFindings(assessment) : null),
+    [assessment],
+  );
+  const findings = useSearch(createSearch);
+  return createSearch ? findings : NO_FIX_FINDINGS;
 }

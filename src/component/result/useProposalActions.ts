@@ -14,6 +14,9 @@ import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
 import { useUndoToast } from '../editor/useUndoToast';
 
+/** The toast's Undo can appear where Apply was, so it waits until a double tap is over. */
+const UNDO_TOAST_DELAY_MS = 350;
+
 export type ProposalActions = {
   apply(proposed: WallLayer[]): void;
   applyToVariant(proposed: WallLayer[]): void;
@@ -42,20 +45,27 @@ export function useProposalActions(assessment: Assessment, onApplied: () => void
     const layers = createLayers(proposed);
     if (layers) {
       dispatch(editWall({ layers }));
-      showUndoToast(t('result.proposal.applied'));
       onApplied();
+      const editedWall = selectEditedWall(store.getState());
+      setTimeout(() => {
+        if (selectEditedWall(store.getState()) === editedWall) {
+          showUndoToast(t('result.proposal.applied'));
+        }
+      }, UNDO_TOAST_DELAY_MS);
     }
   }
 
-  function applyToVariant(proposed: WallLayer[]): void {
+  async function applyToVariant(proposed: WallLayer[]): Promise<void> {
     const layers = createLayers(proposed);
     if (layers) {
       const original = selectEditedWall(store.getState());
       const name = createCopyName(original.name, t('editor.variantSuffix'));
-      dispatch(openVariant(name, { layers }));
-      showToast({ message: t('result.proposal.variantCreated', { name }) });
+      const write = dispatch(openVariant(name, { layers }));
       onApplied();
       navigation.navigate('Compare', { wallIds: [original.id, selectEditedWall(store.getState()).id] });
+      if (await write) {
+        showToast({ message: t('editor.variantOpened') });
+      }
     }
   }
 

@@ -25,7 +25,6 @@ export const result: Translation<typeof english> = {
     apply: 'Übernehmen',
     tryAsVariant: 'Als Variante',
     applied: 'Änderung übernommen',
-    variantCreated: '„{{name}}“ angelegt. Das Original bleibt unverändert.',
   },
   profile: {
     title: 'Durch die Wand',

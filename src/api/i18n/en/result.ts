@@ -21,7 +21,6 @@ export const result = {
     apply: 'Apply',
     tryAsVariant: 'Try as a variant',
     applied: 'Change applied',
-    variantCreated: 'Created “{{name}}”. The original is unchanged.',
   },
   profile: {
     title: 'Through the wall',

@@ -27,7 +27,6 @@ export const result: RomanianTranslation<typeof english> = {
     apply: 'Aplică',
     tryAsVariant: 'Încearcă pe o variantă',
     applied: 'Modificarea a fost aplicată',
-    variantCreated: 'S-a creat „{{name}}”. Originalul rămâne neschimbat.',
   },
   profile: {
     title: 'Prin perete',

@@ -1,0 +1,125 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildWall } from '../../../test/builders';
+import { pressButton, renderApp } from '../../../test/renderApp';
+
+const BRICK = buildWall({ name: 'Brick', templateId: 'oldBrick' });
+const EPS = buildWall({ name: 'EPS', templateId: 'outsideInsulation' });
+const TIMBER = buildWall({ name: 'Timber', templateId: 'timberFrame' });
+const BLANK = buildWall({ name: 'Blank' });
+
+function getWallCheckbox(name) {
+  return screen.getByRole('checkbox', { name: new RegExp(`^${name},`) });
+}
+
+async function chooseWalls(walls, names) {
+  await renderApp({ walls });
+  await pressButton('Compare walls');
+  names.forEach(name => fireEvent.press(getWallCheckbox(name)));
+}
+
+async function compareWalls(walls) {
+  await chooseWalls(
+    walls,
+    walls.map(wall => wall.name),
+  );
+  await pressButton(/^Compare (two|three) walls/);
+}
+
+async function openPickerFromMenu(walls) {
+  await renderApp({ walls });
+  await pressButton(`Options for ${walls[0].name}`);
+  await pressButton('Compare');
+}
+
+describe('picker', () => {
+  test('needs two walls', async () => {
+    await chooseWalls([BRICK, EPS], ['Brick']);
+
+    expect(screen.getByRole('button', { name: 'Choose one more' })).toBeDisabled();
+  });
+
+  test('takes no fourth wall', async () => {
+    const roof = buildWall({ name: 'Roof', templateId: 'roof' });
+    await chooseWalls([BRICK, EPS, TIMBER, roof], ['Brick', 'EPS', 'Timber']);
+
+    expect(getWallCheckbox('Roof')).toBeDisabled();
+  });
+
+  test('does not offer a wall without a result', async () => {
+    await chooseWalls([BRICK, BLANK], []);
+
+    expect(getWallCheckbox('Blank')).toBeDisabled();
+  });
+
+  test('makes the second wall the baseline when the first is deselected', async () => {
+    await chooseWalls([BRICK, EPS], ['Brick', 'EPS', 'Brick']);
+
+    expect(screen.getByText('Baseline: EPS')).toBeOnTheScreen();
+  });
+
+  test('starts with the wall whose menu opened it', async () => {
+    await openPickerFromMenu([EPS, BRICK]);
+
+    expect(getWallCheckbox('EPS')).toBeChecked();
+  });
+
+  test('does not start with a wall without a result', async () => {
+    await openPickerFromMenu([BLANK, BRICK]);
+
+    expect(getWallCheckbox('Blank')).not.toBeChecked();
+  });
+
+  test('says how to get a second wall', async () => {
+    await openPickerFromMenu([BRICK]);
+
+    expect(screen.getByText('A comparison needs two walls')).toBeOnTheScreen();
+  });
+
+  test('finds a wall beyond the first page', async () => {
+    const newerWalls = Array.from({ length: 35 }, () => buildWall({ templateId: 'oldBrick' }));
+    await chooseWalls([...newerWalls, { ...EPS, updatedAt: '2020-01-01T00:00:00.000Z' }], []);
+    fireEvent.changeText(screen.getByLabelText('Search by name or place'), 'eps');
+
+    expect(await screen.findByRole('checkbox', { name: /^EPS,/ })).toBeOnTheScreen();
+  });
+});
+
+describe('comparison', () => {
+  test('shows three walls in the order of choice', async () => {
+    await compareWalls([EPS, TIMBER, BRICK]);
+
+    expect(screen.getByLabelText('U-value W/m²K, EPS: 0.24, Timber: 0.19, Brick: 1.46')).toBeOnTheScreen();
+  });
+
+  test('gives the saving against the first wall', async () => {
+    await compareWalls([BRICK, EPS]);
+
+    expect(screen.getByLabelText(/^Saving .*, Brick: –, EPS: \d+ \(84\s%\)/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [
+      'place',
+      buildWall({ name: 'EPS', templateId: 'outsideInsulation', cityId: 'ro-brasov' }),
+      /climates differ/,
+    ],
+    ['room', { ...EPS, room: { ...EPS.room, typeId: 'office' } }, /rooms differ/],
+  ])('points out a differing %s', async (_, wall, notice) => {
+    await compareWalls([BRICK, wall]);
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+  });
+
+  test('gives no notice for equal conditions', async () => {
+    await compareWalls([BRICK, EPS]);
+
+    expect(screen.queryByText('Not like for like')).toBeNull();
+  });
+
+  test('lists a wall’s layers on demand', async () => {
+    await compareWalls([BRICK, EPS]);
+    await pressButton(/^EPS, /);
+
+    expect(screen.getByText('Expanded polystyrene')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,20 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { Wall } from '../src/api/wall/types';
+import { pressButton, renderEditor } from './renderApp';
+
+/** Waits until the fixes, the safety margin and the target insulation have been found. */
+export async function waitForSearches() {
+  await waitFor(() => expect(screen.queryByText(/^(Looking for|Checking damper)/)).toBeNull());
+}
+
+/** Renders the app with `wall` stored, and opens its result. */
+export async function renderResult(wall: Wall, options?: Parameters<typeof renderEditor>[1]) {
+  const app = await renderEditor(wall, options);
+  await pressButton(/^Result: /);
+  await waitForSearches();
+  return app;
+}
+
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole('heading', { name });
+}
