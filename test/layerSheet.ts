@@ -25,12 +25,12 @@ export async function renderLayerSheet(
 ) {
   const app = await renderEditor(...editorArguments);
   await pressButton(new RegExp(`^Layer ${layerNumber}:`));
-  await screen.findByTestId('layer-result');
+  await screen.findByText(/^Layer \d+ of/);
   return app;
 }
 
 export function withinFooter() {
-  return within(screen.getByTestId('layer-result'));
+  return within(screen.getByRole('status', { name: /U \d/ }));
 }
 
 /** Searches the open material choice, and presses the row whose name starts with `name`. */

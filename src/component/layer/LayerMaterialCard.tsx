@@ -9,10 +9,10 @@ import { Card } from '../common/Card';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { MaterialTile } from '../materials/MaterialTile';
 import { spacing } from '../theme';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type Props = { layer: Layer; material: Material; onPress(): void };
 

@@ -10,9 +10,9 @@ import { Sheet } from '../common/Sheet';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShortcut } from '../common/useShortcut';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { VerdictFooter } from '../common/VerdictFooter';
 import { useUndoToast } from '../editor/useUndoToast';
 import { LayerDetails } from './LayerDetails';
-import { LayerFooter } from './LayerFooter';
 import { MaterialChoice } from './MaterialChoice';
 import { NewLayerChoice } from './NewLayerChoice';
 import { useBackOverride } from './useBackOverride';
@@ -88,7 +88,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
     <Sheet
       key="details"
       title={t('layer.title', { number: layerIndex + 1, total: layers.length })}
-      footer={<LayerFooter />}
+      footer={<VerdictFooter />}
     >
       <LayerDetails
         layer={layer}

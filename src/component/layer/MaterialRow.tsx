@@ -8,11 +8,11 @@ import type { MaterialPreview } from '../../api/wall/materialChoice';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { MaterialTile } from '../materials/MaterialTile';
 import { spacing, useTheme } from '../theme';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type Props = {
   material: Material;

@@ -10,6 +10,8 @@ import { createMaterialFromLayer, type SolidOrSheet } from '../../api/material/m
 import { editLayer } from '../../api/store/editor';
 import type { Layer } from '../../api/wall/types';
 import { Button } from '../common/Button';
+import { FormField } from '../common/FormField';
+import { getFormErrors } from '../common/getFormErrors';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
@@ -18,8 +20,6 @@ import { useShowToast } from '../common/Toast';
 import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
-import { FormTextField } from '../materials/FormTextField';
-import { getFormErrors } from '../materials/getFormErrors';
 import { useMaterialSubmit } from '../materials/useMaterialSubmit';
 import { spacing } from '../theme';
 
@@ -63,13 +63,15 @@ function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): voi
   const submitMaterial = useMaterialSubmit();
   const schema = z.object({ name: createMaterialNameSchema(localizer) });
 
-  function saveMaterial(values: { name: string }): Promise<SubmissionErrors> {
+  async function saveMaterial(values: { name: string }): Promise<SubmissionErrors> {
     const extraction = createMaterialFromLayer(layer, material, schema.parse(values).name);
-    return submitMaterial(extraction.material, () => {
+    const errors = await submitMaterial(extraction.material);
+    if (!errors) {
       dispatch(editLayer(layer.id, extraction.layerChanges));
       showToast({ message: t('layer.saveMaterial.saved') });
       onSaved();
-    });
+    }
+    return errors;
   }
 
   return (
@@ -80,7 +82,7 @@ function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): voi
     >
       {({ form, submitting, submitError }) => (
         <>
-          <FormTextField
+          <FormField
             name="name"
             label={t('layer.saveMaterial.name')}
             autoFocus

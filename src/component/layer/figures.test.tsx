@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { buildWall } from '../../../test/builders';
 import {
   buildLinedWall,
@@ -108,6 +109,6 @@ describe('studs or rafters', () => {
     const framedLayer: [string, number, object] = ['stone_wool', 60, { framing: FRAMING }];
     await renderLayerSheet(4, buildWall({ layers: [framedLayer, framedLayer, framedLayer, ['eps']] }));
     expect(screen.getByText(/At most 3 layers can have studs/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Between studs or rafters')).toBeDisabled();
+    expect(screen.UNSAFE_getByType(Switch).props.disabled).toBe(true);
   });
 });

@@ -3,13 +3,13 @@ import { useField } from 'react-final-form';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_CATEGORIES, type MaterialFormValues } from '../../api/material/materialForm';
 import { Card, RowGroup, SectionTitle } from '../common/Card';
+import { FormField } from '../common/FormField';
 import { SwitchRow } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing } from '../theme';
 import { CategoryPicker } from './CategoryPicker';
-import { FormTextField } from './FormTextField';
 import { MaterialFigureFields } from './MaterialFigureFields';
 import { MaterialTile } from './MaterialTile';
 
@@ -39,7 +39,7 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
   return (
     <>
       <Card>
-        <FormTextField
+        <FormField
           name="name"
           label={t('materials.form.name')}
           placeholder={t('materials.form.namePlaceholder')}

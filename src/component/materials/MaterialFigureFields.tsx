@@ -6,28 +6,18 @@ import {
   type QuantityFieldName,
 } from '../../api/material/materialForm';
 import { Card } from '../common/Card';
-import { getNumberInputProps } from '../common/getNumberInputProps';
+import { FormField } from '../common/FormField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import type { TextFieldProps } from '../common/TextField';
 import { useLocalizer } from '../common/useLocalizer';
 import { FieldButtons } from './FieldButtons';
 import { type Figure, FigureTermButton, getFigureLabel } from './FigureTermButton';
-import { FormTextField } from './FormTextField';
 
 const VAPOUR_FIGURES = ['mu', 'sd'] as const;
 
 function NumberField({ name, ...fieldProps }: TextFieldProps & { name: QuantityFieldName }): ReactElement {
-  const { getUnit, unitSystem } = useLocalizer();
-  const { quantity } = QUANTITY_FIELDS[name];
-  return (
-    <FormTextField
-      name={name}
-      unit={getUnit(quantity)}
-      {...getNumberInputProps(quantity, unitSystem)}
-      {...fieldProps}
-    />
-  );
+  return <FormField {...fieldProps} name={name} quantity={QUANTITY_FIELDS[name].quantity} />;
 }
 
 function FigureField({ figure }: { figure: Figure }): ReactElement {

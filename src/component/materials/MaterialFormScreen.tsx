@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { createId } from '../../api/createId';
@@ -15,24 +15,23 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
+import { getFormErrors } from '../common/getFormErrors';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { FieldError } from '../common/TextField';
 import { useShowToast } from '../common/Toast';
+import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
-import { getFormErrors } from './getFormErrors';
 import { MaterialFields } from './MaterialFields';
-import { useDiscardQuestion } from './useDiscardQuestion';
 import { useMaterialSubmit } from './useMaterialSubmit';
 import { useMaterialUsage } from './useMaterialUsage';
 
 export function MaterialFormScreen({ route }: ScreenProps<'MaterialForm'>): ReactElement {
   const localizer = useLocalizer();
-  const showToast = useShowToast();
   const submitMaterial = useMaterialSubmit();
   const materials = useAppSelector(selectCustomMaterials);
   // Both are fixed when the form opens: saving twice then writes one material, and does not reset the fields.
@@ -50,9 +49,7 @@ export function MaterialFormScreen({ route }: ScreenProps<'MaterialForm'>): Reac
     <Form<MaterialFormValues>
       initialValues={getMaterialFormValues(original, localizer)}
       validate={values => getFormErrors(schema, values)}
-      onSubmit={values =>
-        submitMaterial(schema.parse(values), () => showToast({ message: localizer.t('materials.saved') }))
-      }
+      onSubmit={values => submitMaterial(schema.parse(values))}
     >
       {formProps => <MaterialForm materialId={identity.id} original={original} formProps={formProps} />}
     </Form>
@@ -66,25 +63,21 @@ type FormProps = {
 };
 
 function MaterialForm({ materialId, original, formProps }: FormProps): ReactElement {
-  const { dirty, submitting, submitSucceeded, submitFailed, hasValidationErrors, submitError } = formProps;
-  const navigation = useNavigation();
+  const { form, dirty, submitting, submitFailed, hasValidationErrors, submitError } = formProps;
   const localizer = useLocalizer();
   const { t } = localizer;
+  const navigation = useNavigation();
+  const showToast = useShowToast();
   const usage = useMaterialUsage(original?.id);
-  const [isDeleted, setIsDeleted] = useState(false);
-  const isFinished = Boolean(submitSucceeded) || isDeleted;
+  const closeScreen = useDiscardConfirmation(Boolean(dirty));
 
-  useDiscardQuestion(Boolean(dirty) && !isFinished);
-  // An effect, because the screen can close only after a render without the discard question.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
-
-  function submit(): void {
+  async function submit(): Promise<void> {
     Keyboard.dismiss();
-    formProps.handleSubmit();
+    await form.submit();
+    if (form.getState().submitSucceeded && navigation.isFocused()) {
+      showToast({ message: t('materials.saved') });
+      closeScreen();
+    }
   }
 
   const error = submitFailed && hasValidationErrors ? t('materials.error.invalidFields') : submitError;
@@ -112,7 +105,7 @@ function MaterialForm({ materialId, original, formProps }: FormProps): ReactElem
           )}
           {usage.status === 'failed' && <Banner tone="warning" message={t('materials.usage.unknown')} />}
           <MaterialFields materialId={materialId} isKindLocked={usage.status !== 'unused'} />
-          {original && <DeleteMaterialButton material={original} onDeleted={() => setIsDeleted(true)} />}
+          {original && <DeleteMaterialButton material={original} onDeleted={closeScreen} />}
         </ScrollContent>
       )}
     </Screen>

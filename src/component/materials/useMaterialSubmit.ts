@@ -4,22 +4,21 @@ import { saveCustomMaterial } from '../../api/store/materials';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
 
-type SubmitMaterial = (material: CustomMaterial, onSaved: () => void) => Promise<SubmissionErrors>;
+type SubmitMaterial = (material: CustomMaterial) => Promise<SubmissionErrors>;
 
 /**
- * Returns the last step of a form's `onSubmit`: a failed write becomes the form's `submitError`. The form
+ * Returns the write of a form's `onSubmit`: a failed write becomes the form's `submitError`. The form
  * ignores a second submission while the returned promise is pending.
  */
 export function useMaterialSubmit(): SubmitMaterial {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
-  return async (material, onSaved) => {
+  return async material => {
     try {
       await dispatch(saveCustomMaterial(material));
+      return undefined;
     } catch {
       return { [FORM_ERROR]: t('materials.error.saveFailed') };
     }
-    onSaved();
-    return undefined;
   };
 }

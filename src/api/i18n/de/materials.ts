@@ -69,12 +69,6 @@ export const materials: Translation<typeof english> = {
     done: 'Material gelöscht',
     failed: 'Das Material konnte nicht gelöscht werden. Versuchen Sie es erneut.',
   },
-  discard: {
-    title: 'Änderungen verwerfen?',
-    message: 'Ihre Eingaben sind nicht gespeichert.',
-    confirm: 'Verwerfen',
-    dismiss: 'Weiter bearbeiten',
-  },
   error: {
     nameMissing: 'Geben Sie einen Namen ein.',
     nameTooLong: 'Verwenden Sie höchstens {{max}} Zeichen.',

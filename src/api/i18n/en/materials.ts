@@ -65,12 +65,6 @@ export const materials = {
     done: 'Material deleted',
     failed: 'The material could not be deleted. Try again.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirm: 'Discard',
-    dismiss: 'Keep editing',
-  },
   error: {
     nameMissing: 'Enter a name.',
     nameTooLong: 'Use at most {{max}} characters.',

@@ -70,12 +70,6 @@ export const materials: RomanianTranslation<typeof english> = {
     done: 'Material șters',
     failed: 'Materialul nu a putut fi șters. Încercați din nou.',
   },
-  discard: {
-    title: 'Renunțați la modificări?',
-    message: 'Ce ați introdus nu a fost salvat.',
-    confirm: 'Renunță',
-    dismiss: 'Continuă editarea',
-  },
   error: {
     nameMissing: 'Introduceți un nume.',
     nameTooLong: 'Folosiți cel mult {{max}} de caractere.',
