@@ -29,8 +29,8 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** iOS 26 swipes back from anywhere on the screen, which would compete with swiping a layer. */
-const EDITOR_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+/** iOS 26 swipes back from anywhere on the screen, which would compete with a screen's own horizontal drags. */
+const EDGE_SWIPE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -55,12 +55,12 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Walls" component={WallsScreen} />
         <Stack.Screen name="Templates" component={TemplatesScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR_OPTIONS} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Layer" component={LayerSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Room" component={RoomSheet} options={SHEET_OPTIONS} />
         <Stack.Screen name="Climate" component={ClimateScreen} />
         <Stack.Screen name="OwnClimate" component={OwnClimateScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="PdfReport" component={PdfReportScreen} />

@@ -44,3 +44,9 @@ export async function openEditor(page: Page, wall: Wall, options: Options = {}) 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
+
+/** Goes from the list of walls to the editor of a new wall. */
+export async function createWallFromTemplate(page: Page, templateName: string) {
+  await getButton(page, 'New wall').click();
+  await getButton(page, new RegExp(`^${templateName}`)).click();
+}

@@ -9,7 +9,7 @@ import { Divider, SectionTitle } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { layoutStyles } from '../common/layoutStyles';
 import { ChoiceRow } from '../common/Row';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing } from '../theme';
@@ -76,6 +76,7 @@ export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Prop
         ref={listRef}
         data={cities}
         renderItem={renderCity}
+        renderScrollComponent={renderKeyboardAwareScrollView}
         windowSize={5}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={query.trim() === '' ? header : null}

@@ -34,7 +34,6 @@ export function PasteField({ onRead }: { onRead(monthly: ClimateMonth[]): void }
       multiline
       numberOfLines={2}
       submitBehavior="blurAndSubmit"
-      selectTextOnFocus
       autoCapitalize="none"
       autoCorrect={false}
     />

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
@@ -29,6 +29,8 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
 
+  useEffect(() => Keyboard.dismiss(), []);
+
   function runAction(action: DialogAction): void {
     onClose();
     action.onPress();
@@ -44,6 +46,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
       onRequestClose={onClose}
     >
       <View
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[
           styles.backdrop,
@@ -56,7 +59,11 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
         ]}
       >
         <View style={[styles.panel, { backgroundColor: colors.surface }]}>
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
               {title}
             </Text>

@@ -19,6 +19,8 @@ export function FormField({ name, quantity, onChangeText, onBlur, ...fieldProps 
   return (
     <TextField
       {...(quantity && { ...getNumberInputProps(quantity, unitSystem), unit: getUnit(quantity) })}
+      // Android selects all text at the first layout while focused, which a keystroke can cause.
+      selectTextOnFocus={quantity !== undefined && meta.pristine}
       {...fieldProps}
       value={input.value}
       onChangeText={onChangeText ?? input.onChange}

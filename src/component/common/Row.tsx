@@ -97,7 +97,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        // Switch does not convert aria-label on a phone.
+        accessibilityLabel={content.title}
+        style={styles.switch}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
@@ -149,6 +151,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
+  switch: { alignSelf: 'center' },
   checkSlot: { width: 20 },
   details: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -1,6 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { layoutStyles } from './layoutStyles';
@@ -23,7 +27,12 @@ export function useScrollContentProps(): ScrollViewProps {
   };
 }
 
-type Props = ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> };
+/** The `renderScrollComponent` of a list with a search field, whose last results the keyboard would cover. */
+export function renderKeyboardAwareScrollView(scrollViewProps: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...scrollViewProps} />;
+}
+
+type Props = KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> };
 
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
 export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: Props): ReactElement {

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectAssessment } from '../../api/store/editor';
 import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import { DismissArea } from './Dialog';
@@ -10,6 +13,8 @@ import { SaveErrorBanner } from './SaveErrorBanner';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 import { useLocalizer } from './useLocalizer';
+import { useAppSelector } from './useStore';
+import { VerdictBadge } from './VerdictBadge';
 
 const HEIGHT_FRACTION = 0.85;
 const SIDE_PANEL_WIDTH = 460;
@@ -33,17 +38,25 @@ type Props = {
   children: ReactNode;
 };
 
+/** The frame of a sheet that edits the open wall. */
 export function Sheet({ title, action, footer, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { label, onPress } = action ?? { label: t('common.done'), onPress: navigation.goBack };
 
   const content = (
-    <View collapsable={false} style={layoutStyles.fill}>
+    // Unflattened and with the header first, so that iOS does not stretch the scroll view over the sheet.
+    <View
+      collapsable={false}
+      style={[layoutStyles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View style={styles.header}>
         <Text role="heading" variant="title" style={layoutStyles.fill}>
           {title}
         </Text>
+        {isKeyboardVisible && <LiveVerdict />}
         <Button label={label} variant="plain" size="small" onPress={onPress} />
       </View>
       <SaveErrorBanner />
@@ -56,6 +69,12 @@ export function Sheet({ title, action, footer, children }: Props): ReactElement 
   );
 
   return Platform.OS === 'web' ? <DrawnSheetFrame title={title}>{content}</DrawnSheetFrame> : content;
+}
+
+/** Stands in the header while the keyboard covers the footer. */
+function LiveVerdict(): ReactElement {
+  const verdict = useAppSelector(state => selectAssessment(state)?.result.verdict);
+  return <View>{verdict && <VerdictBadge verdict={verdict} />}</View>;
 }
 
 /** A bottom sheet or, in the wide layout, a side panel that leaves the live result in view. */

@@ -10,6 +10,7 @@ import {
 import { fonts, MAX_FONT_SCALE, radius, spacing, typography, useTheme } from '../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useLocalizer } from './useLocalizer';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -38,6 +39,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const { t } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
   const borderColor = error ? colors.risk : validBorderColor;
@@ -64,6 +66,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           // iOS adds a Done bar to number pads that have this return key type.
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           disableFullscreenUI
           onFocus={event => {
             setIsFocused(true);

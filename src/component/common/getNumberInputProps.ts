@@ -13,6 +13,5 @@ export function getNumberInputProps(quantity: Quantity, unitSystem: UnitSystem):
     keyboardType: needsPunctuation ? punctuationKeyboard : 'decimal-pad',
     autoCapitalize: 'none',
     autoCorrect: false,
-    selectTextOnFocus: true,
   };
 }

@@ -94,6 +94,8 @@ export function useQuantityInput<Value extends number | undefined>({
     inputProps: {
       ...getNumberInputProps(quantity, unitSystem),
       value: draft?.text ?? formatText(value),
+      // Android selects all text at the first layout while focused, which a keystroke can cause.
+      selectTextOnFocus: draft === null,
       onChangeText: handleChangeText,
       onBlur: handleBlur,
     },

@@ -16,9 +16,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const navigation = useNavigation();
   const [content, setContent] = useState<DialogContent | null>(null);
 
-  // An open dialog handles Escape itself.
   useShortcut('escape', () => {
-    if (!content && navigation.canGoBack()) {
+    if (navigation.canGoBack()) {
       navigation.goBack();
     }
   });

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import type { Drawing, Polyline, Shape } from '../../api/drawing/types';
 import { fonts } from '../theme';
@@ -24,6 +25,8 @@ function ShapeView({ shape }: { shape: Shape }): ReactElement {
         y={shape.y}
         fill={shape.fill}
         fontFamily={shape.isStrong ? fonts.semiBold : fonts.regular}
+        // On iOS, react-native-svg picks the weight from the family again, and defaults to regular.
+        fontWeight={shape.isStrong && Platform.OS === 'ios' ? '600' : undefined}
         fontSize={shape.fontSize}
         textAnchor={shape.anchor}
       >
