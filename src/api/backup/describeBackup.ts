@@ -1,4 +1,5 @@
 import type { Localizer } from '../i18n/types';
+import { joinWithoutBreak } from '../report/formatFigures';
 
 export type RecordCounts = { wallCount: number; materialCount: number };
 
@@ -20,7 +21,8 @@ export function describeRecordCounts(
 }
 
 export function describeLastBackup(lastBackupAt: string | null, { t, formatDate }: Localizer): string {
-  return lastBackupAt === null
-    ? t('backup.noBackup')
-    : t('backup.lastBackup', { date: formatDate(lastBackupAt) });
+  if (lastBackupAt === null) {
+    return t('backup.noBackup');
+  }
+  return t('backup.lastBackup', { date: joinWithoutBreak(...formatDate(lastBackupAt).split(' ')) });
 }

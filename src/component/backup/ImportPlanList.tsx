@@ -14,6 +14,9 @@ import { spacing } from '../theme';
 import { ImportedMaterialRow, ImportedWallRow } from './ImportRows';
 import type { PlannedImport } from './useImportFile';
 
+/** Each row assesses and draws a wall, so fewer are kept than the default of 21 screens. */
+const RENDERED_SCREEN_COUNT = 5;
+
 type PlanSection = { key: PlanAction; data: (Wall | CustomMaterial)[] };
 
 function createSections({ walls, materials }: ImportPlan): PlanSection[] {
@@ -35,6 +38,7 @@ export const ImportPlanList = memo(function ImportPlanListView({
     <SectionList
       {...useScrollContentProps()}
       sections={sections.filter(({ data }) => data.length > 0)}
+      windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled={false}
       keyExtractor={(_record, index) => String(index)}
       ListHeaderComponent={<PlanSummary fileName={fileName} sections={sections} />}

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     overflow: 'hidden',
   },
-  details: { justifyContent: 'space-between', rowGap: spacing.xs },
+  details: { justifyContent: 'space-between', rowGap: spacing.xs, marginTop: 2 },
   detail: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import type { FullBackup } from '../../api/backup/createBackup';
 import { describeRecordCounts } from '../../api/backup/describeBackup';
 import { describeBackupFailure } from '../../api/backup/describeBackupError';
@@ -28,13 +29,28 @@ export function useFullBackup(): FullBackupFlow {
     setErrorMessage(describeBackupFailure(error, defaultCause, localizer));
   }
 
+  function saveBackupDate(): void {
+    dispatch(updateSettings({ lastBackupAt: new Date().toISOString() })).then(
+      () => showToast({ message: t('backup.export.done') }),
+      () => showToast({ message: t('backup.export.dateNotSaved') }),
+    );
+  }
+
   const shareBackup = useAsyncAction(
     async ({ file }: FullBackup) => {
-      if ((await services.shareFile(file)) === 'shared') {
-        await dispatch(updateSettings({ lastBackupAt: new Date().toISOString() })).then(
-          () => showToast({ message: t('backup.export.done') }),
-          () => showToast({ message: t('backup.export.dateNotSaved') }),
-        );
+      if ((await services.shareFile(file)) === 'cancelled') {
+        return;
+      }
+      // On Android `shareFile` cannot detect a cancellation, and a false date would suggest a backup exists.
+      if (Platform.OS === 'android') {
+        showDialog({
+          title: t('backup.export.outcome.title'),
+          message: t('backup.export.outcome.message'),
+          actions: [{ label: t('backup.export.outcome.yes'), onPress: saveBackupDate }],
+          dismissLabel: t('backup.export.outcome.no'),
+        });
+      } else {
+        saveBackupDate();
       }
     },
     error => showFailure(error, 'shareFailed'),

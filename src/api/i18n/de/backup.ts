@@ -23,6 +23,12 @@ export const backup: Translation<typeof english> = {
       'Die Datei enthält die genauen Koordinaten des Bauteils, seine Schichten und die verwendeten eigenen Materialien. Wer sie erhält, sieht, wo das Bauteil liegt.',
     wallHint: 'Ein einzelnes Bauteil exportieren Sie über sein Menü in der Liste.',
     confirm: 'Datei exportieren',
+    outcome: {
+      title: 'Haben Sie die Datei gespeichert oder gesendet?',
+      message: 'Android teilt das Dewline nicht mit. Nur dann ändert sich das Datum der letzten Sicherung.',
+      yes: 'Ja',
+      no: 'Nein',
+    },
     emptyTitle: 'Noch nichts zu sichern',
     emptyMessage: 'Legen Sie zuerst ein Bauteil oder ein eigenes Material an.',
     done: 'Sicherung exportiert',

@@ -6,7 +6,7 @@ export const about = {
     title: 'Privacy',
     offline: {
       title: 'Works offline',
-      description: 'Dewline sends nothing. All climate data is in the app.',
+      description: 'Nothing is sent. The climate data is built in.',
     },
     noAccount: {
       title: 'No account, ads or tracking',

@@ -19,6 +19,12 @@ export const backup = {
       'The file holds the wall’s exact coordinates, its layers and the own materials that it uses. Anyone who gets it can see where the wall is.',
     wallHint: 'To pass on a single wall, export it from its menu in the list.',
     confirm: 'Export file',
+    outcome: {
+      title: 'Did you save or send the file?',
+      message: 'Android does not tell Dewline. The date of the last backup changes only if you did.',
+      yes: 'Yes, I did',
+      no: 'No',
+    },
     emptyTitle: 'Nothing to back up yet',
     emptyMessage: 'Create a wall or a material of your own first.',
     done: 'Backup exported',
@@ -34,7 +40,7 @@ export const backup = {
     action: { add: 'New', copy: 'As a copy', skip: 'Skipped' },
     explanation: {
       add: 'Not on this device yet.',
-      copy: 'These differ from the version on this device. You keep both.',
+      copy: 'Different on this device. You keep both.',
       skip: 'Already on this device, unchanged.',
     },
     ownMaterial: 'Own material',

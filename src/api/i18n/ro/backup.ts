@@ -26,6 +26,13 @@ export const backup: RomanianTranslation<typeof english> = {
       'Fișierul conține coordonatele exacte ale elementului, straturile lui și materialele proprii folosite. Oricine îl primește poate vedea unde se află elementul.',
     wallHint: 'Un singur element se exportă din meniul său din listă.',
     confirm: 'Exportă fișierul',
+    outcome: {
+      title: 'Ați salvat sau ați trimis fișierul?',
+      message:
+        'Android nu comunică acest lucru aplicației. Data ultimei copii se schimbă doar dacă ați făcut-o.',
+      yes: 'Da',
+      no: 'Nu',
+    },
     emptyTitle: 'Încă nu este nimic de exportat',
     emptyMessage: 'Creați mai întâi un element sau un material propriu.',
     done: 'Copia de rezervă a fost exportată',
