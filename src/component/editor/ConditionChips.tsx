@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { Chip } from '../common/Chip';
 import { layoutStyles } from '../common/layoutStyles';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
+import { ROOM_ICONS } from '../room/roomIcons';
 
 /** The open wall's location and room, each leading to its screen. */
 export function ConditionChips(): ReactElement {
@@ -35,7 +35,7 @@ export function ConditionChips(): ReactElement {
         onPress={() => navigation.navigate('Climate')}
       />
       <Chip
-        icon={House}
+        icon={ROOM_ICONS[room.typeId]}
         label={roomParts.join(SEPARATOR)}
         accessibilityLabel={t('editor.roomChip', { value: roomParts.join(', ') })}
         onPress={() => navigation.navigate('Room')}

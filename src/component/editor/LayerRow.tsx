@@ -22,10 +22,15 @@ import { LayerSection, WET_LINE_WIDTH } from './LayerSection';
 import { LayerTag, type LayerTagKind } from './LayerTag';
 import { useLayerActions } from './useLayerActions';
 
-/** With less room for the name, the thickness moves to a line of its own. */
 const MIN_NAME_WIDTH = 112;
+const AVERAGE_LETTER_WIDTH = 8;
 
 type Props = LayerState & { layerIndex: number };
+
+/** With less room a word would break, so the thickness moves to a line of its own. */
+function getMinNameWidth(name: string): number {
+  return Math.max(MIN_NAME_WIDTH, ...name.split(/[ -]/).map(word => word.length * AVERAGE_LETTER_WIDTH));
+}
 
 function getTagKinds({ layer, isCounted, wetRange }: LayerState): LayerTagKind[] {
   const kinds = [layer.fixType && 'addedByFix', !isCounted && 'notCounted', wetRange && 'wetCore'] as const;
@@ -69,7 +74,7 @@ export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Pro
           <View style={styles.body}>
             <View style={styles.details}>
               <View style={styles.summary}>
-                <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+                <View style={[styles.texts, { flexBasis: getMinNameWidth(name) * fontScale }]}>
                   <Text variant="heading" color={textColor} style={styles.name}>
                     {name}
                   </Text>
@@ -112,7 +117,13 @@ const styles = StyleSheet.create({
   control: { outlineOffset: -3 },
   body: { flex: 1, paddingLeft: spacing.md },
   details: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  summary: {
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   texts: { flexGrow: 1, flexShrink: 1 },
   name: { fontSize: 15, lineHeight: 20 },
   wetFaceTag: {

@@ -6,7 +6,7 @@ import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { MaterialSwatch } from '../drawing/MaterialSwatch';
 import { useTheme } from '../theme';
 
-const WIDTH = 80;
+const WIDTH = 68;
 const NARROW_WIDTH = 44;
 const MIN_HEIGHT = 50;
 const MAX_HEIGHT = 220;

@@ -77,6 +77,7 @@ export function WallNameField(): ReactElement {
     <TextField
       label={t('editor.name.label')}
       isLabelHidden
+      placeholder={t('editor.name.label')}
       autoFocus
       selectTextOnFocus
       value={draft.text}

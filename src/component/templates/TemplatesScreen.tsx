@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openNewWall } from '../../api/store/newWall';
 import { TEMPLATE_IDS } from '../../api/wall/templates';
 import type { TemplateId } from '../../api/wall/types';
@@ -8,19 +8,16 @@ import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
 import { spacing } from '../theme';
 import { TemplateCard } from './TemplateCard';
 
-/** At a font scale of 1. Below it, the longest words of a card no longer fit half the screen. */
-const TWO_COLUMN_MIN_WIDTH = 320;
-
 export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
-  const { width, fontScale } = useWindowDimensions();
-  const cellStyle = width / fontScale >= TWO_COLUMN_MIN_WIDTH ? styles.halfCell : styles.fullCell;
+  const cellStyle = useIsNarrowLayout() ? styles.fullCell : styles.halfCell;
 
   function openTemplate(templateId?: TemplateId): void {
     // The second tap of a double tap arrives after this screen has been replaced.
