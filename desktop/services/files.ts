@@ -1,17 +1,17 @@
-import type { OutgoingFile, PickedFile } from '../../src/api/services';
+import type { OutgoingFile, PickedFile, ShareOutcome } from '../../src/api/services';
 
 // The browser reads the object URL after the click, and reports no completion.
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
 /** Hands `file` to the browser as a download. A browser does not report a cancelled download. */
-export async function saveFile({ name, mimeType, content, encoding }: OutgoingFile): Promise<'shared'> {
+export async function saveFile({ name, mimeType, content, encoding }: OutgoingFile): Promise<ShareOutcome> {
   const data = encoding === 'base64' ? Uint8Array.from(atob(content), byte => byte.charCodeAt(0)) : content;
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
-  return 'shared';
+  return 'unknown';
 }
 
 export async function pickFile(): Promise<PickedFile | null> {

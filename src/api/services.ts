@@ -17,6 +17,8 @@ export type DeviceLocale = {
 };
 
 export type OutgoingFile = { name: string; mimeType: string; content: string; encoding: 'utf8' | 'base64' };
+/** `unknown` comes from a platform that cannot tell a completed share from a cancelled one. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
 export type PickedFile = { name: string; sizeBytes: number; readText(): Promise<string> };
 
 export type FontFileName = 'Inter-Regular.ttf' | 'Inter-SemiBold.ttf';
@@ -32,7 +34,7 @@ export type Services = {
   getDeviceLocale(): DeviceLocale;
   copyText(text: string): Promise<void>;
   /** Opens the share sheet on a phone, and saves the file on the desktop. */
-  shareFile(file: OutgoingFile): Promise<'shared' | 'cancelled'>;
+  shareFile(file: OutgoingFile): Promise<ShareOutcome>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   readFontBase64(fileName: FontFileName): Promise<string>;

@@ -51,7 +51,7 @@ test('reports a dismissed share sheet on iOS', async () => {
 test("ignores Android's result, which reads as cancelled after most shares", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   dismissShareSheet();
-  expect(await shareFile(BACKUP)).toBe('shared');
+  expect(await shareFile(BACKUP)).toBe('unknown');
 });
 
 test('deletes the previous file before sharing the next', async () => {

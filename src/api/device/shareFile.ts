@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
-import type { OutgoingFile } from '../services';
+import type { OutgoingFile, ShareOutcome } from '../services';
 
 // react-native-share's FileProvider exposes the cache directory, and no backup includes it.
 const SHARED_DIRECTORY = `${Dirs.CacheDir}/shared`;
@@ -16,7 +16,7 @@ export async function deleteSharedFiles(): Promise<void> {
   }
 }
 
-export async function shareFile(file: OutgoingFile): Promise<'shared' | 'cancelled'> {
+export async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
   await deleteSharedFiles();
   await FileSystem.mkdir(SHARED_DIRECTORY);
   const path = `${SHARED_DIRECTORY}/${file.name}`;
@@ -28,5 +28,8 @@ export async function shareFile(file: OutgoingFile): Promise<'shared' | 'cancell
     failOnCancel: false,
   });
   // Android reports most completed shares as cancelled, so its result carries no information.
-  return success || Platform.OS === 'android' ? 'shared' : 'cancelled';
+  if (Platform.OS === 'android') {
+    return 'unknown';
+  }
+  return success ? 'shared' : 'cancelled';
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import type { FullBackup } from '../../api/backup/createBackup';
 import { describeRecordCounts } from '../../api/backup/describeBackup';
 import { describeBackupFailure } from '../../api/backup/describeBackupError';
@@ -38,19 +37,17 @@ export function useFullBackup(): FullBackupFlow {
 
   const shareBackup = useAsyncAction(
     async ({ file }: FullBackup) => {
-      if ((await services.shareFile(file)) === 'cancelled') {
-        return;
-      }
-      // On Android `shareFile` cannot detect a cancellation, and a false date would suggest a backup exists.
-      if (Platform.OS === 'android') {
+      const outcome = await services.shareFile(file);
+      if (outcome === 'shared') {
+        saveBackupDate();
+      } else if (outcome === 'unknown') {
+        // A false date would suggest that a backup exists.
         showDialog({
           title: t('backup.export.outcome.title'),
           message: t('backup.export.outcome.message'),
           actions: [{ label: t('backup.export.outcome.yes'), onPress: saveBackupDate }],
           dismissLabel: t('backup.export.outcome.no'),
         });
-      } else {
-        saveBackupDate();
       }
     },
     error => showFailure(error, 'shareFailed'),

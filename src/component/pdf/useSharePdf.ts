@@ -30,7 +30,7 @@ export function useSharePdf(subject: PdfSubject, onShared: (details: PdfDetails)
       );
       const file = await createPdfFile(subject, { catalog, localizer, details }, services);
       // No share sheet opens over another screen.
-      if (navigation.isFocused() && (await services.shareFile(file)) === 'shared') {
+      if (navigation.isFocused() && (await services.shareFile(file)) !== 'cancelled') {
         onShared(details);
       }
     },
