@@ -22,7 +22,8 @@ async function mountApp(services: Services) {
   // Autosave and searches run on real timers, as on a phone, so their updates lie outside any act() call.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={services} />);
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  // A failed assertion on an element would print the whole tree at each poll.
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
 }
 
 /** Renders the whole app on a real SQLite database, and waits until the splash has gone. */

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectAssessment } from '../../api/store/editor';
-import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import { EDITOR_PANE_WIDTH, radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import { DismissArea } from './Dialog';
 import { layoutStyles } from './layoutStyles';
@@ -17,7 +17,6 @@ import { useAppSelector } from './useStore';
 import { VerdictBadge } from './VerdictBadge';
 
 const HEIGHT_FRACTION = 0.85;
-const SIDE_PANEL_WIDTH = 460;
 
 /** The options of a route that renders a `Sheet`. A browser has no native sheet, so `Sheet` draws the frame. */
 export const SHEET_OPTIONS: NativeStackNavigationOptions =
@@ -124,5 +123,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  sidePanel: { height: '100%', width: SIDE_PANEL_WIDTH, boxShadow: '0 0 48px rgba(0, 0, 0, 0.3)' },
+  sidePanel: { height: '100%', width: EDITOR_PANE_WIDTH, boxShadow: '0 0 48px rgba(0, 0, 0, 0.3)' },
 });

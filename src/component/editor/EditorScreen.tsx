@@ -1,24 +1,26 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flushEdits } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
 import { useAppDispatch } from '../common/useStore';
 import { ResultPane } from '../result/ResultPane';
-import { spacing, useIsWideLayout, useTheme } from '../theme';
+import { EDITOR_PANE_WIDTH, spacing, useIsWideLayout, useTheme } from '../theme';
 import { BuildUpEditor } from './BuildUpEditor';
 import { EditorHeader } from './EditorHeader';
 import { ResultStrip } from './ResultStrip';
-
-/** Equals the width of a sheet's side panel, which covers the editor and leaves the result in view. */
-const EDITOR_PANE_WIDTH = 460;
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  // In the wide layout, the result pane has the right edge of the screen.
+  const editorInsets = useMemo(
+    () => (isWideLayout ? { ...insets, right: 0 } : insets),
+    [insets, isWideLayout],
+  );
   const dispatch = useAppDispatch();
 
   useEffect(
@@ -29,9 +31,11 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
   return (
     <View style={styles.panes}>
       <View style={isWideLayout ? styles.editorPane : layoutStyles.fill}>
-        <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>
-          <BuildUpEditor />
-        </Screen>
+        <SafeAreaInsetsContext value={editorInsets}>
+          <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>
+            <BuildUpEditor />
+          </Screen>
+        </SafeAreaInsetsContext>
       </View>
       {isWideLayout && (
         <View

@@ -13,7 +13,7 @@ import { radius, spacing, useTheme } from '../theme';
 import { LayerRow } from './LayerRow';
 
 /** Just longer than a tap, which opens the grip's menu. */
-const DRAG_DELAY_MS = 120;
+const DRAG_DELAY_MS = 200;
 /** A pointer that is already moving when the delay ends still picks the layer up. */
 const DRAG_FAIL_OFFSET = 200;
 

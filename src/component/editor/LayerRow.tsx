@@ -61,6 +61,10 @@ export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Pro
   ];
   const textColor = isCounted ? 'text' : 'secondaryText';
 
+  function showMenu(): void {
+    showDialog({ title, menuItems });
+  }
+
   return (
     <SwipeToDelete onDelete={deleteWithUndo}>
       <View style={styles.row}>
@@ -97,13 +101,16 @@ export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Pro
           </View>
         </GestureTouchable>
         <Sortable.Handle>
-          <GestureTouchable
-            label={t('editor.layer.menu', { number: layerIndex + 1 })}
-            onPress={() => showDialog({ title, menuItems })}
-            style={[styles.grip, styles.control, hasWetOuterFace && styles.raisedGrip]}
-          >
-            <Icon icon={GripVertical} color="secondaryText" />
-          </GestureTouchable>
+          {/* On iOS the handle cancels the inner button's tap. That button serves keyboards and screen readers. */}
+          <Sortable.Touchable onTap={showMenu} style={styles.gripArea}>
+            <GestureTouchable
+              label={t('editor.layer.menu', { number: layerIndex + 1 })}
+              onPress={showMenu}
+              style={[styles.grip, styles.control, hasWetOuterFace && styles.raisedGrip]}
+            >
+              <Icon icon={GripVertical} color="secondaryText" />
+            </GestureTouchable>
+          </Sortable.Touchable>
         </Sortable.Handle>
       </View>
       {hasWetOuterFace && <View style={{ height: WET_LINE_WIDTH, backgroundColor: colors.water }} />}
@@ -134,6 +141,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
+  gripArea: { flexGrow: 1 },
   grip: { flexGrow: 1, width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   /** Keeps the grip level with the thickness, above the wet face's tag. */
   raisedGrip: { paddingBottom: spacing.lg },

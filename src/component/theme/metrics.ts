@@ -6,6 +6,7 @@ export const radius = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const EDITOR_PANE_WIDTH = 460;
 export const MAX_FONT_SCALE = 2;
 
 /** One family for each weight: with `fontWeight`, Android falls back to the system font. */

@@ -10,7 +10,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -74,7 +74,7 @@ export function WallsScreen({ navigation }: ScreenProps<'Walls'>): ReactElement 
         initialNumToRender={VISIBLE_WALL_COUNT}
         maxToRenderPerBatch={3}
         windowSize={7}
-        keyboardDismissMode="on-drag"
+        renderScrollComponent={renderKeyboardAwareScrollView}
         onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
         ListHeaderComponent={UnreadableDataNotice}
         ListEmptyComponent={pagingStatus === 'complete' ? emptyState : null}
