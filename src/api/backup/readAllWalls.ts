@@ -1,6 +1,6 @@
-import { yieldToEventLoop } from '../storage/mapInChunks';
 import type { WallRepository } from '../storage/types';
 import type { Wall } from '../wall/types';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const PAGE_SIZE = 50;
 

@@ -1,11 +1,9 @@
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
 const CHUNK_SIZE = 50;
 
 /** Receives the completed share of the work, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /** `items.map(mapItem)` that lets the interface repaint between chunks. */
 export async function mapInChunks<Item, Mapped>(

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { Search } from '../../api/calculation';
-
-const TIME_SLICE_MS = 6;
+import { runSearchInSlices } from '../../api/runSearchInSlices';
 
 type SearchFactory<Value> = () => Search<Value>;
 
 /**
- * Runs a search in short time slices, so that it never delays typing or dragging. Returns undefined
- * until the search for the current `createSearch` has finished; memoise that function on its inputs.
+ * The value of `runSearchInSlices`, or undefined until the search for the current `createSearch` has
+ * finished. Memoise that function on its inputs.
  */
 export function useSearch<Value>(createSearch: SearchFactory<Value> | null): Value | undefined {
   const [finished, setFinished] = useState<{ createSearch: SearchFactory<Value>; value: Value }>();
@@ -17,28 +16,19 @@ export function useSearch<Value>(createSearch: SearchFactory<Value> | null): Val
     if (createSearch === null) {
       return undefined;
     }
-    const search = createSearch();
-    const runTimeSlice = (): void => {
-      const deadline = Date.now() + TIME_SLICE_MS;
-      try {
-        let step = search.next();
-        while (!step.done && Date.now() < deadline) {
-          step = search.next();
+    const controller = new AbortController();
+    runSearchInSlices(createSearch(), controller.signal).then(
+      value => setFinished({ createSearch, value }),
+      error => {
+        if (!controller.signal.aborted) {
+          setFailure({ error });
         }
-        if (step.done) {
-          setFinished({ createSearch, value: step.value });
-        } else {
-          timer = setTimeout(runTimeSlice, 0);
-        }
-      } catch (error) {
-        setFailure({ error });
-      }
-    };
-    let timer = setTimeout(runTimeSlice, 0);
-    return () => clearTimeout(timer);
+      },
+    );
+    return () => controller.abort();
   }, [createSearch]);
 
-  // An error thrown in a timer would end a release build; thrown here, it reaches the error boundary.
+  // Only an error that is thrown during rendering reaches the error boundary.
   if (failure) {
     throw failure.error;
   }

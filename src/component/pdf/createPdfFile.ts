@@ -1,6 +1,6 @@
 import { createFileName } from '../../api/backup/fileName';
-import { runSearch } from '../../api/calculation';
 import type { PdfOptions } from '../../api/report/pdf';
+import { runSearchInSlices } from '../../api/runSearchInSlices';
 import type { OutgoingFile, Services } from '../../api/services';
 import type { Assessment } from '../../api/wall/assessment';
 import { searchFixFindings } from '../../api/wall/fixFindings';
@@ -36,6 +36,6 @@ export async function createPdfFile(
     return createPdfAttachment(name, await createComparisonPdf({ ...pdfOptions, walls }));
   }
   const { wall, assessment } = subject;
-  const findings = runSearch(searchFixFindings(assessment));
+  const findings = await runSearchInSlices(searchFixFindings(assessment));
   return createPdfAttachment(wall.name, await createWallPdf({ ...pdfOptions, wall, ...findings }));
 }
