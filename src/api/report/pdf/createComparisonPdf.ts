@@ -1,11 +1,12 @@
 import { drawSection } from '../../drawing/section';
+import { getSharedMmPerPoint } from '../../drawing/sharedScale';
 import type { Localizer } from '../../i18n/types';
 import { getAssessment } from '../../wall/assessment';
 import { resolveLayer } from '../../wall/resolveWall';
 import type { Wall } from '../../wall/types';
 import { createComparison } from '../createComparison';
 import { createReport } from '../createReport';
-import { getTotalThicknessMm, joinWithoutBreak, SEPARATOR } from '../formatFigures';
+import { joinWithoutBreak, SEPARATOR } from '../formatFigures';
 import type { Comparison, ComparisonRow } from '../types';
 import { type Block, createColumns, createIndentedBlock, scaleDrawing, stackBlocks } from './blocks';
 import { createCharts, createLayerBlocks, getPrintTheme, PRINT_SCALE } from './drawingBlocks';
@@ -45,14 +46,14 @@ function createOverviewRow<Item>(
 
 /** Each wall's role, its section at the shared scale, and its name. */
 function createSectionRow({ walls, catalog, localizer }: ComparisonPdfOptions, layout: Layout): Block {
-  const maxThicknessMm = Math.max(...walls.map(wall => getTotalThicknessMm(wall.layers)));
+  const buildUps = walls.map(wall => wall.layers.map(layer => resolveLayer(layer, catalog)));
   const createLabel = (label: Layout): Block =>
     createParagraph(localizer.t('drawing.pdf.sectionScale'), TEXT_STYLES.caption, label);
   return createOverviewRow(createLabel, walls, layout, (wall, cell, index) => {
     const width = cell.width / PRINT_SCALE;
-    const layers = wall.layers.map(layer => resolveLayer(layer, catalog));
+    const mmPerPoint = getSharedMmPerPoint(buildUps, width);
     const section = drawSection(
-      { layers, width, height: SECTION_HEIGHT, mmPerPoint: maxThicknessMm / width },
+      { layers: buildUps[index], width, height: SECTION_HEIGHT, mmPerPoint },
       getPrintTheme(layout),
     );
     return stackBlocks([

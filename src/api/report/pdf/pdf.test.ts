@@ -56,6 +56,12 @@ async function readComparisonText(...wallOptions) {
   return pages.map(page => page.text).join(' ');
 }
 
+/** The widths in points of the layers in the comparison's sections, which are the only rectangles 55.8 pt high. */
+function readSectionLayerWidths(base64) {
+  const content = Buffer.from(base64, 'base64').toString('latin1');
+  return [...content.matchAll(/ ([\d.]+) -55\.8 re/g)].map(match => Number(match[1]));
+}
+
 describe('wall report', () => {
   test.each(TEMPLATE_IDS)('fits %s and its fixes on two Letter pages in German', async templateId => {
     const fixes = findFixes(buildInput({ templateId }));
@@ -142,6 +148,16 @@ describe('comparison', () => {
     const text = await readComparisonText({ templateId: 'oldBrick' }, { templateId: 'roof' }, {});
 
     expect(text).toMatch(/Proposal 1 .*Proposal 2/);
+  });
+
+  test('draws one layer equally wide in both sections, though sheets take extra room in one', async () => {
+    const brick = ['solid_brick', 240];
+    const walls = [[brick], [brick, ['polyethylene_sheet'], ['breather_membrane']]].map(layers =>
+      buildWall({ layers }),
+    );
+    const [plainWidth, linedWidth] = readSectionLayerWidths(await createComparisonPdf({ ...OPTIONS, walls }));
+
+    expect(linedWidth).toBeCloseTo(plainWidth, 2);
   });
 
   test('gives the climate of each wall when they differ', async () => {
