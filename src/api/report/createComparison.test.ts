@@ -38,7 +38,7 @@ test.each([
   [
     'climate override',
     { climateOverride: buildWall({ cityId: 'de-munich' }).location.monthly },
-    /own figures/,
+    /entered figures/,
   ],
   [
     'room',
@@ -48,4 +48,19 @@ test.each([
 ])('points out a different %s', (_, overrides, expected) => {
   const variant = buildWall({ templateId: 'oldBrick', ...overrides });
   expect(compareWalls(EXISTING, variant).notices).toEqual([expect.stringMatching(expected)]);
+});
+
+test('names a climate that two walls share once', () => {
+  const [notice] = compareWalls(EXISTING, PROPOSED, buildWall({ cityId: 'de-munich' })).notices;
+  expect(notice).toMatch(/^The climates differ: Berlin \([^)]+\) and Munich \([^)]+\)\./);
+});
+
+test('tells two entered climates of one place apart by their walls', () => {
+  const walls = [
+    buildWall({ name: 'Mild', climateOverride: buildWall({ cityId: 'de-munich' }).location.monthly }),
+    buildWall({ name: 'Cold', climateOverride: buildWall({ cityId: 'fi-helsinki' }).location.monthly }),
+  ];
+  expect(compareWalls(...walls).notices[0]).toContain(
+    'Berlin (entered figures) for “Mild” and Berlin (entered figures) for “Cold”',
+  );
 });

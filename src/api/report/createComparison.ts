@@ -66,18 +66,29 @@ function describeRoom({ room }: Wall, { t, formatQuantity }: Localizer): string 
   return `${t(`catalog.room.${room.typeId}`)} (${formatQuantity('temperature', room.tempC)}${humidity})`;
 }
 
-function createNotices(walls: Wall[], localizer: Localizer): string[] {
-  const { t, formatList } = localizer;
+/** One description for each distinct climate. Climates that read the same also get their wall's name. */
+function describeDistinctClimates(walls: Wall[], localizer: Localizer): string[] {
   const climateKeys = walls.map(wall =>
     getWallClimate(wall)
       .flatMap(({ tempC, rh }) => [tempC, rh])
       .join(),
   );
+  const distinctWalls = walls.filter((_, index) => climateKeys.indexOf(climateKeys[index]) === index);
+  const descriptions = distinctWalls.map(wall => describeClimate(wall, localizer));
+  return descriptions.map((climate, index) =>
+    descriptions.indexOf(climate) === descriptions.lastIndexOf(climate)
+      ? climate
+      : localizer.t('report.comparison.climateOfWall', { climate, name: distinctWalls[index].name }),
+  );
+}
+
+function createNotices(walls: Wall[], localizer: Localizer): string[] {
+  const { t, formatList } = localizer;
+  const climates = describeDistinctClimates(walls, localizer);
   const rooms = [...new Set(walls.map(wall => describeRoom(wall, localizer)))];
   const notices: string[] = [];
-  if (new Set(climateKeys).size > 1) {
-    const climates = formatList(walls.map(wall => describeClimate(wall, localizer)));
-    notices.push(t('report.comparison.climatesDiffer', { climates }));
+  if (climates.length > 1) {
+    notices.push(t('report.comparison.climatesDiffer', { climates: formatList(climates) }));
   }
   if (rooms.length > 1) {
     notices.push(t('report.comparison.roomsDiffer', { rooms: formatList(rooms) }));

@@ -113,9 +113,9 @@ describe('text report', () => {
     expect(buildText({ ...INSIDE_INSULATION, location })).toContain('near Berlin (52.52° N, 13.38° E)');
   });
 
-  test('names the user as the source of their own climate', () => {
+  test('names entered figures as the source of a climate override', () => {
     const wall = { ...INSIDE_INSULATION, climateOverride: INSIDE_INSULATION.location.monthly };
-    expect(buildText(wall)).toContain('Source: The user’s own figures');
+    expect(buildText(wall)).toContain('Source: Entered figures');
   });
 
   test('says when a wall at risk has no fix', () => {

@@ -141,9 +141,9 @@ describe('describeReason', () => {
     expect(getReason({ ...PANEL, location })).toMatch(expected);
   });
 
-  test('says when the climate figures are the user’s own', () => {
+  test('says when the climate figures were entered', () => {
     expect(getReason({ ...PANEL, climateOverride: PANEL.location.monthly })).toContain(
-      'your own climate figures',
+      'entered climate figures',
     );
   });
 

@@ -95,6 +95,7 @@ export const report: Translation<typeof english> = {
       saving: 'Einsparung gegenüber dem ersten',
     },
     ownClimate: 'eigene Werte',
+    climateOfWall: '{{climate}} für „{{name}}“',
     climatesDiffer:
       'Das Klima unterscheidet sich: {{climates}}. Das wirkt sich neben dem Aufbau auf die Ergebnisse aus.',
     roomsDiffer:

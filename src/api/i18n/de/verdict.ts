@@ -58,7 +58,7 @@ export const verdict: Translation<typeof english> = {
     noExcess: 'genau bei',
     summerMould:
       '{{lead}} kann {{months}} {{position}} Schimmel wachsen. Die Klimaanlage kühlt diese Stelle, und feuchte Außenluft treibt die Luftfeuchte dort auf {{humidity}}.',
-    ownClimate: 'Grundlage sind Ihre eigenen Klimawerte.',
+    ownClimate: 'Grundlage sind selbst eingegebene Klimawerte.',
   },
   summary: {
     safe: 'Kein Tauwasser oder Schimmel ermittelt',

@@ -22,7 +22,7 @@ export const report = {
     targetReached: 'Reached',
     targetMissed: 'U is {{difference}} above it',
     referenceTarget: 'reference value: {{name}}',
-    ownTarget: 'the user’s own target',
+    ownTarget: 'entered target',
   },
   layers: {
     title: 'Layers, inside to outside',
@@ -33,7 +33,7 @@ export const report = {
     addedByFix: 'added by fix',
     notCounted: 'not counted',
     typicalFigures: 'Material figures are typical values; check them against the data sheets.',
-    ownFigures: '{{mark}} The user’s own figure. All others are typical values.',
+    ownFigures: '{{mark}} Entered figure. All others are typical values.',
     framingNote:
       'The U-value includes the timber. R, condensation and mould are for the bay between the timbers.',
     notCountedNote: 'A ventilated air gap and the layers outside it are left out of all checks.',
@@ -45,7 +45,7 @@ export const report = {
     elevation: 'Elevation',
     source: 'Source',
     bundled: 'Monthly means for {{period}}, from TerraClimate, adjusted to WMO and DWD station data',
-    ownFigures: 'The user’s own figures',
+    ownFigures: 'Entered figures',
   },
   room: {
     title: 'Room',
@@ -90,7 +90,8 @@ export const report = {
       heatLoss: 'Heat loss (estimate)',
       saving: 'Saving against the first',
     },
-    ownClimate: 'own figures',
+    ownClimate: 'entered figures',
+    climateOfWall: '{{climate}} for “{{name}}”',
     climatesDiffer: 'The climates differ: {{climates}}. The results reflect that as well as the build-ups.',
     roomsDiffer: 'The rooms differ: {{rooms}}. The results reflect that as well as the build-ups.',
   },

@@ -54,7 +54,7 @@ export const verdict = {
     noExcess: 'right at',
     summerMould:
       '{{lead}}, mould can grow {{position}} {{months}}. Air conditioning cools that spot, and damp outdoor air raises the humidity there to {{humidity}}.',
-    ownClimate: 'This is based on your own climate figures.',
+    ownClimate: 'This is based on entered climate figures.',
   },
   summary: {
     safe: 'No condensation or mould found',

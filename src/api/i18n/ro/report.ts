@@ -26,7 +26,7 @@ export const report: RomanianTranslation<typeof english> = {
     targetReached: 'Atinsă',
     targetMissed: 'U este cu {{difference}} peste țintă',
     referenceTarget: 'valoare de referință: {{name}}',
-    ownTarget: 'țintă aleasă de utilizator',
+    ownTarget: 'țintă introdusă manual',
   },
   layers: {
     title: 'Straturi, de la interior la exterior',
@@ -37,7 +37,7 @@ export const report: RomanianTranslation<typeof english> = {
     addedByFix: 'adăugat de soluția propusă',
     notCounted: 'nu intră în calcul',
     typicalFigures: 'Valorile materialelor sunt valori tipice; comparați-le cu fișele tehnice.',
-    ownFigures: '{{mark}} Valoare introdusă de utilizator. Celelalte sunt valori tipice.',
+    ownFigures: '{{mark}} Valoare introdusă manual. Celelalte sunt valori tipice.',
     framingNote:
       'Transmitanța U ține cont de lemn. R, condensul și mucegaiul se referă la câmpul dintre elementele de lemn.',
     notCountedNote: 'Stratul de aer ventilat și straturile din exteriorul lui nu intră în nicio verificare.',
@@ -49,7 +49,7 @@ export const report: RomanianTranslation<typeof english> = {
     elevation: 'Altitudine',
     source: 'Sursă',
     bundled: 'Medii lunare {{period}} din TerraClimate, ajustate după datele stațiilor OMM și DWD',
-    ownFigures: 'Valori introduse de utilizator',
+    ownFigures: 'Valori introduse manual',
   },
   room: {
     title: 'Încăpere',
@@ -94,7 +94,8 @@ export const report: RomanianTranslation<typeof english> = {
       heatLoss: 'Pierderi de căldură (estimare)',
       saving: 'Economie față de primul',
     },
-    ownClimate: 'valori proprii',
+    ownClimate: 'valori introduse manual',
+    climateOfWall: '{{climate}} pentru „{{name}}”',
     climatesDiffer: 'Clima diferă: {{climates}}. Pe lângă alcătuire, și aceasta influențează rezultatele.',
     roomsDiffer: 'Încăperile diferă: {{rooms}}. Pe lângă alcătuire, și acestea influențează rezultatele.',
   },

@@ -58,7 +58,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     noExcess: 'exact la',
     summerMould:
       '{{lead}}, {{months}} poate apărea mucegai {{position}}. Aerul condiționat răcește acel loc, iar aerul umed de afară ridică umiditatea acolo la {{humidity}}.',
-    ownClimate: 'Calculul folosește datele climatice introduse de dumneavoastră.',
+    ownClimate: 'Calculul folosește date climatice introduse manual.',
   },
   summary: {
     safe: 'Nu rezultă condens sau mucegai',
