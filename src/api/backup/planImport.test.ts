@@ -93,6 +93,14 @@ test('adds another copy once the first copy was edited', async () => {
   expect((await importFile(records)).walls).toMatchObject([{ id: 'attic~3', name: 'Attic (3)' }]);
 });
 
+test('finds an identical copy after a copy with a lower number was deleted', async () => {
+  const records = { ...storedRecords, walls: [editedWall] };
+  await importFile({ ...storedRecords, walls: [{ ...wall, layers: [] }] });
+  await importFile(records);
+  await repositories.deleteWall('attic~2');
+  expect((await planFile(records)).walls).toMatchObject([{ action: 'skip', record: { id: 'attic~3' } }]);
+});
+
 test('restores records beside their unreadable rows', async () => {
   await driver.executeBatch([{ sql: 'UPDATE custom_materials SET lambda = 0' }]);
   await importFile(storedRecords);

@@ -19,6 +19,8 @@ export type ImportPlan = { walls: PlanEntry<Wall>[]; materials: PlanEntry<Custom
 type NamedRecord = { id: string; name: string };
 
 const FIRST_COPY_NUMBER = 2;
+/** The id that `createCopy` gives: the original's id, then the copy number. */
+const COPY_ID = /^(.+)~(\d+)$/;
 /** Reading the stored walls takes most of the time of planning. */
 const READ_PROGRESS_SHARE = 0.75;
 
@@ -37,6 +39,19 @@ function createCopy<Item extends NamedRecord>(record: Item, copyNumber: number):
   };
 }
 
+/** The numbers of the copies among `records`, by the id of their original. */
+function groupCopyNumbers(records: NamedRecord[]): Map<string, number[]> {
+  const copyNumbersById = new Map<string, number[]>();
+  for (const { id } of records) {
+    const match = COPY_ID.exec(id);
+    if (match) {
+      const [, originalId, copyNumber] = match;
+      copyNumbersById.set(originalId, [...(copyNumbersById.get(originalId) ?? []), Number(copyNumber)]);
+    }
+  }
+  return copyNumbersById;
+}
+
 /** `occupiedIds` also holds ids that have no readable record in `storedRecords`. */
 function createPlanner<Item extends NamedRecord>(
   fileRecords: Item[],
@@ -44,8 +59,18 @@ function createPlanner<Item extends NamedRecord>(
   occupiedIds: string[],
 ): (record: Item) => PlanEntry<Item> {
   const storedRecordsById = new Map(storedRecords.map(record => [record.id, record]));
+  const copyNumbersById = groupCopyNumbers(storedRecords);
   const occupiedIdSet = new Set(occupiedIds);
   const fileIds = new Set(fileRecords.map(({ id }) => id));
+
+  function createUnusedCopy(record: Item): Item {
+    for (let copyNumber = FIRST_COPY_NUMBER; ; copyNumber++) {
+      const copy = createCopy(record, copyNumber);
+      if (!occupiedIdSet.has(copy.id) && !fileIds.has(copy.id)) {
+        return copy;
+      }
+    }
+  }
 
   function isStored(record: Item): boolean {
     const storedRecord = storedRecordsById.get(record.id);
@@ -59,15 +84,14 @@ function createPlanner<Item extends NamedRecord>(
     if (isStored(record)) {
       return { action: 'skip', record };
     }
-    for (let copyNumber = FIRST_COPY_NUMBER; ; copyNumber++) {
-      const copy = createCopy(record, copyNumber);
-      if (isStored(copy)) {
-        return { action: 'skip', record: copy };
-      }
-      if (!occupiedIdSet.has(copy.id) && !fileIds.has(copy.id)) {
-        return { action: 'copy', record: copy };
-      }
-    }
+    // Any stored copy can be the identical one, since a copy with a lower number may have been deleted.
+    const storedCopy = copyNumbersById
+      .get(record.id)
+      ?.map(copyNumber => createCopy(record, copyNumber))
+      .find(isStored);
+    return storedCopy
+      ? { action: 'skip', record: storedCopy }
+      : { action: 'copy', record: createUnusedCopy(record) };
   };
 }
 
