@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MONTH_COUNT } from '../../src/api/calculation/calendar';
 import { getCellAddress, getGridPosition } from '../../src/api/climate/grid';
 import { encodeTile, type Tile } from '../../src/api/climate/tile';
 import type { Climate } from '../../src/api/climate/types';
@@ -9,7 +10,7 @@ const rowSchema = z.record(z.string(), numberField);
 function convertRow(row: Record<string, number>): Climate {
   return {
     elevationM: row.elevation_m,
-    monthly: Array.from({ length: 12 }, (_, monthIndex) => {
+    monthly: Array.from({ length: MONTH_COUNT }, (_, monthIndex) => {
       const suffix = String(monthIndex + 1).padStart(2, '0');
       return { month: monthIndex + 1, tempC: row[`t${suffix}_c`], rh: row[`rh${suffix}_percent`] / 100 };
     }),

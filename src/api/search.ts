@@ -1,3 +1,5 @@
+import { getSum } from './calculation/arrays';
+
 /** Letters that Unicode does not decompose into a base letter and a diacritic. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -66,7 +68,7 @@ function getMatchScore(words: string[], { names, keywords }: SearchTexts): numbe
     word => getWordScore(word, names) + KEYWORD_WEIGHT * getWordScore(word, keywords),
   );
   const hasEveryWord = wordScores.every(score => score > 0);
-  return getNameScore(words, names) + (hasEveryWord ? wordScores.reduce((sum, score) => sum + score, 0) : 0);
+  return getNameScore(words, names) + (hasEveryWord ? getSum(wordScores) : 0);
 }
 
 /** True when every word of `query` occurs in `texts`, in any order. An empty query matches. */

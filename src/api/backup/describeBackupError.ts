@@ -1,3 +1,4 @@
+import { MONTH_COUNT } from '../calculation/calendar';
 import type { backup } from '../i18n/en/backup';
 import type { Localizer } from '../i18n/types';
 import type { Quantity } from '../units/types';
@@ -77,7 +78,7 @@ function describeArrayItem(path: ValuePath, localizer: Localizer): string | unde
   if (path[0] === 'layers') {
     return localizer.t('backup.error.subject.layer', { number: localizer.formatValue('count', index + 1) });
   }
-  return index < 12 ? localizer.formatMonth(index + 1) : undefined;
+  return index < MONTH_COUNT ? localizer.formatMonth(index + 1) : undefined;
 }
 
 function describeValueProblem(problem: ValueProblem, localizer: Localizer): string {

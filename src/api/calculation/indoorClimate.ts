@@ -12,9 +12,10 @@ const EXCESS_SAFETY_FACTOR = 1.1;
 const FREE_RUNNING_EXCESS_K = 5;
 const FREE_RUNNING_MAX_C = 25;
 
-const COOLING_LIMIT_C = 24;
+/** In a month whose outdoor mean is above this, the room is air-conditioned. */
+export const COOLING_LIMIT_C = 24;
 const AIR_CONDITIONED_TEMP_C = 22;
-const AIR_CONDITIONED_RH = 0.5;
+export const AIR_CONDITIONED_RH = 0.5;
 
 const POOL_CLASS = 5;
 const POOL_MIN_RH = 0.6;

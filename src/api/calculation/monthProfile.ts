@@ -1,6 +1,7 @@
 import { createBuildUp } from './buildUp';
 import { getMonthConditions } from './indoorClimate';
 import { applyNightSkyCooling, createBuildUpMesh, getNodePosition, getNodeTemp, type Mesh } from './mesh';
+import { clampValue } from './numbers';
 import { getDewPoint, getSaturationPressure } from './psychrometrics';
 import type { MonthProfile, ProfilePoint, Result, WallInput } from './types';
 import { findHull, getCondensationRate, getPressureLimits, type Hull } from './vapourProfile';
@@ -90,7 +91,7 @@ export function getMonthProfile(input: WallInput, result: Result, month: number)
 
 /** The state at `depthMm`, which is clamped to the counted layers. */
 export function getProfilePointAt({ points }: MonthProfile, depthMm: number): ProfilePoint {
-  const clampedMm = Math.min(Math.max(depthMm, 0), points[points.length - 1].depthMm);
+  const clampedMm = clampValue(depthMm, 0, points[points.length - 1].depthMm);
   const outerIndex = points.findIndex((point, index) => index > 0 && point.depthMm >= clampedMm);
   const inner = points[outerIndex - 1];
   const outer = points[outerIndex];

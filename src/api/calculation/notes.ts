@@ -6,7 +6,7 @@ import type { CondensationZone, NoteCode, WallLayer } from './types';
 export const CAUTION_NOTES: NoteCode[] = ['insideInsulation', 'sealedTimber'];
 
 /** More water than this can run off a surface that does not absorb it. */
-const RUN_OFF_GM2 = 200;
+export const RUN_OFF_GM2 = 200;
 
 function canRunOff(layers: WallLayer[], zone: CondensationZone): boolean {
   return (

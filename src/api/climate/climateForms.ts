@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MONTH_COUNT } from '../calculation/calendar';
 import type { ClimateMonth } from '../calculation/types';
 import { parseCoordinatePair } from '../units/parseCoordinates';
 import { createOptionalSchema, createQuantitySchema } from '../units/quantitySchema';
@@ -93,7 +94,9 @@ export function createOwnClimateSchema(
       ),
     });
   }
-  const laterMonthSchemas = Array.from({ length: 11 }, (_, index) => createMonthSchema(index + 1));
+  const laterMonthSchemas = Array.from({ length: MONTH_COUNT - 1 }, (_, index) =>
+    createMonthSchema(index + 1),
+  );
   return z
     .object({ months: z.tuple([createMonthSchema(0), ...laterMonthSchemas]) })
     .transform(({ months }) => months);

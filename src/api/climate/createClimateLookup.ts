@@ -1,3 +1,5 @@
+import { getSum } from '../calculation/arrays';
+import { MONTH_COUNT } from '../calculation/calendar';
 import { type CellAddress, getCellAddress, getGridPosition, isInCoverage } from './grid';
 import { isValidTile, readCell, type Tile } from './tile';
 import type { Climate, ClimateLookup, Coordinates } from './types';
@@ -55,8 +57,8 @@ async function loadCells(loadTile: TileLoader, corners: Corner[]): Promise<Weigh
 
 /** Dividing by the total weight renormalises the weights where sea cells are absent. */
 function getWeightedMean(cells: WeightedCell[], getValue: (cell: Climate) => number): number {
-  const totalWeight = cells.reduce((sum, { weight }) => sum + weight, 0);
-  return cells.reduce((sum, { cell, weight }) => sum + weight * getValue(cell), 0) / totalWeight;
+  const totalWeight = getSum(cells.map(({ weight }) => weight));
+  return getSum(cells.map(({ cell, weight }) => weight * getValue(cell))) / totalWeight;
 }
 
 /** The elevation correction changes the temperature and keeps the relative humidity. */
@@ -66,7 +68,7 @@ function interpolateClimate(cells: WeightedCell[], requestedElevationM: number |
   const correctionK = -LAPSE_RATE_K_PER_M * (elevationM - gridElevationM);
   return {
     elevationM,
-    monthly: Array.from({ length: 12 }, (_, monthIndex) => ({
+    monthly: Array.from({ length: MONTH_COUNT }, (_, monthIndex) => ({
       month: monthIndex + 1,
       tempC: getWeightedMean(cells, cell => cell.monthly[monthIndex].tempC) + correctionK,
       rh: getWeightedMean(cells, cell => cell.monthly[monthIndex].rh),

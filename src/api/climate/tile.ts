@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+import { MONTH_COUNT } from '../calculation/calendar';
 import type { Climate } from './types';
 
 /**
@@ -12,7 +13,7 @@ const INDEX_WIDTH = 2;
 const ELEVATION_WIDTH = 2;
 const MONTH_WIDTH = 3;
 const MONTHS_OFFSET = INDEX_WIDTH + ELEVATION_WIDTH;
-const RECORD_WIDTH = MONTHS_OFFSET + 12 * MONTH_WIDTH;
+const RECORD_WIDTH = MONTHS_OFFSET + MONTH_COUNT * MONTH_WIDTH;
 
 /** Added before encoding, so that every stored integer is non-negative. */
 const ELEVATION_BIAS_M = 500;
@@ -51,7 +52,7 @@ function encodeRecord(cellIndex: number, { elevationM, monthly }: Climate): stri
 function decodeRecord(records: string, offset: number): Climate {
   return {
     elevationM: decodeInteger(records, offset + INDEX_WIDTH, ELEVATION_WIDTH) - ELEVATION_BIAS_M,
-    monthly: Array.from({ length: 12 }, (_, monthIndex) => {
+    monthly: Array.from({ length: MONTH_COUNT }, (_, monthIndex) => {
       const value = decodeInteger(records, offset + MONTHS_OFFSET + monthIndex * MONTH_WIDTH, MONTH_WIDTH);
       return {
         month: monthIndex + 1,

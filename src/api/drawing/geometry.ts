@@ -1,13 +1,5 @@
 import type { Bounds, Point, Polyline } from './types';
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** 0, 1, … up to the last integer below `count`. */
 export function createIndices(count: number): number[] {
   return Array.from({ length: Math.max(0, Math.ceil(count)) }, (_, index) => index);

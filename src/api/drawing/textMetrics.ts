@@ -1,4 +1,4 @@
-import { sumValues } from './geometry';
+import { getSum } from '../calculation/arrays';
 
 /** Inter's cap height is 0.73 em, so a baseline this far below a point centres digits on it. */
 const CENTRE_TO_BASELINE_EM = 0.36;
@@ -18,7 +18,7 @@ function getAdvanceEm(character: string): number {
 
 /** Approximate width of `text` in Inter SemiBold. SVG text cannot be measured before it is drawn. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return sumValues(Array.from(text, getAdvanceEm)) * fontSize;
+  return getSum(Array.from(text, getAdvanceEm)) * fontSize;
 }
 
 export function getCentredBaseline(centreY: number, fontSize: number): number {

@@ -1,10 +1,6 @@
-import type { NoteCode } from '../calculation';
+import { AIR_CONDITIONED_RH, COOLING_LIMIT_C, type NoteCode, RUN_OFF_GM2 } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { Section } from './types';
-
-const RUN_OFF_WATER_GM2 = 200;
-const AIR_CONDITIONING_OUTDOOR_TEMP_C = 24;
-const AIR_CONDITIONED_RH = 0.5;
 
 const OMISSIONS = [
   'rain',
@@ -16,15 +12,15 @@ const OMISSIONS = [
   'unheatedRooms',
 ] as const;
 
-export type Term = 'sd' | 'mu' | 'lambda' | 'uValue' | 'fRsi';
+type Term = 'sd' | 'mu' | 'lambda' | 'uValue' | 'fRsi';
 
 export function describeNote(code: NoteCode, { t, formatQuantity }: Localizer): string {
   switch (code) {
     case 'waterRunOff':
-      return t('verdict.note.waterRunOff', { water: formatQuantity('water', RUN_OFF_WATER_GM2) });
+      return t('verdict.note.waterRunOff', { water: formatQuantity('water', RUN_OFF_GM2) });
     case 'airConditioned':
       return t('verdict.note.airConditioned', {
-        outdoorTemperature: formatQuantity('temperature', AIR_CONDITIONING_OUTDOOR_TEMP_C),
+        outdoorTemperature: formatQuantity('temperature', COOLING_LIMIT_C),
         humidity: formatQuantity('percentage', AIR_CONDITIONED_RH),
       });
     default:

@@ -1,4 +1,5 @@
 import type { Result, WallLayer } from '../calculation';
+import { getSum } from '../calculation/arrays';
 import type { Localizer } from '../i18n/types';
 import { isWaterTrace, TRACE_WATER_GM2 } from '../units/createQuantityFormatter';
 import { NO_BREAK_SPACE } from '../units/formatNumber';
@@ -70,7 +71,7 @@ export function formatTemperatureFactors(
 }
 
 export function getTotalThicknessMm(layers: Pick<WallLayer, 'thicknessMm'>[]): number {
-  return layers.reduce((total, layer) => total + layer.thicknessMm, 0);
+  return getSum(layers.map(layer => layer.thicknessMm));
 }
 
 /** Joins a symbol, value or unit to the next one with a no-break space. Empty parts are left out. */

@@ -1,3 +1,5 @@
+import { getSum } from '../calculation/arrays';
+import { MONTH_COUNT, MONTHS } from '../calculation/calendar';
 import type { ClimateMonth } from '../calculation/types';
 import type { Localizer } from '../i18n/types';
 import { LIMITS } from '../wall/limits';
@@ -9,7 +11,6 @@ export type ClimateTableResult =
   | { isValid: true; monthly: ClimateMonth[] }
   | { isValid: false; message: string };
 
-const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const MAX_TEXT_LENGTH = 10_000;
 /** A thirteenth temperature further than this from the mean of the first twelve is not the annual mean. */
 const ANNUAL_MEAN_TOLERANCE_K = 1;
@@ -38,11 +39,11 @@ function hasEveryMonth(months: number[]): boolean {
 function extractMonths(series: string[][]): { months: number[]; figureSeries: string[][] } {
   const figureSeries = series.filter(cells => cells.some(isFigure));
   const names = series.find(cells => !cells.some(isFigure));
-  const leadingNumbers = figureSeries[0]?.slice(0, MONTHS.length).map(Number) ?? [];
+  const leadingNumbers = figureSeries[0]?.slice(0, MONTH_COUNT).map(Number) ?? [];
   if (hasEveryMonth(leadingNumbers)) {
     return { months: leadingNumbers, figureSeries: figureSeries.slice(1) };
   }
-  return { months: names?.slice(0, MONTHS.length).map(readMonthName) ?? MONTHS, figureSeries };
+  return { months: names?.slice(0, MONTH_COUNT).map(readMonthName) ?? MONTHS, figureSeries };
 }
 
 /** A unit in the labels applies to every bare temperature, whatever the unit system. */
@@ -59,7 +60,7 @@ function convertFractions(cells: string[]): string[] {
 }
 
 function isAnnualMean(annual: ParseResult, monthly: ClimateMonth[]): boolean {
-  const meanTempC = monthly.reduce((sum, { tempC }) => sum + tempC, 0) / monthly.length;
+  const meanTempC = getSum(monthly.map(({ tempC }) => tempC)) / monthly.length;
   return annual.isValid && Math.abs(annual.value - meanTempC) <= ANNUAL_MEAN_TOLERANCE_K;
 }
 
@@ -70,7 +71,7 @@ function findShapeProblem(months: number[], figureSeries: string[][], { t }: Loc
   if (figureSeries.length > 2) {
     return t('units.climateTable.tooManySeries', { found: figureSeries.length });
   }
-  const wrongSeries = figureSeries.find(({ length }) => length < MONTHS.length || length > MONTHS.length + 1);
+  const wrongSeries = figureSeries.find(({ length }) => length < MONTH_COUNT || length > MONTH_COUNT + 1);
   if (wrongSeries) {
     return t('units.climateTable.valueCount', { found: wrongSeries.length });
   }
@@ -114,7 +115,7 @@ export function parseClimateTable(text: string, localizer: Localizer): ClimateTa
     monthly.push({ month, tempC: temperature.value, rh: humidity.value });
   }
 
-  const annualCell = temperatures.at(MONTHS.length);
+  const annualCell = temperatures.at(MONTH_COUNT);
   return annualCell && !isAnnualMean(parseTemperature(annualCell, labelText, localizer), monthly)
     ? reject(t('units.climateTable.valueCount', { found: temperatures.length }))
     : { isValid: true, monthly };

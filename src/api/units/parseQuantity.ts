@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { clampValue, removeRoundingNoise } from '../calculation/numbers';
 import type { Language } from '../i18n/language';
 import { LIMITS, type Range } from '../wall/limits';
 import { appendUnit, formatInputNumber, roundDisplayValue } from './formatNumber';
@@ -82,10 +83,8 @@ function isInRange(displayValue: number, range: Range, unit: Unit): boolean {
   );
 }
 
-/** Removes the floating-point noise of a conversion, so that 3.5 in is stored as 88.9 mm. */
 function convertToSi(displayValue: number, range: Range, unit: Unit): number {
-  const value = Number(unit.toSi(displayValue).toPrecision(14));
-  return Math.min(range.max, Math.max(range.min, value));
+  return clampValue(removeRoundingNoise(unit.toSi(displayValue)), range.min, range.max);
 }
 
 function describeProblem(problem: Problem, quantity: Quantity, range: Range, locale: NumberLocale): string {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
-import { clampValue } from '../../api/drawing/geometry';
+import { clampValue } from '../../api/calculation/numbers';
 import type { ChartOptions } from '../../api/drawing/types';
 import { useLocalizer } from '../common/useLocalizer';
 import { useTheme } from '../theme';

@@ -1,4 +1,5 @@
-import { clampValue, createIndices, createLine, expandBounds } from '../geometry';
+import { clampValue } from '../../calculation/numbers';
+import { createIndices, createLine, expandBounds } from '../geometry';
 import { mixColors } from '../mixColors';
 import type { Bounds, DrawingTheme, Shape } from '../types';
 import { drawHatch, type Orientation } from './hatches';

@@ -1,4 +1,5 @@
-import { clampValue, createIndices, createLine } from '../geometry';
+import { clampValue } from '../../calculation/numbers';
+import { createIndices, createLine } from '../geometry';
 import type { Point, Polyline } from '../types';
 import { createArc } from './hatchPrimitives';
 

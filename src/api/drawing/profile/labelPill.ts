@@ -1,4 +1,5 @@
-import { clampValue, clipPolyline, createIndices, doBoundsOverlap, expandBounds } from '../geometry';
+import { clampValue } from '../../calculation/numbers';
+import { clipPolyline, createIndices, doBoundsOverlap, expandBounds } from '../geometry';
 import { estimateTextWidth, getCentredBaseline } from '../textMetrics';
 import type { Bounds, ChartOptions, Point, Polyline, Shape } from '../types';
 

@@ -1,4 +1,5 @@
-import { clampValue, sumValues } from '../geometry';
+import { getSum } from '../../calculation/arrays';
+import { clampValue } from '../../calculation/numbers';
 import type { LayerSpan } from '../layerSpans';
 import { estimateTextWidth } from '../textMetrics';
 import type { ChartOptions, Polyline, Shape } from '../types';
@@ -8,7 +9,7 @@ const NUMBER_GAP = 6.5;
 
 /** The nearest positions from `min` to `max` that are at least `pitch` apart (isotonic regression). */
 function spreadPositions(targets: number[], pitch: number, min: number, max: number): number[] {
-  const getMean = (pool: number[]): number => sumValues(pool) / pool.length;
+  const getMean = (pool: number[]): number => getSum(pool) / pool.length;
   const pools: number[][] = [];
   targets.forEach((target, index) => {
     let pool = [target - index * pitch];

@@ -1,8 +1,8 @@
 import { getMonthProfile } from '../../calculation';
+import { clampValue } from '../../calculation/numbers';
 import type { MonthProfile } from '../../calculation/types';
 import type { Assessment } from '../../wall/assessment';
 import { drawAxis, getAxisWidth, getTickStep, getTickValues, type Tick } from '../axis';
-import { clampValue } from '../geometry';
 import { getLayerSpans, type LayerSpan } from '../layerSpans';
 import { UNCOUNTED_FADE } from '../material/drawMaterial';
 import { drawLayers } from '../section';

@@ -1,3 +1,4 @@
+import { MONTH_COUNT } from '../../calculation/calendar';
 import type { MonthResult } from '../../calculation/types';
 import { estimateTextWidth, getCentredBaseline } from '../textMetrics';
 import type { Bounds, ChartOptions, Shape } from '../types';
@@ -9,7 +10,7 @@ export function getMonthAxisHeight(fontSize: number): number {
 }
 
 export function getColumnCentre(plot: Bounds, columnIndex: number): number {
-  return plot.x + ((columnIndex + 0.5) * plot.width) / 12;
+  return plot.x + ((columnIndex + 0.5) * plot.width) / MONTH_COUNT;
 }
 
 /** The month names below `plot`, and a highlight behind the column of `selectedMonth`. */

@@ -1,7 +1,9 @@
+import { MONTH_COUNT } from '../../calculation/calendar';
+import { clampValue } from '../../calculation/numbers';
 import type { Result } from '../../calculation/types';
 import type { Localizer } from '../../i18n/types';
 import { drawAxis, getAxisWidth, getTickStep, type Tick } from '../axis';
-import { clampValue, createIndices } from '../geometry';
+import { createIndices } from '../geometry';
 import { mixColors } from '../mixColors';
 import type { Bounds, ChartOptions, Drawing, DrawingColors, Polyline, Shape } from '../types';
 import { drawLimit } from './limitLine';
@@ -37,7 +39,7 @@ function getWaterTicks({ maxAccumGm2, limitGm2 }: Result, localizer: Localizer):
 /** A check mark for each month. */
 function drawDryYear(result: Result, selectedMonth: number | null, options: ChartOptions): WaterDrawing {
   const { width, fontSize, theme } = options;
-  const radius = Math.min(width / 24 - 2.5, 12);
+  const radius = Math.min(width / MONTH_COUNT / 2 - 2.5, 12);
   const plot = { x: 0, y: 0, width, height: 2 * radius + 5 };
   const y = plot.height - radius;
   const centres = result.months.map((_, index) => getColumnCentre(plot, index));

@@ -1,4 +1,5 @@
-import { sumValues } from '../../drawing/geometry';
+import { getSum } from '../../calculation/arrays';
+import { SEPARATOR } from '../formatFigures';
 import type { Table, TableRow } from '../types';
 import { type Block, createIndentedBlock, createRule, stackBlocks, translateShapes } from './blocks';
 import {
@@ -29,8 +30,8 @@ function measureColumns({ columns, rows }: Table, { width, measureText }: Layout
     return Math.max(MIN_COLUMN_WIDTH, Math.max(...textWidths) + CELL_GAP);
   });
   return {
-    labelWidth: width - sumValues(widths),
-    rights: widths.map((_, index) => width - sumValues(widths.slice(index + 1))),
+    labelWidth: width - getSum(widths),
+    rights: widths.map((_, index) => width - getSum(widths.slice(index + 1))),
   };
 }
 
@@ -64,7 +65,7 @@ function createHeaderRow({ rowHeading, columns }: Table, { rights }: Columns, la
 }
 
 function createBodyRow(row: TableRow, marker: Block | undefined, columns: Columns, layout: Layout): Block {
-  const remarks = row.remarks.map(remark => ({ text: ` · ${remark}`, color: 'secondaryText' as const }));
+  const remarks = row.remarks.map(remark => ({ text: SEPARATOR + remark, color: 'secondaryText' as const }));
   const createLabel = (labelLayout: Layout): Block =>
     createParagraph([{ text: row.label }, ...remarks], TEXT_STYLES.body, labelLayout);
   const labelLayout = { ...layout, width: columns.labelWidth };

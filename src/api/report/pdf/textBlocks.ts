@@ -1,3 +1,4 @@
+import { SEPARATOR } from '../formatFigures';
 import type { Fact, Report, Section } from '../types';
 import { describeOmissions } from '../describeNote';
 import { createMethodSection } from '../createReport';
@@ -81,7 +82,9 @@ function createSignatureField(label: string, layout: Layout): Block {
 export function createClosingBlocks({ author }: PdfDetails, layout: Layout): Block[] {
   const { localizer } = layout;
   const sections = [createMethodSection(localizer), describeOmissions(localizer)];
-  const signatureLabel = [localizer.t('drawing.pdf.signature'), author.trim()].filter(Boolean).join(' · ');
+  const signatureLabel = [localizer.t('drawing.pdf.signature'), author.trim()]
+    .filter(Boolean)
+    .join(SEPARATOR);
   const fieldLabels = [localizer.t('drawing.pdf.placeAndDate'), signatureLabel];
   return [
     {
