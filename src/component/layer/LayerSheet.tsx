@@ -6,6 +6,7 @@ import { selectCatalog } from '../../api/store/materials';
 import { isPositionCounted } from '../../api/wall/materialChoice';
 import type { Layer } from '../../api/wall/types';
 import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../common/Banner';
 import { Sheet } from '../common/Sheet';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShortcut } from '../common/useShortcut';
@@ -73,6 +74,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
       </Sheet>
     );
   }
+  const isCounted = isPositionCounted(layers, layerIndex, catalog);
   if (isChangingMaterial) {
     return (
       <Sheet
@@ -80,7 +82,12 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
         title={t('layer.choice.changeTitle')}
         action={{ label: t('common.cancel'), onPress: showDetails }}
       >
-        <MaterialChoice layerId={layerId} layerIndex={layerIndex} onChosen={showDetails} />
+        <MaterialChoice
+          layerId={layerId}
+          layerIndex={layerIndex}
+          header={!isCounted && <Banner tone="info" message={t('layer.notCounted')} />}
+          onChosen={showDetails}
+        />
       </Sheet>
     );
   }
@@ -92,7 +99,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
     >
       <LayerDetails
         layer={layer}
-        isCounted={isPositionCounted(layers, layerIndex, catalog)}
+        isCounted={isCounted}
         onChangeMaterial={() => setIsChangingMaterial(true)}
         onDelete={() => deleteLayer(layer)}
       />

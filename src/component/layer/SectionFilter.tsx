@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Localizer } from '../../api/i18n/types';
 import { MATERIAL_SECTION_IDS, type MaterialSectionId } from '../../api/material/materialSections';
 import { Chip } from '../common/Chip';
+import { layoutStyles } from '../common/layoutStyles';
 import { useLocalizer } from '../common/useLocalizer';
-import { spacing } from '../theme';
+import { spacing, useIsWideLayout } from '../theme';
 
 export function getSectionName(id: MaterialSectionId, { t }: Localizer): string {
   return id === 'custom' ? t('materials.title') : t(`catalog.category.${id}`);
@@ -18,24 +19,35 @@ type Props = {
 
 export function SectionFilter({ sectionId, onChange }: Props): ReactElement {
   const localizer = useLocalizer();
+  const isWideLayout = useIsWideLayout();
+  const groupProps = { role: 'radiogroup', 'aria-label': localizer.t('layer.choice.filter') } as const;
+  const chips = [null, ...MATERIAL_SECTION_IDS].map(id => (
+    <Chip
+      key={id}
+      label={id === null ? localizer.t('layer.choice.all') : getSectionName(id, localizer)}
+      isSelected={id === sectionId}
+      onPress={() => onChange(id)}
+    />
+  ));
+
+  // A mouse cannot scroll sideways.
+  if (isWideLayout) {
+    return (
+      <View {...groupProps} style={layoutStyles.wrappingRow}>
+        {chips}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label={localizer.t('layer.choice.filter')}
+      {...groupProps}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {[null, ...MATERIAL_SECTION_IDS].map(id => (
-        <Chip
-          key={id}
-          label={id === null ? localizer.t('layer.choice.all') : getSectionName(id, localizer)}
-          isSelected={id === sectionId}
-          onPress={() => onChange(id)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }

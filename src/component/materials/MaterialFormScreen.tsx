@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { createId } from '../../api/createId';
 import { describeWallNames } from '../../api/material/describeWallNames';
 import {
@@ -63,13 +64,15 @@ type FormProps = {
 };
 
 function MaterialForm({ materialId, original, formProps }: FormProps): ReactElement {
-  const { form, dirty, submitting, submitFailed, hasValidationErrors, submitError } = formProps;
+  const { form, values, initialValues, submitting, submitFailed, hasValidationErrors, submitError } =
+    formProps;
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
   const showToast = useShowToast();
   const usage = useMaterialUsage(original?.id);
-  const closeScreen = useDiscardConfirmation(Boolean(dirty));
+  // The form's `dirty` ignores the text of fields that the chosen kind hides.
+  const closeScreen = useDiscardConfirmation(!shallowEqual(values, initialValues));
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();

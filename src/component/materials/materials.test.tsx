@@ -127,6 +127,12 @@ describe('leaving a form with typed text', () => {
 });
 
 describe('a stored material', () => {
+  test('closes without a question while it is unchanged', async () => {
+    await renderBoardForm();
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'New material' })).toBeOnTheScreen();
+  });
+
   test('keeps its SI values when it is saved unchanged in US units', async () => {
     const { readMaterials } = await renderBoardForm({ settings: { unitSystem: 'us' } });
     await saveForm();

@@ -13,7 +13,7 @@ export const layer: RomanianTranslation<typeof english> = {
     search: 'Caută materiale',
     filter: 'Categorie',
     all: 'Toate',
-    hint: 'Valori tipice, fiecare cu rezultatul pe care l-ar da.',
+    hint: 'Valori tipice, cu rezultatul fiecăreia.',
     current: 'Ales',
     notFirst: 'Nu poate fi primul strat',
     noMatchTitle: 'Niciun material găsit',
