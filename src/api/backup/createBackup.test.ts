@@ -3,7 +3,7 @@ import { buildWall } from '../../../test/builders';
 import { createPickedFile } from '../../../test/fixtures/pickedFile';
 import { VERSION_1_RECORDS } from '../../../test/fixtures/version1Records';
 import { createSqlJsDriver } from '../../../test/sqlJsDriver';
-import { recordsArbitrary } from '../../../test/wallArbitraries';
+import { recordsArbitrary } from '../../../test/arbitraries/records';
 import { openRepositories } from '../storage/openRepositories';
 import { createBackup, createFullBackup, createWallBackup } from './createBackup';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_WALL_COUNT } from './format';

@@ -88,8 +88,8 @@ test('counts the water once where the straight line exceeds saturation at two in
 
 test('creates no water when one of two planes dries in mid-month', () => {
   // The interfaces are at 10 °C and 0 °C in January, and both at 0 °C in February.
-  const layer = sdM => ({ resistance: 0.2, sdM });
-  const wall = { rsi: 0, rse: 0, layers: [layer(1), layer(1), layer(100)] };
+  const createLayer = sdM => ({ resistance: 0.2, sdM });
+  const wall = { rsi: 0, rse: 0, layers: [createLayer(1), createLayer(1), createLayer(100)] };
   const january = { indoorTempC: 20, indoorPressurePa: 1900, outdoorTempC: -10, outdoorPressurePa: 200 };
   const february = { indoorTempC: 0, indoorPressurePa: 410.5, outdoorTempC: 0, outdoorPressurePa: 610.5 };
   const innerPa = getSaturationPressure(10);

@@ -18,7 +18,7 @@ type MoistureYear = {
   condensateGm2: number[];
 };
 
-export type Simulation = MoistureYear & {
+type Simulation = MoistureYear & {
   startMonth: number | null;
   driesOut: boolean;
   yearlyGainGm2: number;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { PROPERTY_OPTIONS, wallInputArbitrary } from '../../../test/arbitraries';
+import { PROPERTY_OPTIONS, wallInputArbitrary } from '../../../test/arbitraries/wallInput';
 import { THICKNESS_LIMITS_MM } from '../wall/limits';
 import {
   assessWall,

@@ -7,7 +7,7 @@ import type { Climate, ClimateLookup, Coordinates } from './types';
 const LAPSE_RATE_K_PER_M = 0.0065;
 
 /** Resolves to the unvalidated tile of a latitude band. */
-export type TileLoader = (bandIndex: number) => Promise<unknown>;
+type TileLoader = (bandIndex: number) => Promise<unknown>;
 
 type Corner = CellAddress & { weight: number };
 type WeightedCell = { cell: Climate; weight: number };

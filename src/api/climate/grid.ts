@@ -8,7 +8,7 @@ const COLUMN_COUNT = 862;
 const ROWS_PER_BAND = 4;
 
 /** Rows count northwards and columns eastwards. Both are integers at a cell centre. */
-export type GridPosition = { row: number; column: number };
+type GridPosition = { row: number; column: number };
 
 /** The latitude band that holds a cell, and the cell's row-major index in that band. */
 export type CellAddress = { bandIndex: number; cellIndex: number };

@@ -1,4 +1,5 @@
-import { getClimate, isInCoverage } from '.';
+import { getClimate } from '.';
+import { isInCoverage } from './grid';
 
 // Expected values are rows of the source grid.
 const BERLIN_CELL = { lat: 52.375, lon: 13.375 };

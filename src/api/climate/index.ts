@@ -1,8 +1,6 @@
 import { TILE_IMPORTS } from '../../../assets/climate';
 import { createClimateLookup } from './createClimateLookup';
 
-export { isInCoverage } from './grid';
-
 /** The years that the bundled monthly normals cover. */
 export const CLIMATE_PERIOD = '1991–2020';
 

@@ -37,7 +37,7 @@ const WALLS = [
   TWENTY_LAYER_WALL,
 ];
 
-function assess(wallOptions) {
+function buildAssessment(wallOptions) {
   return getAssessment(buildWall(wallOptions), BUILT_IN_CATALOG);
 }
 
@@ -47,7 +47,7 @@ function createOptions(language = 'en', unitSystem = 'metric', width = 326) {
 }
 
 function drawProfileYear(wallOptions, options = createOptions()) {
-  const assessment = assess(wallOptions);
+  const assessment = buildAssessment(wallOptions);
   const profiles = getYearProfiles(assessment);
   const frame = drawProfileFrame(assessment, profiles, options);
   return { frame, months: profiles.map(profile => drawProfileLines(frame, profile)) };
@@ -104,7 +104,7 @@ describe.each(WALLS.map(wall => [wall]))('wall %#, in German on a small phone', 
   });
 
   test('keeps the labels of the water chart apart and inside the drawing', () => {
-    expect(findMisplacedLabels(drawWaterChart(assess(wall).result, 1, options))).toEqual([]);
+    expect(findMisplacedLabels(drawWaterChart(buildAssessment(wall).result, 1, options))).toEqual([]);
   });
 });
 
@@ -116,7 +116,7 @@ describe('profile', () => {
   });
 
   test('joins the wet points inside one layer into a zone', () => {
-    const [january] = getYearProfiles(assess(WET_ZONE_WALL));
+    const [january] = getYearProfiles(buildAssessment(WET_ZONE_WALL));
 
     expect(january.wetPoints.length).toBeGreaterThan(1);
     expect(getWetZones(january)).toHaveLength(1);
@@ -142,7 +142,7 @@ describe('profile', () => {
   });
 
   test('speaks the depth of a wet plane', () => {
-    const [january] = getYearProfiles(assess({ templateId: 'insideInsulation' }));
+    const [january] = getYearProfiles(buildAssessment({ templateId: 'insideInsulation' }));
 
     expect(describeProfile(january, createOptions().localizer)).toMatch(
       /There is water 92\.5\smm from inside/,
@@ -152,7 +152,7 @@ describe('profile', () => {
 
 describe('water chart', () => {
   function drawChart(templateId) {
-    return drawWaterChart(assess({ templateId }).result, null, createOptions());
+    return drawWaterChart(buildAssessment({ templateId }).result, null, createOptions());
   }
 
   test('starts with the first month of condensation', () => {

@@ -26,7 +26,7 @@ export function drawLayers(layers: WallLayer[], spans: LayerSpan[], options: Lay
   ];
 }
 
-export type Section = { layers: WallLayer[]; width: number; height: number; mmPerPoint?: number };
+type Section = { layers: WallLayer[]; width: number; height: number; mmPerPoint?: number };
 
 /** A cross-section with the inside at the left. Without layers it is an empty outline. */
 export function drawSection({ layers, width, height, mmPerPoint }: Section, theme: DrawingTheme): Drawing {

@@ -2,9 +2,9 @@ import * as de from './de';
 import * as en from './en';
 import * as ro from './ro';
 
-function flatten(resource, prefix = '') {
+function flattenResource(resource, prefix = '') {
   return Object.entries(resource).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+    typeof value === 'string' ? [[prefix + key, value]] : flattenResource(value, `${prefix}${key}.`),
   );
 }
 
@@ -13,13 +13,13 @@ function listPlaceholders(text) {
   return [...new Set(text.match(/\{\{.+?\}\}/g))].filter(name => name !== '{{count}}').sort();
 }
 
-const english = new Map(flatten(en));
+const english = new Map(flattenResource(en));
 const englishKeys = [...english.keys()];
 const fewKeys = englishKeys.filter(key => key.endsWith('_other')).map(key => key.replace(/_other$/, '_few'));
 
 describe.each([
-  ['de', flatten(de), englishKeys],
-  ['ro', flatten(ro), [...englishKeys, ...fewKeys]],
+  ['de', flattenResource(de), englishKeys],
+  ['ro', flattenResource(ro), [...englishKeys, ...fewKeys]],
 ])('%s', (_, entries, expectedKeys) => {
   test('has the English keys', () => {
     expect(entries.map(([key]) => key).sort()).toEqual([...expectedKeys].sort());
@@ -35,5 +35,5 @@ describe.each([
 });
 
 test('Romanian uses the comma below, not the cedilla', () => {
-  expect(flatten(ro).filter(([, text]) => /[şţŞŢ]/.test(text))).toEqual([]);
+  expect(flattenResource(ro).filter(([, text]) => /[şţŞŢ]/.test(text))).toEqual([]);
 });

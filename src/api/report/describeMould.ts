@@ -2,7 +2,7 @@ import type { DampRoom, Result } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
 import { getDistinctDecimals } from './formatFigures';
 import { formatMonthRuns } from './formatMonthRuns';
-import { emphasise, fillTemplate } from './segments';
+import { emphasiseText, fillTemplate } from './segments';
 
 function formatHumidity(rh: number, localizer: Localizer): string {
   return localizer.formatQuantity('percentage', Math.min(rh, 1));
@@ -14,12 +14,12 @@ export function describeSurfaceMould(lead: string, result: Result, localizer: Lo
   const minTempC = Math.min(...mouldMonths.map(month => month.surfaceTempC));
   return fillTemplate(t('verdict.reason.surfaceMould'), {
     lead,
-    surface: emphasise(t('verdict.reason.innerSurface')),
+    surface: emphasiseText(t('verdict.reason.innerSurface')),
     months: formatMonthRuns(
       mouldMonths.map(({ month }) => month),
       localizer,
     ),
-    temperature: emphasise(localizer.formatQuantity('temperature', minTempC)),
+    temperature: emphasiseText(localizer.formatQuantity('temperature', minTempC)),
     humidity: formatHumidity(Math.max(...mouldMonths.map(month => month.surfaceRh)), localizer),
   });
 }
@@ -34,7 +34,7 @@ export function describeDampRoom(lead: string, dampRoom: DampRoom, localizer: Lo
   return fillTemplate(t('verdict.reason.roomTooDamp'), {
     lead,
     month: localizer.formatMonth(month),
-    humidity: emphasise(formatQuantity('percentage', rh, decimals)),
+    humidity: emphasiseText(formatQuantity('percentage', rh, decimals)),
     temperature: formatQuantity('temperature', tempC),
     excess: hasExcess
       ? t('verdict.reason.excess', { count: pointCount, points })
@@ -53,6 +53,6 @@ export function describeSummerMould(
     lead,
     position,
     months: formatMonthRuns(months, localizer),
-    humidity: emphasise(formatHumidity(maxRh, localizer)),
+    humidity: emphasiseText(formatHumidity(maxRh, localizer)),
   });
 }

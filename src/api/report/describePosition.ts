@@ -2,7 +2,7 @@ import type { CondensationZone, LayerPosition, WallLayer } from '../calculation'
 import type { Localizer, TextSegment } from '../i18n/types';
 import { getMaterial, getShortMaterialName } from '../material/catalog';
 import type { MaterialCatalog } from '../material/types';
-import { emphasise, fillTemplate, getPlainText } from './segments';
+import { emphasiseText, fillTemplate, getPlainText } from './segments';
 
 /**
  * A material's name for use inside a sentence. Quotation marks spare it from declension; only a simple
@@ -42,9 +42,12 @@ export function describePosition(
   const inner = names[innerLayerIndex];
   const outer = names[outerLayerIndex];
   if (inner !== outer) {
-    return fillTemplate(t('verdict.position.between'), { inner: emphasise(inner), outer: emphasise(outer) });
+    return fillTemplate(t('verdict.position.between'), {
+      inner: emphasiseText(inner),
+      outer: emphasiseText(outer),
+    });
   }
-  const layer = emphasise(formatLayerName(names, innerLayerIndex, localizer));
+  const layer = emphasiseText(formatLayerName(names, innerLayerIndex, localizer));
   return fillTemplate(t('verdict.position.inside'), { layer });
 }
 

@@ -4,7 +4,7 @@ import { isWaterTrace } from '../units/createQuantityFormatter';
 import { describeWetPositions } from './describePosition';
 import { formatPeakWater, getWaterDecimals, isOverWaterLimit } from './formatFigures';
 import { addMonths, formatMonthRuns } from './formatMonthRuns';
-import { emphasise, fillTemplate } from './segments';
+import { emphasiseText, fillTemplate } from './segments';
 
 /** From this multiple of the limit, the amount is "far above" it. */
 const FAR_OVER_LIMIT_RATIO = 2;
@@ -21,7 +21,7 @@ function describeAmount(result: Result, localizer: Localizer): TextSegment[] {
   const peakKey = result.driesOut ? 'peak' : 'firstYear';
   const key = isWaterTrace(result.maxAccumGm2) ? 'trace' : peakKey;
   return fillTemplate(localizer.t(`verdict.reason.amount.${key}`), {
-    water: emphasise(formatPeakWater(result, localizer)),
+    water: emphasiseText(formatPeakWater(result, localizer)),
   });
 }
 
@@ -53,7 +53,7 @@ function describeDrying(result: Result, localizer: Localizer): TextSegment[] {
 
 function describeAccumulation(result: Result, localizer: Localizer): TextSegment[][] {
   const { t } = localizer;
-  const gain = emphasise(localizer.formatQuantity('water', result.yearlyGainGm2));
+  const gain = emphasiseText(localizer.formatQuantity('water', result.yearlyGainGm2));
   const growth = fillTemplate(t('verdict.reason.accumulates'), { gain });
   if (!isOverWaterLimit(result)) {
     return [growth];

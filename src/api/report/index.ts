@@ -1,14 +1,11 @@
 export { createComparison } from './createComparison';
 export { createKeyFigures } from './createKeyFigures';
-export { createLayerTable } from './createLayerTable';
 export { createMonthTable } from './createMonthTable';
-export { createMethodSection, createReport, type ReportOptions } from './createReport';
+export { createMethodSection, createReport } from './createReport';
 export { describeFix, describeMissingFix } from './describeFix';
 export { describeLayerFigures, describeMaterialFigures } from './describeLayerFigures';
-export { describeNote, describeOmissions, describeTerm, type Term } from './describeNote';
+export { describeNote, describeOmissions, describeTerm } from './describeNote';
 export { describeReason } from './describeReason';
 export { describeSummary } from './describeSummary';
-export { EMPTY_CELL, formatPeakWater } from './formatFigures';
 export { formatTextReport } from './formatTextReport';
-export { getPlainText } from './segments';
 export type * from './types';

@@ -2,7 +2,7 @@ import type { TextSegment } from '../i18n/types';
 
 const PLACEHOLDER = /\{\{(\w+)\}\}/;
 
-export function emphasise(text: string): TextSegment[] {
+export function emphasiseText(text: string): TextSegment[] {
   return [{ text, isStrong: true }];
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildCustomMaterial, buildWall } from '../../../test/builders';
 import { createInMemoryRepositories } from '../../../test/inMemoryRepositories';
 import { createSqlJsDriver } from '../../../test/sqlJsDriver';
-import { recordsArbitrary } from '../../../test/wallArbitraries';
+import { recordsArbitrary } from '../../../test/arbitraries/records';
 import { openRepositories } from './openRepositories';
 import type { Repositories } from './types';
 

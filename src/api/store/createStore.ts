@@ -10,7 +10,7 @@ import { wallsSlice } from './walls';
 /** Long enough to write one drag once, too short for a user to quit within it. */
 const AUTOSAVE_DELAY_MS = 150;
 
-export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 function createAutosaveMiddleware(): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();

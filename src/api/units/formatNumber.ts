@@ -16,7 +16,7 @@ const EXACT_INPUT_DECIMALS = 4;
 export const NO_BREAK_SPACE = '\u00a0';
 
 /** The number of decimals that `displayValue` is rounded to. */
-export function getDecimals(unit: Unit, displayValue: number): number {
+function getDecimals(unit: Unit, displayValue: number): number {
   if (displayValue === 0 || unit.significantDigits === 0) {
     return unit.decimals;
   }

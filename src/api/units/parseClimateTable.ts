@@ -7,9 +7,7 @@ import { readNumber } from './readNumber';
 import { isFigure, readMonthName, readPastedTable } from './readPastedTable';
 import type { ParseResult } from './types';
 
-export type ClimateTableResult =
-  | { isValid: true; monthly: ClimateMonth[] }
-  | { isValid: false; message: string };
+type ClimateTableResult = { isValid: true; monthly: ClimateMonth[] } | { isValid: false; message: string };
 
 const MAX_TEXT_LENGTH = 10_000;
 /** A thirteenth temperature further than this from the mean of the first twelve is not the annual mean. */
@@ -78,7 +76,7 @@ function findShapeProblem(months: number[], figureSeries: string[][], { t }: Loc
   return hasEveryMonth(months) ? null : t('units.climateTable.monthOrder');
 }
 
-function reject(message: string): ClimateTableResult {
+function createFailure(message: string): ClimateTableResult {
   return { isValid: false, message };
 }
 
@@ -86,13 +84,13 @@ function reject(message: string): ClimateTableResult {
 export function parseClimateTable(text: string, localizer: Localizer): ClimateTableResult {
   const { t } = localizer;
   if (text.length > MAX_TEXT_LENGTH) {
-    return reject(t('units.climateTable.shape'));
+    return createFailure(t('units.climateTable.shape'));
   }
   const { series, labelText } = readPastedTable(text);
   const { months, figureSeries } = extractMonths(series);
   const shapeProblem = findShapeProblem(months, figureSeries, localizer);
   if (shapeProblem) {
-    return reject(shapeProblem);
+    return createFailure(shapeProblem);
   }
   const humidityIndex = isHumidityFirst(figureSeries, labelText) ? 0 : 1;
   const temperatures = figureSeries[1 - humidityIndex];
@@ -105,18 +103,18 @@ export function parseClimateTable(text: string, localizer: Localizer): ClimateTa
     const temperature = parseTemperature(temperatures[index], labelText, localizer);
     if (!temperature.isValid) {
       const details = { month: monthName, value: temperatures[index], problem: temperature.message };
-      return reject(t('units.climateTable.temperature', details));
+      return createFailure(t('units.climateTable.temperature', details));
     }
     const humidity = localizer.parseQuantity('percentage', humidities[index], LIMITS.outdoorRh);
     if (!humidity.isValid) {
       const details = { month: monthName, value: humidities[index], problem: humidity.message };
-      return reject(t('units.climateTable.humidity', details));
+      return createFailure(t('units.climateTable.humidity', details));
     }
     monthly.push({ month, tempC: temperature.value, rh: humidity.value });
   }
 
   const annualCell = temperatures.at(MONTH_COUNT);
   return annualCell && !isAnnualMean(parseTemperature(annualCell, labelText, localizer), monthly)
-    ? reject(t('units.climateTable.valueCount', { found: temperatures.length }))
+    ? createFailure(t('units.climateTable.valueCount', { found: temperatures.length }))
     : { isValid: true, monthly };
 }

@@ -12,11 +12,11 @@ const localizers = LANGUAGES.flatMap(language =>
 const THICKNESS = THICKNESS_LIMITS_MM.solid;
 const RESISTANCE = { min: 0.01, max: 20 };
 
-function accepted(value) {
+function matchValidResult(value) {
   return { isValid: true, value: expect.closeTo(value, 3) };
 }
 
-function rejected(text) {
+function matchInvalidResult(text) {
   return { isValid: false, message: expect.stringContaining(text) };
 }
 
@@ -57,7 +57,7 @@ describe.each(LANGUAGES)('numbers as people type them, in %s', language => {
     ['coordinate', '13,4 O', LIMITS.lon, 13.4],
   ])('reads %s %p', (quantity, text, range, expected) => {
     expect(createLocalizer(language, 'metric').parseQuantity(quantity, text, range)).toEqual(
-      accepted(expected),
+      matchValidResult(expected),
     );
   });
 });
@@ -73,7 +73,7 @@ describe('US units', () => {
     ['sd', '1 perm', LIMITS.sdM, 3.496],
     ['mu', '13.76', LIMITS.mu, 10.002],
   ])('reads %s %p', (quantity, text, range, expected) => {
-    expect(us.parseQuantity(quantity, text, range)).toEqual(accepted(expected));
+    expect(us.parseQuantity(quantity, text, range)).toEqual(matchValidResult(expected));
   });
 
   test('stores a converted value without floating-point noise', () => {
@@ -82,12 +82,12 @@ describe('US units', () => {
 
   test('states the range of a reciprocal quantity in ascending order', () => {
     expect(us.parseQuantity('lambda', '21', LIMITS.lambda)).toEqual(
-      rejected('from 0.029 to 14.42\u00a0R/in'),
+      matchInvalidResult('from 0.029 to 14.42\u00a0R/in'),
     );
   });
 
   test('rejects 0 perm, which is an infinite sd', () => {
-    expect(us.parseQuantity('sd', '0', LIMITS.sdM)).toEqual(rejected('Out of range'));
+    expect(us.parseQuantity('sd', '0', LIMITS.sdM)).toEqual(matchInvalidResult('Out of range'));
   });
 });
 
@@ -104,7 +104,7 @@ describe('rejected text', () => {
     ['-5', 'Out of range'],
     ['0.0999 cm', 'Out of range'],
   ])('names the cause for the thickness %p', (text, expected) => {
-    expect(metric.parseQuantity('thickness', text, THICKNESS)).toEqual(rejected(expected));
+    expect(metric.parseQuantity('thickness', text, THICKNESS)).toEqual(matchInvalidResult(expected));
   });
 
   test.each(['1,500', '1.500'])('asks about %p when both readings are in range', text => {
@@ -115,11 +115,13 @@ describe('rejected text', () => {
   });
 
   test('suggests a spelling that is not ambiguous again', () => {
-    expect(metric.parseQuantity('sd', '1,125', LIMITS.sdM)).toEqual(rejected('“1.1250” or “1125”'));
+    expect(metric.parseQuantity('sd', '1,125', LIMITS.sdM)).toEqual(matchInvalidResult('“1.1250” or “1125”'));
   });
 
   test('rejects a longitude in the latitude field', () => {
-    expect(metric.parseQuantity('coordinate', '25.6 E', LIMITS.lat)).toEqual(rejected('This is a longitude'));
+    expect(metric.parseQuantity('coordinate', '25.6 E', LIMITS.lat)).toEqual(
+      matchInvalidResult('This is a longitude'),
+    );
   });
 });
 

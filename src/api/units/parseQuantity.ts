@@ -112,24 +112,24 @@ export function parseQuantity(
   range: Range,
   locale: NumberLocale,
 ): ParseResult {
-  function reject(problem: Problem): ParseResult {
+  function createFailure(problem: Problem): ParseResult {
     return { isValid: false, message: describeProblem(problem, quantity, range, locale) };
   }
 
   const text = normaliseTypedText(typedText);
   if (text === '') {
-    return reject('empty');
+    return createFailure('empty');
   }
   const typed =
     quantity === 'coordinate'
       ? readTypedCoordinate(text, range)
       : readTypedValue(quantity, text, locale.unitSystem);
   if (typeof typed === 'string') {
-    return reject(typed);
+    return createFailure(typed);
   }
   const validReadings = typed.readings.filter(reading => isInRange(reading, range, typed.unit));
   if (validReadings.length === 0) {
-    return reject('outOfRange');
+    return createFailure('outOfRange');
   }
   if (validReadings.length > 1) {
     return { isValid: false, message: describeAmbiguity(typed, locale) };

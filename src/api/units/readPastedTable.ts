@@ -22,7 +22,7 @@ const UNQUOTED_COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 /** Spaces, except those inside "20 °C", "61 %" and "− 3". */
 const DELIMITING_SPACE = /(?<!(?:^|\s)[−–-])\s+(?![°º%\s])/;
 
-export type PastedTable = {
+type PastedTable = {
   /** The rows or columns that hold figures or month names, without their labels. */
   series: string[][];
   /** All text that is not a figure, in reading order. */

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
-import { MAX_LAYER_COUNT } from '../src/api/calculation';
-import { BUILT_IN_MATERIALS, MATERIAL_CATEGORIES } from '../src/api/material/builtInMaterials';
-import type { CustomMaterial, Material } from '../src/api/material/types';
-import type { Records } from '../src/api/storage/types';
-import { LIMITS, MAX_NAME_LENGTH, THICKNESS_LIMITS_MM, type Range } from '../src/api/wall/limits';
-import { ROOM_TYPES } from '../src/api/wall/roomTypes';
-import { TEMPLATE_IDS } from '../src/api/wall/templates';
-import type { Layer, Wall } from '../src/api/wall/types';
+import { MAX_LAYER_COUNT } from '../../src/api/calculation';
+import { BUILT_IN_MATERIALS } from '../../src/api/material/builtInMaterials';
+import { MATERIAL_CATEGORIES } from '../../src/api/material/categories';
+import type { CustomMaterial, Material } from '../../src/api/material/types';
+import type { Records } from '../../src/api/storage/types';
+import { LIMITS, MAX_NAME_LENGTH, THICKNESS_LIMITS_MM, type Range } from '../../src/api/wall/limits';
+import { ROOM_TYPES } from '../../src/api/wall/roomTypes';
+import { TEMPLATE_IDS } from '../../src/api/wall/templates';
+import type { Layer, Wall } from '../../src/api/wall/types';
+import { createClimateArbitrary } from './climate';
 
 /** Adding 0 turns -0, which neither JSON nor SQLite keeps, into 0. */
 function createNumberArbitrary(range: Range) {
@@ -25,15 +27,7 @@ const timestampArbitrary = fc
   .date({ min: new Date('2020-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
   .map(date => date.toISOString());
 
-const climateArbitrary = fc
-  .array(
-    fc.record({
-      tempC: createNumberArbitrary(LIMITS.outdoorTempC),
-      rh: createNumberArbitrary(LIMITS.outdoorRh),
-    }),
-    { minLength: 12, maxLength: 12 },
-  )
-  .map(months => months.map((month, index) => ({ month: index + 1, ...month })));
+const climateArbitrary = createClimateArbitrary(createNumberArbitrary);
 
 const materialShape = {
   id: fc.uuid(),

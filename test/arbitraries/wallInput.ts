@@ -3,20 +3,20 @@ import {
   getBuildUpProblem,
   MAX_FRAMED_LAYER_COUNT,
   MAX_LAYER_COUNT,
-  type ClimateMonth,
   type Framing,
   type HumidityClass,
   type Room,
   type WallInput,
   type WallKind,
   type WallLayer,
-} from '../src/api/calculation';
-import { CITIES } from '../src/api/climate/cities';
-import { BUILT_IN_MATERIALS } from '../src/api/material/builtInMaterials';
-import { LIMITS, THICKNESS_LIMITS_MM, type Range } from '../src/api/wall/limits';
-import { resolveLayer } from '../src/api/wall/resolveWall';
-import type { Layer } from '../src/api/wall/types';
-import { BUILT_IN_CATALOG } from './builders';
+} from '../../src/api/calculation';
+import { CITIES } from '../../src/api/climate/cities';
+import { BUILT_IN_MATERIALS } from '../../src/api/material/builtInMaterials';
+import { LIMITS, THICKNESS_LIMITS_MM, type Range } from '../../src/api/wall/limits';
+import { resolveLayer } from '../../src/api/wall/resolveWall';
+import type { Layer } from '../../src/api/wall/types';
+import { BUILT_IN_CATALOG } from '../builders';
+import { createClimateArbitrary } from './climate';
 
 /** A fixed seed makes every property test repeatable. */
 export const PROPERTY_OPTIONS = { seed: 13788, numRuns: 200 };
@@ -79,17 +79,6 @@ const wallLayersArbitrary: fc.Arbitrary<WallLayer[]> = fc
   .map(layers => removeExcessFraming(layers).map(layer => resolveLayer(layer, BUILT_IN_CATALOG)))
   .filter(layers => getBuildUpProblem(layers) === null);
 
-/** Twelve unrelated months, as a user could type them. */
-const enteredClimateArbitrary: fc.Arbitrary<ClimateMonth[]> = fc
-  .array(
-    fc.record({
-      tempC: createRangeArbitrary(LIMITS.outdoorTempC),
-      rh: createRangeArbitrary(LIMITS.outdoorRh),
-    }),
-    { minLength: 12, maxLength: 12 },
-  )
-  .map(months => months.map((values, index) => ({ month: index + 1, ...values })));
-
 const roomArbitrary: fc.Arbitrary<Room> = fc.record({
   humidityClass: fc.constantFrom<HumidityClass>(1, 2, 3, 4, 5),
   tempC: fc.oneof(fc.constant(20), createRangeArbitrary(LIMITS.roomTempC)),
@@ -102,7 +91,7 @@ export const wallInputArbitrary: fc.Arbitrary<WallInput> = fc.record({
   layers: wallLayersArbitrary,
   climate: fc.oneof(
     { arbitrary: fc.constantFrom(...CITIES).map(city => city.monthly), weight: 3 },
-    { arbitrary: enteredClimateArbitrary, weight: 1 },
+    { arbitrary: createClimateArbitrary(createRangeArbitrary), weight: 1 },
   ),
   room: roomArbitrary,
 });
