@@ -1,3 +1,5 @@
+import { removeRoundingNoise } from './numbers';
+
 export function getSum(values: number[]): number {
   let sum = 0;
   for (let index = 0; index < values.length; index++) {
@@ -13,5 +15,7 @@ export function findMaxIndex(values: number[]): number {
 
 /** The multiples of `step` from `step` to `max`, ascending. */
 export function listMultiples(step: number, max: number): number[] {
-  return Array.from({ length: Math.floor(max / step) }, (_, index) => (index + 1) * step);
+  return Array.from({ length: Math.floor(max / step) }, (_, index) =>
+    removeRoundingNoise((index + 1) * step),
+  );
 }

@@ -171,3 +171,33 @@ describe('barrier removal', () => {
     expect(findFix(createWall('steel_sheet'), 'barrierRemoval')).toBeUndefined();
   });
 });
+
+describe('thickness step', () => {
+  const HALF_INCH = { stepMm: 12.7 };
+
+  test('adds outside insulation in multiples of the step', () => {
+    // fRsi needs 11 mm, and U 0.24 needs 122 mm.
+    const fixes = findFixes(buildInput({ templateId: 'oldBrick' }), HALF_INCH);
+
+    expect(fixes.filter(fix => fix.position === 'outside').map(fix => fix.thicknessRequiredMm)).toEqual([
+      12.7, 127,
+    ]);
+  });
+
+  test('thins a board to a multiple of the step, free of floating-point error', () => {
+    const layers = [['calcium_silicate', 100], ['lime_plaster'], ['solid_brick'], ['lime_cement_render']];
+    const [fix] = findFixes(buildInput({ layers, cityId: 'gb-london' }), HALF_INCH);
+
+    expect(fix).toMatchObject({ type: 'thinnerInsulation', thicknessRequiredMm: 38.1 });
+  });
+
+  test('offers only fixes that pass', () => {
+    const input = buildInput({ templateId: 'oldBrick', cityId: 'ca-winnipeg' });
+    const verdicts = findFixes(input, HALF_INCH).map(
+      ({ layers }) => assessWall({ ...input, layers }).verdict,
+    );
+
+    expect(verdicts.length).toBeGreaterThan(0);
+    expect(verdicts).not.toContain('AtRisk');
+  });
+});

@@ -18,14 +18,13 @@ import {
   type Proposal,
 } from './proposals';
 import { assessStep, runSearch } from './search';
-import type { Fix, FixType, Result, Search, WallInput } from './types';
+import type { Fix, FixType, Result, Search, ThicknessOptions, WallInput } from './types';
 import { getUValue } from './uValue';
 import { isPassing } from './verdict';
 
 const STANDARD_RETARDER_SD_M = [0.5, 2, 5, 10, 20, 50, 100, 1500];
-const OUTSIDE_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, MAX_ADDED_INSULATION_MM);
-const CALCIUM_SILICATE_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, 100);
-const LINING_THICKNESSES_MM = listMultiples(THICKNESS_STEP_MM, 200);
+const MAX_CALCIUM_SILICATE_MM = 100;
+const MAX_LINING_MM = 200;
 /** W/(m²·K). The second outside insulation fix reaches it. */
 const LOW_U_VALUE = 0.24;
 
@@ -104,7 +103,7 @@ function* searchRetarders(input: WallInput): Search<Fix[]> {
   return [toFix(minimum, 'minimum'), ...(safe ? [toFix(safe, 'safeVerdict')] : [])];
 }
 
-function* searchOutsideInsulation(input: WallInput): Search<Fix[]> {
+function* searchOutsideInsulation(input: WallInput, stepMm: number): Search<Fix[]> {
   const base = removeEarlierFix(input, 'insulation');
   const propose = (thicknessMm: number): Proposal => proposeOutsideInsulation(base, thicknessMm);
   const toFix = (match: Match, goal: Fix['goal']): Fix =>
@@ -115,32 +114,33 @@ function* searchOutsideInsulation(input: WallInput): Search<Fix[]> {
       thicknessRequiredMm: match.value,
     });
 
-  const minimum = yield* findFirstMatch(base, OUTSIDE_THICKNESSES_MM, propose);
+  const thicknessesMm = listMultiples(stepMm, MAX_ADDED_INSULATION_MM);
+  const minimum = yield* findFirstMatch(base, thicknessesMm, propose);
   if (!minimum) {
     return [];
   }
-  const lowUFromMm = OUTSIDE_THICKNESSES_MM.find(
+  const lowUFromMm = thicknessesMm.find(
     thicknessMm =>
       getUValue(createBuildUp({ kind: base.kind, layers: propose(thicknessMm).layers })) <= LOW_U_VALUE,
   );
   const lowUThicknessesMm =
     lowUFromMm === undefined || lowUFromMm <= minimum.value
       ? []
-      : OUTSIDE_THICKNESSES_MM.filter(thicknessMm => thicknessMm >= lowUFromMm);
+      : thicknessesMm.filter(thicknessMm => thicknessMm >= lowUFromMm);
   const lowU = yield* findFirstMatch(base, lowUThicknessesMm, propose);
   return [toFix(minimum, 'minimum'), ...(lowU ? [toFix(lowU, 'lowUValue')] : [])];
 }
 
-function* searchInsideInsulation(input: WallInput): Search<Fix[]> {
+function* searchInsideInsulation(input: WallInput, stepMm: number): Search<Fix[]> {
   const base = removeEarlierFix(input, 'insulation');
   const details = { type: 'insulation', position: 'inside', goal: 'minimum' } as const;
-  const board = yield* findFirstMatch(base, CALCIUM_SILICATE_THICKNESSES_MM, thicknessMm =>
+  const board = yield* findFirstMatch(base, listMultiples(stepMm, MAX_CALCIUM_SILICATE_MM), thicknessMm =>
     proposeCalciumSilicate(base, thicknessMm),
   );
   if (board) {
     return [createFix(input, board, { ...details, thicknessRequiredMm: board.value })];
   }
-  for (const thicknessMm of LINING_THICKNESSES_MM) {
+  for (const thicknessMm of listMultiples(stepMm, MAX_LINING_MM)) {
     const propose = (sdM: number): Proposal => proposeInsideLining(base, thicknessMm, sdM);
     const lining = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
     if (lining) {
@@ -166,9 +166,9 @@ function findCapillaryBoardIndex({ layers }: WallInput): number {
   return countedLayers.indexOf(boards[0]);
 }
 
-function* searchThinnerBoard(input: WallInput, index: number): Search<Fix[]> {
+function* searchThinnerBoard(input: WallInput, index: number, stepMm: number): Search<Fix[]> {
   const currentMm = input.layers[index].thicknessMm;
-  const thicknessesMm = listMultiples(THICKNESS_STEP_MM, currentMm)
+  const thicknessesMm = listMultiples(stepMm, currentMm)
     .filter(thicknessMm => thicknessMm < currentMm)
     .reverse();
   const match = yield* findFirstMatch(input, thicknessesMm, thicknessMm =>
@@ -179,25 +179,28 @@ function* searchThinnerBoard(input: WallInput, index: number): Search<Fix[]> {
 }
 
 /** The fixes for a wall at risk, in display order. `assessWall` has passed each one. */
-export function* searchFixes(input: WallInput): Search<Fix[]> {
+export function* searchFixes(
+  input: WallInput,
+  { stepMm = THICKNESS_STEP_MM }: ThicknessOptions = {},
+): Search<Fix[]> {
   const result = yield* assessStep(input);
   if (isPassing(result.verdict) || result.dampRoom) {
     return [];
   }
   const removal = yield* searchBarrierRemoval(input, result);
   const retarders = yield* searchRetarders(input);
-  const outside = yield* searchOutsideInsulation(input);
-  const inside = result.mouldOk ? [] : yield* searchInsideInsulation(input);
+  const outside = yield* searchOutsideInsulation(input, stepMm);
+  const inside = result.mouldOk ? [] : yield* searchInsideInsulation(input, stepMm);
 
   const boardIndex = findCapillaryBoardIndex(input);
   if (boardIndex === -1) {
     return [...removal, ...retarders, ...outside, ...inside];
   }
   // A retarder stops a capillary-active board from drying to the room, so it is the last resort.
-  const thinner = yield* searchThinnerBoard(input, boardIndex);
+  const thinner = yield* searchThinnerBoard(input, boardIndex, stepMm);
   return [...thinner, ...removal, ...outside, ...inside, ...retarders];
 }
 
-export function findFixes(input: WallInput): Fix[] {
-  return runSearch(searchFixes(input));
+export function findFixes(input: WallInput, options?: ThicknessOptions): Fix[] {
+  return runSearch(searchFixes(input, options));
 }

@@ -7,7 +7,7 @@ import {
   THICKNESS_STEP_MM,
 } from './proposals';
 import { assessStep } from './search';
-import type { Search, TargetInsulation, WallInput } from './types';
+import type { Search, TargetInsulation, ThicknessOptions, WallInput } from './types';
 import { getUValue } from './uValue';
 
 /** The thickest solid layer that a wall can store. */
@@ -20,7 +20,7 @@ const MAX_LAYER_THICKNESS_MM = 1000;
 export function* searchTargetInsulation(
   input: WallInput,
   targetUValue: number,
-  { stepMm = THICKNESS_STEP_MM }: { stepMm?: number } = {},
+  { stepMm = THICKNESS_STEP_MM }: ThicknessOptions = {},
 ): Search<TargetInsulation> {
   const buildUp = createBuildUp(input);
   if (getUValue(buildUp) <= targetUValue) {

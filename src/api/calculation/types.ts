@@ -198,6 +198,9 @@ export type BoundaryConditions = {
 /** A computation that yields after each `assessWall`, so that a caller can spread it over frames. */
 export type Search<T> = Generator<void, T>;
 
+/** A search proposes only multiples of `stepMm`, which defaults to 10. */
+export type ThicknessOptions = { stepMm?: number };
+
 /** Consecutive thicknesses with one verdict. Both ends were assessed. */
 export type VerdictRange = { verdict: Verdict; fromMm: number; toMm: number };
 

@@ -20,7 +20,7 @@ export type ReportOptions = {
   fixes: Fix[];
   localizer: Localizer;
   now: Date;
-  /** From `findMaxPassingRh`. It is named when the wall is at risk and `fixes` is empty. */
+  /** From `searchFixFindings`. It is named when the wall is at risk and `fixes` is empty. */
   maxPassingRh?: number | null;
 };
 

@@ -36,6 +36,6 @@ export async function createPdfFile(
     return createPdfAttachment(name, await createComparisonPdf({ ...pdfOptions, walls }));
   }
   const { wall, assessment } = subject;
-  const findings = await runSearchInSlices(searchFixFindings(assessment));
+  const findings = await runSearchInSlices(searchFixFindings(assessment, options.localizer.unitSystem));
   return createPdfAttachment(wall.name, await createWallPdf({ ...pdfOptions, wall, ...findings }));
 }
