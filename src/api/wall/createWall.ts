@@ -5,8 +5,6 @@ import { createRoom } from './roomTypes';
 import { createTemplateLayers, getTemplateKind } from './templates';
 import type { Layer, TemplateId, Wall, WallLocation } from './types';
 
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
 type NewWall = { templateId?: TemplateId; name: string; location: WallLocation };
 
 function createIdentity(): Pick<Wall, 'id' | 'createdAt' | 'updatedAt'> {
@@ -44,9 +42,11 @@ export function createLayer(material: Material): Layer {
   return { id: createId(), materialId: material.id, thicknessMm: material.defaultThicknessMm };
 }
 
-/** Appends a space and `suffix`, such as "(copy)", and shortens `name` to stay within MAX_NAME_LENGTH. */
+/** Appends a space and `suffix`, such as "(copy)", and shortens `name` to MAX_NAME_LENGTH code points in all. */
 export function createCopyName(name: string, suffix: string): string {
   const ending = ` ${suffix.trim()}`;
-  const stem = name.slice(0, MAX_NAME_LENGTH - ending.length).replace(TRAILING_HIGH_SURROGATE, '');
+  const stem = Array.from(name)
+    .slice(0, MAX_NAME_LENGTH - Array.from(ending).length)
+    .join('');
   return stem.trimEnd() + ending;
 }
