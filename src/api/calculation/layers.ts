@@ -11,6 +11,10 @@ const AIR_LAYER_TABLE = [
 ];
 const AIR_LAYER_SD_M = 0.01;
 
+/** The most that a layer can store. Searches propose nothing above these. */
+export const MAX_LAYER_THICKNESS_MM = 1000;
+export const MAX_ENTERED_SD_M = 1500;
+
 function getAirResistance(thicknessMm: number, wallKind: WallKind): number {
   const upperIndex = AIR_LAYER_TABLE.findIndex(row => row.thicknessMm > thicknessMm);
   if (upperIndex === -1) {
@@ -25,6 +29,11 @@ function getAirResistance(thicknessMm: number, wallKind: WallKind): number {
 /** R = d/λ in m²·K/W, with `lambda` in W/(m·K) (EN ISO 6946). */
 export function getSolidResistance(thicknessMm: number, lambda: number): number {
   return thicknessMm / 1000 / lambda;
+}
+
+/** sd = μ·d in m (EN ISO 13788). */
+export function getSolidSd(thicknessMm: number, mu: number): number {
+  return (mu * thicknessMm) / 1000;
 }
 
 /** Thermal resistance in m²·K/W. For a framed layer it is that of the bay between the studs. */

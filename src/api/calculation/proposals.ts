@@ -1,6 +1,6 @@
 import { getBuiltInMaterial } from '../material/builtInMaterials';
 import { getCountedLayers } from './buildUp';
-import { getLayerSd, isMasonryOrConcrete } from './layers';
+import { getLayerSd, getSolidSd, isMasonryOrConcrete, MAX_ENTERED_SD_M } from './layers';
 import type { FixType, WallInput, WallKind, WallLayer } from './types';
 
 export const THICKNESS_STEP_MM = 10;
@@ -8,7 +8,6 @@ export const MAX_ADDED_INSULATION_MM = 400;
 
 /** A cladding up to this sd lets insulation behind it dry outwards. */
 const MAX_OPEN_CLADDING_SD_M = 10;
-const MAX_ENTERED_SD_M = 1500;
 
 /** A changed build-up, with the material that the change is about. */
 export type Proposal = { materialId: string; layers: WallLayer[] };
@@ -30,7 +29,7 @@ function createFixLayer(materialId: string, fixType: FixType, thicknessMm?: numb
         ...common,
         kind: 'solid',
         lambda: material.lambda,
-        sdM: (material.mu * common.thicknessMm) / 1000,
+        sdM: getSolidSd(common.thicknessMm, material.mu),
       };
     case 'sheet':
       return { ...common, kind: 'sheet', sdM: material.sdM };

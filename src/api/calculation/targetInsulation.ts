@@ -1,5 +1,6 @@
 import { listMultiples } from './arrays';
 import { createBuildUp, findMainInsulationIndex, getBuildUpProblem } from './buildUp';
+import { MAX_LAYER_THICKNESS_MM } from './layers';
 import {
   MAX_ADDED_INSULATION_MM,
   proposeOutsideInsulation,
@@ -9,9 +10,6 @@ import {
 import { assessStep } from './search';
 import type { Search, TargetInsulation, ThicknessOptions, WallInput } from './types';
 import { getUValue } from './uValue';
-
-/** The thickest solid layer that a wall can store. */
-const MAX_LAYER_THICKNESS_MM = 1000;
 
 /**
  * The smallest multiple of `stepMm` at which the main insulation layer, or new outside insulation if there

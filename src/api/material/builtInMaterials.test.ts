@@ -1,5 +1,6 @@
 import { THICKNESS_LIMITS_MM } from '../wall/limits';
-import { BUILT_IN_MATERIALS, getBuiltInMaterial, MATERIAL_CATEGORIES } from './builtInMaterials';
+import { BUILT_IN_MATERIALS, getBuiltInMaterial } from './builtInMaterials';
+import { MATERIAL_CATEGORIES } from './categories';
 
 test('bundles 67 materials with distinct ids', () => {
   expect(new Set(BUILT_IN_MATERIALS.map(({ id }) => id)).size).toBe(67);

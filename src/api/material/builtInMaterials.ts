@@ -1,8 +1,6 @@
 import materials from '../../../assets/materials.json';
 import type { BuiltInMaterial } from './types';
 
-export { MATERIAL_CATEGORIES } from './categories';
-
 /** Grouped by category, in the order of `MATERIAL_CATEGORIES`. */
 export const BUILT_IN_MATERIALS: readonly BuiltInMaterial[] = materials;
 

@@ -2,10 +2,17 @@ import { z } from 'zod';
 import type { MaterialCategory } from '../calculation/types';
 import type { Localizer } from '../i18n/types';
 import { removeUnstorableCharacters } from '../storage/fieldSchemas';
+import { createOptionalSchema, createQuantitySchema } from '../units/quantitySchema';
 import type { Quantity } from '../units/types';
 import { convertMuToSd, convertSdToMu } from '../wall/layerFigures';
-import { LIMITS, MAX_NAME_LENGTH, type Range, THICKNESS_LIMITS_MM } from '../wall/limits';
-import { clampToRange } from '../wall/numbers';
+import {
+  clampToRange,
+  isWithinNameLength,
+  LIMITS,
+  MAX_NAME_LENGTH,
+  type Range,
+  THICKNESS_LIMITS_MM,
+} from '../wall/limits';
 import { MATERIAL_CATEGORIES } from './categories';
 import type { CustomMaterial } from './types';
 
@@ -86,30 +93,7 @@ export function createMaterialNameSchema({ t }: Localizer): z.ZodString {
     .overwrite(removeUnstorableCharacters)
     .trim()
     .min(1, t('materials.error.nameMissing'))
-    .refine(
-      name => Array.from(name).length <= MAX_NAME_LENGTH,
-      t('materials.error.nameTooLong', { max: MAX_NAME_LENGTH }),
-    );
-}
-
-/** Displayed text is rounded, so unchanged text yields `initialValue` and is not parsed. */
-function createQuantitySchema(
-  name: QuantityFieldName,
-  initialValue: number | undefined,
-  { formatInput, parseQuantity }: Localizer,
-): z.ZodType<number, string> {
-  const { quantity, range } = QUANTITY_FIELDS[name];
-  return z.string().transform((text, context) => {
-    if (initialValue !== undefined && text === formatInput(quantity, initialValue)) {
-      return initialValue;
-    }
-    const parsed = parseQuantity(quantity, text, range);
-    if (parsed.isValid) {
-      return parsed.value;
-    }
-    context.addIssue(parsed.message);
-    return z.NEVER;
-  });
+    .refine(isWithinNameLength, t('materials.error.nameTooLong', { max: MAX_NAME_LENGTH }));
 }
 
 function describeSdRange(thicknessMm: number, localizer: Localizer): string {
@@ -130,7 +114,10 @@ export function createMaterialFormSchema(
   const initialQuantities = getInitialQuantities(original);
 
   function createFieldSchema(name: QuantityFieldName): z.ZodType<number, string> {
-    return createQuantitySchema(name, initialQuantities[name], localizer);
+    return createQuantitySchema(
+      { ...QUANTITY_FIELDS[name], initialValue: initialQuantities[name] },
+      localizer,
+    );
   }
 
   const commonSchema = z.object({
@@ -138,10 +125,7 @@ export function createMaterialFormSchema(
     category: z.enum(MATERIAL_CATEGORIES),
     capillaryActive: z.boolean(),
     woodBased: z.boolean(),
-    density: z
-      .string()
-      .transform(text => text.trim() || undefined)
-      .pipe(createFieldSchema('density').optional()),
+    density: createOptionalSchema(createFieldSchema('density')),
   });
   const solidSchema = commonSchema.extend({
     kind: z.literal('solid'),

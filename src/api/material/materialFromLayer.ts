@@ -1,7 +1,6 @@
 import { createId } from '../createId';
 import { convertSdToMu } from '../wall/layerFigures';
-import { LIMITS } from '../wall/limits';
-import { clampToRange } from '../wall/numbers';
+import { clampToRange, LIMITS } from '../wall/limits';
 import type { Layer } from '../wall/types';
 import type { CustomMaterial, Material } from './types';
 

@@ -6,7 +6,7 @@ export type MaterialSectionId = MaterialCategory | 'custom';
 
 export const MATERIAL_SECTION_IDS: readonly MaterialSectionId[] = ['custom', ...MATERIAL_CATEGORIES];
 
-export type MaterialSection = { id: MaterialSectionId; materials: Material[] };
+type MaterialSection = { id: MaterialSectionId; materials: Material[] };
 
 function getSectionId(material: Material): MaterialSectionId {
   return material.builtIn ? material.category : 'custom';

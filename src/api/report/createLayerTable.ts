@@ -3,6 +3,7 @@ import type { Localizer } from '../i18n/types';
 import { getMaterial, getMaterialName } from '../material/catalog';
 import type { MaterialCatalog } from '../material/types';
 import type { Assessment } from '../wall/assessment';
+import { convertSdToMu } from '../wall/layerFigures';
 import type { Layer, Wall } from '../wall/types';
 import { describeFraming } from './describeLayerFigures';
 import { EMPTY_CELL } from './formatFigures';
@@ -25,7 +26,7 @@ function getFigures(
 ): Partial<Record<LayerQuantity, number>> {
   return {
     thickness: layer.thicknessMm,
-    ...(layer.kind === 'solid' && { lambda: layer.lambda, mu: (layer.sdM * 1000) / layer.thicknessMm }),
+    ...(layer.kind === 'solid' && { lambda: layer.lambda, mu: convertSdToMu(layer.sdM, layer.thicknessMm) }),
     ...(isCounted && layer.kind !== 'sheet' && { resistance: getLayerResistance(layer, kind) }),
     ...(isCounted && { sd: getLayerSd(layer) }),
   };

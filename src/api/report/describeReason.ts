@@ -1,8 +1,7 @@
-import { findNearbyCity, getCity } from '../climate/cities';
 import type { Localizer, TextSegment } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import type { Assessment } from '../wall/assessment';
-import { formatCoordinates } from '../wall/location';
+import { findLocationCity, formatCoordinates } from '../wall/location';
 import type { Wall, WallLocation } from '../wall/types';
 import { describeDampRoom, describeSummerMould, describeSurfaceMould } from './describeMould';
 import { describePosition, listLayerNames } from './describePosition';
@@ -14,13 +13,9 @@ type Finding = (lead: string) => TextSegment[][];
 
 function describeLocationLead(location: WallLocation, localizer: Localizer): string {
   const { t, language } = localizer;
-  const city = location.source === 'city' && location.cityId ? getCity(location.cityId) : undefined;
-  if (city) {
-    return t('verdict.lead.city', { name: city.names[language] });
-  }
-  const nearbyCity = findNearbyCity(location);
-  return nearbyCity
-    ? t('verdict.lead.nearCity', { name: nearbyCity.names[language] })
+  const match = findLocationCity(location);
+  return match
+    ? t(match.isChosen ? 'verdict.lead.city' : 'verdict.lead.nearCity', { name: match.city.names[language] })
     : t('verdict.lead.coordinates', { coordinates: formatCoordinates(location, localizer) });
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, type Range } from '../wall/limits';
+import { isWithinNameLength, MAX_NAME_LENGTH, type Range } from '../wall/limits';
 
 // Not a `u` pattern: Babel compiles that to one that also consumes the character before a low surrogate.
 const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uFEFF\uD800-\uDFFF]/g;
@@ -17,12 +17,11 @@ export const timestampSchema = z.iso
   .transform(timestamp => new Date(timestamp).toISOString())
   .pipe(z.iso.datetime());
 
-/** The length is counted in code points, so that an emoji does not count twice. */
 export const nameSchema = z
   .string()
   .overwrite(removeUnstorableCharacters)
   .refine(
-    name => name.trim() !== '' && Array.from(name).length <= MAX_NAME_LENGTH,
+    name => name.trim() !== '' && isWithinNameLength(name),
     `Expected a name of 1 to ${MAX_NAME_LENGTH} characters`,
   );
 

@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getAssessment } from '../wall/assessment';
+import { withLayerChanges } from '../wall/layerVariants';
 import type { Layer, Wall } from '../wall/types';
 import { selectCatalog } from './materials';
 import type { AppThunk, RootState } from './types';
@@ -102,13 +103,7 @@ export function editWall(changes: Partial<Wall>, undoKey?: string): AppThunk {
 
 export function editLayer(layerId: string, changes: Partial<Layer>, undoKey?: string): AppThunk {
   return (dispatch, getState) => {
-    const { layers } = selectEditedWall(getState());
-    dispatch(
-      editWall(
-        { layers: layers.map(layer => (layer.id === layerId ? { ...layer, ...changes } : layer)) },
-        undoKey,
-      ),
-    );
+    dispatch(editWall(withLayerChanges(selectEditedWall(getState()), layerId, changes), undoKey));
   };
 }
 

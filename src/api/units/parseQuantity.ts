@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { clampValue, removeRoundingNoise } from '../calculation/numbers';
+import { removeRoundingNoise } from '../calculation/numbers';
 import type { Language } from '../i18n/language';
-import { LIMITS, type Range } from '../wall/limits';
+import { clampToRange, LIMITS, type Range } from '../wall/limits';
 import { appendUnit, formatInputNumber, roundDisplayValue } from './formatNumber';
 import { readCoordinate } from './parseCoordinates';
 import { EXTRA_THICKNESS_UNITS, UNITS, type Unit } from './quantities';
@@ -84,7 +84,7 @@ function isInRange(displayValue: number, range: Range, unit: Unit): boolean {
 }
 
 function convertToSi(displayValue: number, range: Range, unit: Unit): number {
-  return clampValue(removeRoundingNoise(unit.toSi(displayValue)), range.min, range.max);
+  return clampToRange(removeRoundingNoise(unit.toSi(displayValue)), range);
 }
 
 function describeProblem(problem: Problem, quantity: Quantity, range: Range, locale: NumberLocale): string {

@@ -1,9 +1,9 @@
 import { MAX_FRAMED_LAYER_COUNT } from '../calculation';
+import { removeRoundingNoise } from '../calculation/numbers';
 import type { MaterialCatalog } from '../material/types';
 import type { UnitSystem } from '../units/types';
 import { TIMBER_LAMBDA } from './framing';
-import { LIMITS, type Range } from './limits';
-import { clampToRange, removeRoundingNoise } from './numbers';
+import { clampToRange, LIMITS, type Range } from './limits';
 import { resolveLayer } from './resolveWall';
 import type { Layer, LayerFraming } from './types';
 

@@ -1,6 +1,6 @@
-import { getSolidResistance } from '../calculation/layers';
-import { LIMITS, type Range } from './limits';
-import { clampToRange, removeRoundingNoise } from './numbers';
+import { getSolidResistance, getSolidSd } from '../calculation/layers';
+import { removeRoundingNoise } from '../calculation/numbers';
+import { clampToRange, LIMITS, type Range } from './limits';
 import type { Layer } from './types';
 
 export function hasOverrides({ lambdaOverride, muOverride, sdOverride }: Layer): boolean {
@@ -30,5 +30,5 @@ export function convertSdToMu(sdM: number, thicknessMm: number): number {
 }
 
 export function convertMuToSd(mu: number, thicknessMm: number): number {
-  return removeRoundingNoise((mu * thicknessMm) / 1000);
+  return removeRoundingNoise(getSolidSd(thicknessMm, mu));
 }

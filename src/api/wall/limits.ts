@@ -1,3 +1,5 @@
+import { MAX_ENTERED_SD_M, MAX_LAYER_THICKNESS_MM } from '../calculation/layers';
+import { clampValue } from '../calculation/numbers';
 import type { MaterialKind } from '../material/types';
 
 /** Inclusive bounds in SI units. */
@@ -9,7 +11,7 @@ export const MAX_NAME_LENGTH = 60;
 export const LIMITS = {
   lambda: { min: 0.01, max: 5 },
   mu: { min: 1, max: 1_000_000 },
-  sdM: { min: 0, max: 1500 },
+  sdM: { min: 0, max: MAX_ENTERED_SD_M },
   density: { min: 1, max: 20_000 },
   framingFraction: { min: 0.01, max: 0.9 },
   framingWidthMm: { min: 10, max: 400 },
@@ -25,8 +27,17 @@ export const LIMITS = {
 } satisfies Record<string, Range>;
 
 export const THICKNESS_LIMITS_MM: Record<MaterialKind, Range> = {
-  solid: { min: 1, max: 1000 },
+  solid: { min: 1, max: MAX_LAYER_THICKNESS_MM },
   sheet: { min: 0.01, max: 10 },
   air: { min: 1, max: 300 },
-  ventilatedAir: { min: 1, max: 1000 },
+  ventilatedAir: { min: 1, max: MAX_LAYER_THICKNESS_MM },
 };
+
+export function clampToRange(value: number, { min, max }: Range): number {
+  return clampValue(value, min, max);
+}
+
+/** The length is counted in code points, so that an emoji does not count twice. */
+export function isWithinNameLength(name: string): boolean {
+  return Array.from(name).length <= MAX_NAME_LENGTH;
+}

@@ -30,16 +30,21 @@ export function formatCoordinates({ lat, lon }: Coordinates, localizer: Localize
   return `${latitude}, ${longitude}`;
 }
 
+/** The chosen city, or else the nearest one within 50 km. Undefined when only coordinates name the location. */
+export function findLocationCity(location: WallLocation): { city: City; isChosen: boolean } | undefined {
+  const chosenCity = location.source === 'city' && location.cityId ? getCity(location.cityId) : undefined;
+  const city = chosenCity ?? findNearbyCity(location);
+  return city && { city, isChosen: city === chosenCity };
+}
+
 /** "Munich" for a city, "near Sibiu" within 50 km of one, otherwise the coordinates. */
 export function getLocationLabel(location: WallLocation, localizer: Localizer): string {
-  const city = location.source === 'city' && location.cityId ? getCity(location.cityId) : undefined;
-  if (city) {
-    return city.names[localizer.language];
+  const match = findLocationCity(location);
+  if (!match) {
+    return formatCoordinates(location, localizer);
   }
-  const nearbyCity = findNearbyCity(location);
-  return nearbyCity
-    ? localizer.t('catalog.location.near', { city: nearbyCity.names[localizer.language] })
-    : formatCoordinates(location, localizer);
+  const name = match.city.names[localizer.language];
+  return match.isChosen ? name : localizer.t('catalog.location.near', { city: name });
 }
 
 /** The user's own monthly figures if there are any, otherwise the bundled ones. */

@@ -1,3 +1,4 @@
+import { getSolidSd } from '../calculation/layers';
 import type { WallInput, WallLayer } from '../calculation/types';
 import { getMaterial } from '../material/catalog';
 import type { MaterialCatalog } from '../material/types';
@@ -30,7 +31,7 @@ export function resolveLayer(layer: Layer, catalog: MaterialCatalog): WallLayer 
         ...common,
         kind: 'solid',
         lambda: layer.lambdaOverride ?? material.lambda,
-        sdM: layer.sdOverride ?? ((layer.muOverride ?? material.mu) * thicknessMm) / 1000,
+        sdM: layer.sdOverride ?? getSolidSd(thicknessMm, layer.muOverride ?? material.mu),
       };
     case 'sheet':
       return { ...common, kind: 'sheet', sdM: layer.sdOverride ?? material.sdM };

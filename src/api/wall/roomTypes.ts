@@ -2,7 +2,7 @@ import roomTypes from '../../../assets/roomTypes.json';
 import type { HumidityClass, Room } from '../calculation/types';
 import type { RoomTypeId, WallRoom } from './types';
 
-export type RoomType = { id: RoomTypeId; humidityClass: HumidityClass; defaultTempC: number };
+type RoomType = { id: RoomTypeId; humidityClass: HumidityClass; defaultTempC: number };
 
 /** In the order in which the room sheet lists them. */
 export const ROOM_TYPES: readonly RoomType[] = Object.values(roomTypes);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_LAYER_COUNT } from '../calculation';
+import { MONTH_COUNT } from '../calculation/calendar';
 import type { ClimateMonth } from '../calculation/types';
 import { createRangeSchema, idSchema, nameSchema, timestampSchema } from '../storage/fieldSchemas';
 import { LIMITS, THICKNESS_LIMITS_MM, type Range } from './limits';
@@ -28,7 +29,7 @@ function createClimateSchema(limits: { outdoorTempC: Range; outdoorRh: Range }):
   });
   return z
     .array(monthSchema)
-    .length(12)
+    .length(MONTH_COUNT)
     .refine(months => months.every(({ month }, index) => month === index + 1), 'Expected months 1 to 12');
 }
 

@@ -1,10 +1,10 @@
 import type { Search, Verdict } from '../calculation';
+import { removeRoundingNoise } from '../calculation/numbers';
 import type { MaterialCatalog } from '../material/types';
 import { UNITS } from '../units/quantities';
 import type { UnitSystem } from '../units/types';
 import { getAssessment } from './assessment';
 import { withLayerChanges } from './layerVariants';
-import { removeRoundingNoise } from './numbers';
 import type { Wall } from './types';
 
 /** In m or perms, from open to tight. 10, 1 and 0.1 perm are the limits of the US retarder classes. */

@@ -1,8 +1,8 @@
+import { removeRoundingNoise } from '../calculation/numbers';
 import type { Material, MaterialKind } from '../material/types';
 import { UNITS } from '../units/quantities';
 import type { UnitSystem } from '../units/types';
 import { THICKNESS_LIMITS_MM } from './limits';
-import { removeRoundingNoise } from './numbers';
 
 /** In mm or inches. Each step applies from the previous `upTo`. */
 const STEPS: Record<UnitSystem, { step: number; upTo: number }[]> = {

@@ -2,7 +2,7 @@ import type { WallKind } from '../calculation/types';
 import type { catalog } from '../i18n/en/catalog';
 import type { Wall } from './types';
 
-export type UValueReference = {
+type UValueReference = {
   /** `catalog.uValueReference.<id>` is its dated name, and `catalog.uValueReferenceNote.<id>` its caveat. */
   id: keyof typeof catalog.uValueReference;
   /** In W/(m²·K). */
