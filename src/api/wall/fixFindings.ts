@@ -13,7 +13,7 @@ export const NO_FIX_FINDINGS: FixFindings = { fixes: [], maxPassingRh: null };
 /** Proposes thicknesses that are round in `unitSystem`. */
 export function* searchFixFindings(
   { input, result }: Assessment,
-  unitSystem: UnitSystem = 'metric',
+  unitSystem: UnitSystem,
 ): Search<FixFindings> {
   if (isPassing(result.verdict)) {
     return NO_FIX_FINDINGS;
