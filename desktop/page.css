@@ -68,6 +68,18 @@ body,
 }
 
 /* The inner line keeps the ring visible on a control that is filled with the accent colour. */
-:focus-visible:not(input, textarea, [role='dialog']) {
+:focus-visible:not(input, textarea, select, [tabindex='-1']) {
   box-shadow: inset 0 0 0 4px var(--background);
+}
+
+/* A title or a sheet takes the focus only as the starting point for Tab and for screen readers. */
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
+/* A mid grey shows on light, dark and filled controls alike. */
+@media (hover: hover) {
+  :is([role='button'], [role='radio'], [role='tab'], [role='checkbox']):not([aria-disabled='true']):hover {
+    background-image: linear-gradient(rgb(133 142 152 / 16%) 0 0);
+  }
 }

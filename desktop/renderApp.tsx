@@ -2,6 +2,8 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { i18n } from '../src/api/i18n/i18n';
 import type { Services } from '../src/api/services';
+import { handleOptionKeys } from './handleOptionKeys';
+import { manageFocus } from './manageFocus';
 
 /** Mounts the app in the page's `#root` element. */
 export function renderApp(services: Services): void {
@@ -12,5 +14,7 @@ export function renderApp(services: Services): void {
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
+  document.addEventListener('keydown', handleOptionKeys);
+  manageFocus();
   createRoot(rootElement).render(<App services={services} />);
 }

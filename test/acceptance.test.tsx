@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../src/component/common/SegmentedControl';
 import { buildWall } from './builders';
 import { fillField, pressButton, renderApp, renderEditor } from './renderApp';
 
@@ -17,7 +18,7 @@ async function openInsideInsulationResult() {
 async function openClimateTab(tabName) {
   await renderEditor(buildWall({ templateId: 'oldBrick' }));
   await pressButton(/^Place: /);
-  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: tabName }));
 }
 
 async function chooseOption(name) {
@@ -45,7 +46,7 @@ test('240 mm of solid brick has a U-value of 2.13', async () => {
   await pressButton(/^Solid brick/);
   await fillField('Thickness', '240');
   await pressButton('Done');
-  expect(await screen.findByRole('button', { name: /^Result: .*U-value 2\.13\sW/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Result: .*U 2\.13\sW/ })).toBeOnTheScreen();
 });
 
 test('inside insulation without a retarder is at risk, and the reason names the interface and months', async () => {
@@ -79,7 +80,7 @@ test('an indoor pool has humidity class 5 and changes the verdict of a safe wall
 test('a denied location permission opens Coordinates and leaves the wall unchanged', async () => {
   await openClimateTab('Location');
   await pressButton('Use my location');
-  expect(await screen.findByRole('tab', { name: 'Coordinates', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Coordinates', selected: true })).toBeOnTheScreen();
   await pressButton('Done');
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
 });
@@ -114,7 +115,9 @@ test('US units and German show German labels and inches', async () => {
   await chooseOption(/^Deutsch/);
   await pressButton('Zurück');
   await pressButton(/^Nordwand/);
-  expect(await screen.findByRole('button', { name: /^Schicht 1: Vollziegel, 10\sin,/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Schicht 1: Vollziegel, .*, 10\sin$/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the copied report holds layers, climate, U-value, verdict, month table and fixes', async () => {

@@ -11,7 +11,6 @@ import { BackupScreen } from '../component/backup/BackupScreen';
 import { ClimateScreen } from '../component/climate/ClimateScreen';
 import { OwnClimateScreen } from '../component/climate/OwnClimateScreen';
 import { SHEET_OPTIONS } from '../component/common/Sheet';
-import { DialogProvider } from '../component/common/useShowDialog';
 import { ComparePickerScreen } from '../component/compare/ComparePickerScreen';
 import { CompareScreen } from '../component/compare/CompareScreen';
 import { EditorScreen } from '../component/editor/EditorScreen';
@@ -25,6 +24,7 @@ import { SettingsScreen } from '../component/settings/SettingsScreen';
 import { TemplatesScreen } from '../component/templates/TemplatesScreen';
 import { useTheme } from '../component/theme';
 import { WallsScreen } from '../component/walls/WallsScreen';
+import { RouteLayout } from './RouteLayout';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -41,7 +41,7 @@ function useNavigationTheme(): Theme {
 }
 
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <DialogProvider>{children}</DialogProvider>;
+  return <RouteLayout>{children}</RouteLayout>;
 }
 
 export function RootNavigator(): ReactElement {

@@ -30,7 +30,9 @@ export function LicencesScreen(): ReactElement {
     <Screen header={<Header title={t('about.licences.title')} />}>
       {list === 'loading' && (
         <ActivityIndicator
-          aria-label={t('about.licences.loading')}
+          accessible
+          // ActivityIndicator does not convert aria-label on a phone.
+          accessibilityLabel={t('about.licences.loading')}
           color={colors.accent}
           style={layoutStyles.fill}
         />

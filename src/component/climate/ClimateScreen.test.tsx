@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { fillField, pressButton, renderEditor } from '../../../test/renderApp';
 import { createClimateLookup } from '../../api/climate/createClimateLookup';
+import { TAB_ROLE } from '../common/SegmentedControl';
 
 const SIBIU_POSITION = { status: 'found', lat: 45.79831, lon: 24.12558 };
 
 async function openClimateTab(tabName, { wall = buildWall({ templateId: 'oldBrick' }), ...options } = {}) {
   const app = await renderEditor(wall, options);
   await pressButton(/^Place: /);
-  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: tabName }));
   return app;
 }
 
@@ -50,7 +51,7 @@ describe('City tab', () => {
     await openClimateTab('City');
     await fillField('Search for a city or country', 'Atlantis');
     await pressButton('Enter coordinates');
-    expect(screen.getByRole('tab', { name: 'Coordinates' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Coordinates' })).toBeSelected();
   });
 
   test('asks whether own figures outlast a change of location', async () => {
@@ -67,7 +68,7 @@ describe('Location tab', () => {
     await openClimateTab('Location', { services: { getPosition: async () => SIBIU_POSITION } });
     await pressButton('Use my location');
     await screen.findByText('near Sibiu');
-    fireEvent.press(screen.getByRole('tab', { name: 'Coordinates' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Coordinates' }));
     expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('24.13');
   });
 
@@ -88,7 +89,7 @@ describe('Location tab', () => {
     await openClimateTab('Location', { services: { getPosition: async () => position } });
     await pressButton('Use my location');
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Coordinates' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Coordinates' })).toBeSelected();
     expect(screen.getByRole('heading', { name: 'Berlin' })).toBeOnTheScreen();
   });
 
@@ -105,7 +106,7 @@ describe('Location tab', () => {
     const { getPosition, deliver } = createPendingPosition();
     await openClimateTab('Location', { services: { getPosition } });
     await pressButton('Use my location');
-    fireEvent.press(screen.getByRole('tab', { name: 'Coordinates' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Coordinates' }));
     await deliver();
     expect(screen.getByRole('heading', { name: 'Berlin' })).toBeOnTheScreen();
   });

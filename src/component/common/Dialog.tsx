@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
@@ -64,9 +64,12 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
-              {title}
-            </Text>
+            {/* In a browser the title takes the first focus, so that Enter confirms nothing by accident. */}
+            <View tabIndex={-1}>
+              <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
+                {title}
+              </Text>
+            </View>
             {message !== undefined && <Text color="secondaryText">{message}</Text>}
             <View>
               {menuItems?.map(item => (
@@ -106,11 +109,14 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
 /** Closes a dialog or sheet on a tap outside it. Its parent's other children need a `zIndex`. */
 export function DismissArea({ onPress }: { onPress(): void }): ReactElement {
   return (
-    <Pressable
-      aria-hidden
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
+    // A Pressable is focusable in a browser, where a dialog's focus trap would stop on it.
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={event => {
+        // A browser follows a tap with a click, which would land on the uncovered screen.
+        event.preventDefault();
+        onPress();
+      }}
       style={StyleSheet.absoluteFill}
     />
   );

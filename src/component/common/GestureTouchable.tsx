@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Pressable, type PressableProps } from 'react-native-gesture-handler';
 import { feedbackStyles } from './Touchable';
@@ -7,16 +7,13 @@ type Props = Omit<PressableProps, 'style'> & { label: string; style?: StyleProp<
 
 /** A `Touchable` whose press a swipe or drag cancels. React Native's own would fire at the gesture's end. */
 export function GestureTouchable({ label, style, ...pressableProps }: Props): ReactElement {
-  const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={label}
       // A browser follows a tap with a click, which would land on the dialog or screen that the tap opened.
       onTouchEnd={event => event.cancelable && event.preventDefault()}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
-      style={({ pressed }) => [style, isHovered && feedbackStyles.hovered, pressed && feedbackStyles.pressed]}
+      style={({ pressed }) => [style, pressed && feedbackStyles.pressed]}
       {...pressableProps}
     />
   );

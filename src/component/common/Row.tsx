@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { type ColorName, lightColors, spacing, useTheme } from '../theme';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
+import { type ColorName, lightColors, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -64,7 +64,12 @@ export function ActionRow({
   ...content
 }: ActionRowProps): ReactElement {
   return (
-    <Touchable label={getRowLabel(content)} onPress={onPress} disabled={isDisabled} style={styles.row}>
+    <Touchable
+      label={getRowLabel(content)}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.row, styles.control]}
+    >
       <RowContent {...content} />
       {hasChevron && <Icon icon={ChevronRight} color="secondaryText" />}
     </Touchable>
@@ -81,7 +86,7 @@ export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): 
       aria-checked={isSelected}
       label={getRowLabel(content)}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, styles.control]}
     >
       <RowContent {...content} />
       <View style={styles.checkSlot}>{isSelected && <Icon icon={Check} />}</View>
@@ -94,8 +99,16 @@ type SwitchRowProps = ContentProps & { isOn: boolean; onChange(isOn: boolean): v
 export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.row}>
-      <RowContent {...content} />
+    <View style={styles.switchRow}>
+      {/* A switch is lower than a touch target, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDisabled ? undefined : () => onChange(!isOn)}
+        style={[styles.row, styles.texts]}
+      >
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         // Switch does not convert aria-label on a phone.
         accessibilityLabel={content.title}
@@ -131,7 +144,7 @@ export function DisclosureRow({
         label={getRowLabel(content)}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.row}
+        style={[styles.row, styles.control]}
       >
         <RowContent {...content} />
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" />
@@ -149,6 +162,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.md,
   },
+  /** Leaves room between the text and the focus ring or hover tint. */
+  control: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radius.control },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
   switch: { alignSelf: 'center' },

@@ -28,7 +28,9 @@ export function useScrollContentProps(): ScrollViewProps {
 }
 
 /** The `renderScrollComponent` of a list with a search field, whose last results the keyboard would cover. */
-export function renderKeyboardAwareScrollView(scrollViewProps: ScrollViewProps): ReactElement {
+export function renderKeyboardAwareScrollView(
+  scrollViewProps: ScrollViewProps,
+): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...scrollViewProps} />;
 }
 

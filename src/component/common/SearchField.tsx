@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { createEscapeHandler } from './createEscapeHandler';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -19,6 +20,7 @@ export function SearchField({ label, query, onChange }: Props): ReactElement {
       placeholder={label}
       value={query}
       onChangeText={onChange}
+      onKeyPress={query === '' ? undefined : createEscapeHandler(() => onChange(''))}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** iOS derives no trait from the role `tab`, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Props<Value extends string> = {
   label: string;
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               isSelected && { backgroundColor: colors.surface },
             ]}
             {...(role === 'tablist'
-              ? { role: 'tab', 'aria-selected': isSelected }
+              ? { role: TAB_ROLE, 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
           >
             <Text variant="label" color={isSelected ? 'accent' : 'secondaryText'} style={styles.label}>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -40,6 +40,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
+  const unitId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
   const borderColor = error ? colors.risk : validBorderColor;
@@ -62,6 +63,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={unit}
+          // A browser has no hints.
+          aria-describedby={unit ? unitId : undefined}
+          aria-invalid={Boolean(error)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           // iOS adds a Done bar to number pads that have this return key type.
@@ -80,7 +84,7 @@ export function TextField({
           {...inputProps}
         />
         {Boolean(unit) && (
-          <Text aria-hidden variant="caption" color="secondaryText">
+          <Text id={unitId} aria-hidden variant="caption" color="secondaryText">
             {unit}
           </Text>
         )}

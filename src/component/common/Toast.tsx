@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { queueAnnouncement } from './queueAnnouncement';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
 import { useRequiredContext } from './useRequiredContext';
 
 const DURATION_MS = 3500;
@@ -19,12 +19,12 @@ const ShowToastContext = createContext<ShowToast | null>(null);
 /** Holds the toast above the navigator, so that it outlasts the screen that showed it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
+    queueAnnouncement(toast.message);
     const timer = setTimeout(() => setToast(null), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -42,37 +42,39 @@ export function useShowToast(): ShowToast {
 }
 
 /** Draws the toast at the bottom of its parent, while the screen is focused. */
-export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): ReactElement | null {
-  const { colors } = useTheme();
+export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): ReactElement {
   const toast = useContext(ToastContext);
-  const showToast = useShowToast();
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) {
-    return null;
-  }
-  const { message, action } = toast;
-
   return (
-    <View style={[styles.outlet, { bottom: bottomInset + spacing.md }]}>
-      <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-        <Text variant="label" color="onInverseSurface" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              showToast(null);
-              action.onPress();
-            }}
-          >
-            <Text variant="heading" color="inverseAccent">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+    // A browser's screen reader announces changes only in a status region that was already mounted.
+    <View role="status" style={[styles.outlet, { bottom: bottomInset + spacing.md }]}>
+      {toast && isFocused && <ToastView {...toast} />}
+    </View>
+  );
+}
+
+function ToastView({ message, action }: Toast): ReactElement {
+  const { colors } = useTheme();
+  const showToast = useShowToast();
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+      <Text variant="label" color="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            showToast(null);
+            action.onPress();
+          }}
+        >
+          <Text variant="heading" color="inverseAccent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -95,5 +97,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   message: { flex: 1, paddingVertical: 14 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.small,
+  },
 });

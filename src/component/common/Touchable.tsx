@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 type Props = Omit<PressableProps, 'style'> & {
@@ -7,7 +7,7 @@ type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/** The base of every control: a labelled button with hover, pressed and disabled feedback. */
+/** The base of every control: a labelled button with pressed and disabled feedback. */
 export function Touchable({
   label,
   role = 'button',
@@ -15,27 +15,18 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: Props): ReactElement {
-  const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
-      style={({ pressed }) => [
-        style,
-        isHovered && feedbackStyles.hovered,
-        pressed && feedbackStyles.pressed,
-        disabled && feedbackStyles.disabled,
-      ]}
+      style={({ pressed }) => [style, pressed && feedbackStyles.pressed, disabled && feedbackStyles.disabled]}
       {...pressableProps}
     />
   );
 }
 
 export const feedbackStyles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

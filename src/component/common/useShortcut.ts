@@ -1,20 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from './useServices';
+import { useIsDialogOpen } from './useShowDialog';
 
-/** Calls `onShortcut` for a keyboard shortcut while the current screen is focused. */
+/** Calls `onShortcut` for a keyboard shortcut while the current route is focused and shows no dialog. */
 export function useShortcut(shortcut: 'undo' | 'escape', onShortcut: () => void): void {
   const services = useServices();
   const isFocused = useIsFocused();
+  const isDialogOpen = useIsDialogOpen();
+  const handleShortcut = useEffectEvent(onShortcut);
 
   useEffect(() => {
-    if (!isFocused) {
+    if (!isFocused || isDialogOpen) {
       return undefined;
     }
     return services.subscribeToShortcuts?.(pressedShortcut => {
       if (pressedShortcut === shortcut) {
-        onShortcut();
+        handleShortcut();
       }
     });
-  }, [services, isFocused, shortcut, onShortcut]);
+  }, [services, isFocused, isDialogOpen, shortcut]);
 }

@@ -57,6 +57,7 @@ export const WaterChart = memo(function WaterChartView({
               key={month.month}
               label={describeWaterMonth(month, localizer)}
               accessibilityState={{ selected: month.month === selectedMonth }}
+              aria-current={month.month === selectedMonth}
               style={styles.month}
               onPress={() => onSelectMonth(month.month)}
             />

@@ -19,7 +19,6 @@ import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
-import { useShortcut } from '../common/useShortcut';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { useUndoToast } from './useUndoToast';
@@ -30,7 +29,6 @@ export function EditorHeader(): ReactElement {
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector(selectCanUndo);
   const undo = (): void => dispatch(undoEdit());
-  useShortcut('undo', undo);
 
   return (
     <Header

@@ -42,7 +42,7 @@ describe('conditions', () => {
 describe('result strip', () => {
   test('gives the verdict, the summary and the U-value', async () => {
     await renderEditor(WALL);
-    const name = /^Result: At risk, Up to .* of water, U-value 0.33 W\/m²K$/;
+    const name = /^Result: At risk, Up to .* of water, U 0.33 W\/m²K$/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -50,7 +50,7 @@ describe('result strip', () => {
     // 1 / (0.10 + 0.24 / 0.8 + 0.04)
     await renderEditor(buildWall({ layers: [['solid_brick', 240]] }));
     switchToRoof();
-    expect(screen.getByRole('button', { name: /^Result: .*U-value 2.27/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Result: .*U 2.27/ })).toBeOnTheScreen();
   });
 
   test('asks for a layer instead of judging an empty wall', async () => {

@@ -11,6 +11,7 @@ import { EDITOR_PANE_WIDTH, spacing, useIsWideLayout, useTheme } from '../theme'
 import { BuildUpEditor } from './BuildUpEditor';
 import { EditorHeader } from './EditorHeader';
 import { ResultStrip } from './ResultStrip';
+import { VerdictAnnouncer } from './VerdictAnnouncer';
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElement {
   const { colors } = useTheme();
@@ -30,6 +31,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
 
   return (
     <View style={styles.panes}>
+      <VerdictAnnouncer />
       <View style={isWideLayout ? styles.editorPane : layoutStyles.fill}>
         <SafeAreaInsetsContext value={editorInsets}>
           <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>

@@ -17,7 +17,7 @@ async function chooseMenuItem(layerNumber: number, label: string) {
 describe('rows', () => {
   test('give material, thickness and figures', async () => {
     await renderEditor(WALL);
-    expect(getRow(4)).toHaveAccessibleName('Layer 4: Solid brick, 380 mm, λ 0.8 · μ 10');
+    expect(getRow(4)).toHaveAccessibleName('Layer 4: Solid brick, λ 0.8 · μ 10, 380 mm');
   });
 
   test('mark the face where water collects', async () => {

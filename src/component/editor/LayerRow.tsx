@@ -52,10 +52,11 @@ export const LayerRow = memo(function LayerRowView({ layerIndex, ...state }: Pro
   const title = t('editor.layer.label', { number: layerIndex + 1, name });
   const figures = describeLayerFigures(layer, catalog, localizer);
   const tagKinds = getTagKinds(state);
+  // Voice control matches the visible text, so the label keeps its words and their order.
   const spokenParts = [
     title,
-    formatQuantity('thickness', layer.thicknessMm),
     figures,
+    formatQuantity('thickness', layer.thicknessMm),
     ...tagKinds.map(kind => t(`editor.layer.${kind}`)),
     ...(hasWetOuterFace ? [t('editor.layer.wetFaceSpoken')] : []),
   ];

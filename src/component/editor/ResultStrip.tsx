@@ -16,7 +16,7 @@ import { useAnnouncement } from '../common/useAnnouncement';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
-import { spacing } from '../theme';
+import { spacing, typography } from '../theme';
 import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem';
 
 /** The strip is fixed, so at 200 % it would leave a small phone no room for the layers. */
@@ -28,7 +28,11 @@ export function ResultStrip(): ReactElement {
   const problem = useBuildUpProblem();
   return (
     <Footer>
-      {assessment && <ResultSummary result={assessment.result} />}
+      {assessment && (
+        <View role="status">
+          <ResultSummary result={assessment.result} />
+        </View>
+      )}
       {problem && <ProblemMessage {...problem} />}
     </Footer>
   );
@@ -42,7 +46,7 @@ function ResultSummary({ result }: { result: Result }): ReactElement {
   const spokenParts = [
     t(`verdict.name.${result.verdict}`),
     summary,
-    `${t('editor.uValue')} ${formatQuantity('uValue', result.uValue)}`,
+    `U ${formatQuantity('uValue', result.uValue)}`,
   ];
   return (
     <Touchable
@@ -58,10 +62,18 @@ function ResultSummary({ result }: { result: Result }): ReactElement {
       </View>
       <View style={styles.uValue}>
         <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+            style={styles.symbol}
+          >
+            {'U '}
+          </Text>
           {formatValue('uValue', result.uValue)}
         </Text>
         <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-          {`U, ${getUnit('uValue')}`}
+          {getUnit('uValue')}
         </Text>
       </View>
       <Icon icon={ChevronRight} size={24} />
@@ -94,5 +106,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   problem: { gap: spacing.md },
   verdict: { flex: 1, gap: 6 },
+  // On a phone, the first span sets the height of the whole line.
+  symbol: { lineHeight: typography.figure.lineHeight },
   uValue: { alignItems: 'flex-end' },
 });

@@ -5,13 +5,14 @@ import { createId } from '../../api/createId';
 import { nameSchema } from '../../api/storage/fieldSchemas';
 import { editWall, selectEditedWall } from '../../api/store/editor';
 import { MAX_NAME_LENGTH } from '../../api/wall/limits';
+import { createEscapeHandler } from '../common/createEscapeHandler';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
-import { MIN_TOUCH_SIZE, spacing } from '../theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 
 type Draft = {
   text: string;
@@ -35,7 +36,7 @@ export function WallNameField(): ReactElement {
 
   if (!draft) {
     return (
-      <View style={styles.titleRow}>
+      <View role="heading" style={styles.titleRow}>
         <View style={styles.spacer} />
         <Touchable
           label={t('editor.name.rename', { name })}
@@ -73,6 +74,11 @@ export function WallNameField(): ReactElement {
     }
   };
 
+  const cancelEditing = (): void => {
+    dispatch(editWall({ name: draft.initialName }, draft.undoKey));
+    setDraft(null);
+  };
+
   return (
     <TextField
       label={t('editor.name.label')}
@@ -83,6 +89,7 @@ export function WallNameField(): ReactElement {
       value={draft.text}
       onChangeText={changeText}
       onBlur={finishEditing}
+      onKeyPress={createEscapeHandler(cancelEditing)}
       error={draft.isValid ? undefined : t('editor.name.error', { max: MAX_NAME_LENGTH })}
       style={styles.field}
     />
@@ -93,7 +100,16 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', justifyContent: 'center' },
   /** Centres the title between one button and two, and gives way first to a long name. */
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 10000 },
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
+    borderRadius: radius.control,
+  },
   name: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontSize: 17 },
   field: { margin: spacing.xs },
 });

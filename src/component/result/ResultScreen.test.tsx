@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { pressButton, readStoredWalls, renderEditor } from '../../../test/renderApp';
 import { findHeading, renderResult } from '../../../test/renderResult';
+import { TAB_ROLE } from '../common/SegmentedControl';
 
 const STUDS = { framing: { areaFraction: 0.15, lambda: 0.13 } };
 const INSIDE_INSULATION = buildWall({ templateId: 'insideInsulation' });
@@ -149,7 +150,7 @@ describe('details', () => {
   test('lists the air of each month on its own tab', async () => {
     await renderResult(INSIDE_INSULATION);
     await pressButton('Month by month');
-    fireEvent.press(screen.getByRole('tab', { name: 'Air' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Air' }));
 
     expect(screen.getByLabelText(/^January, Outside .*, Room 20\.0 °C, Room 61 %/)).toBeOnTheScreen();
   });

@@ -1,14 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { selectAssessment, undoEdit } from '../../api/store/editor';
+import { selectAssessment } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { useLocalizer } from '../common/useLocalizer';
-import { useShortcut } from '../common/useShortcut';
-import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { useAppSelector } from '../common/useStore';
 import { LocationPrompt } from '../editor/LocationPrompt';
 import { MissingResult } from './MissingResult';
 import { ResultContent } from './ResultContent';
@@ -17,11 +16,8 @@ import { useFixFindings } from './useFixFindings';
 
 export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElement {
   const { t } = useLocalizer();
-  const dispatch = useAppDispatch();
   const assessment = useAppSelector(selectAssessment);
   const findings = useFixFindings(assessment);
-
-  useShortcut('undo', () => dispatch(undoEdit()));
 
   if (!assessment) {
     return (

@@ -26,7 +26,7 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
 
   return (
     <View style={[styles.card, { backgroundColor: colors[tint] }]}>
-      <View style={styles.titleRow}>
+      <View role="status" style={styles.titleRow}>
         <Icon icon={icon} color={color} size={28} />
         <Text
           role="heading"

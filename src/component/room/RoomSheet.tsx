@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getColdestMonth, getIndoorClimate } from '../../api/calculation';
-import { editWall, selectEditedWall, undoEdit } from '../../api/store/editor';
+import { editWall, selectEditedWall } from '../../api/store/editor';
 import { LIMITS } from '../../api/wall/limits';
 import { getWallClimate } from '../../api/wall/location';
 import {
@@ -20,7 +20,6 @@ import { ScrollContent } from '../common/ScrollContent';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { useShortcut } from '../common/useShortcut';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { VerdictFooter } from '../common/VerdictFooter';
 import { ROOM_ICONS } from './roomIcons';
@@ -33,7 +32,6 @@ export function RoomSheet(): ReactElement {
   const climate = getWallClimate(wall);
   const coldestMonth = getColdestMonth(climate);
   const month = formatMonth(coldestMonth);
-  useShortcut('undo', () => dispatch(undoEdit()));
 
   function formatWinterRh(candidateRoom: WallRoom): string {
     return formatQuantity(

@@ -29,7 +29,7 @@ export type WallSummary = {
   /** Null on a build-up problem, which `status` then names. */
   result: Result | null;
   status: string;
-  /** The whole card as one label for screen readers. */
+  /** The whole card as one label, in the visible order, which voice control matches. */
   label: string;
 };
 
@@ -51,8 +51,8 @@ export function useWallSummary(wall: Wall): WallSummary {
   ];
   const problemKey = layers.length === 0 ? 'walls.noLayers' : 'walls.noVerdict';
   const status = t(result ? `verdict.name.${result.verdict}` : problemKey);
-  const figures = result ? [`${t('editor.uValue')} ${formatQuantity('uValue', result.uValue)}`] : [];
-  const label = [wall.name, status, ...figures, ...details].join(', ');
+  const figures = result ? [`U ${formatQuantity('uValue', result.uValue)}`] : [];
+  const label = [wall.name, ...details, status, ...figures].join(', ');
   return { name: wall.name, subtitle: details.join(SEPARATOR), layers, result, status, label };
 }
 

@@ -20,7 +20,7 @@ describe('cards', () => {
 
   test('a card gives verdict, U-value, place and date', async () => {
     await renderApp({ walls: [buildWall({ templateId: 'insideInsulation' })] });
-    const name = 'North wall, At risk, U-value 0.33 W/m²K, Berlin, Today';
+    const name = 'North wall, Berlin, Today, At risk, U 0.33 W/m²K';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 

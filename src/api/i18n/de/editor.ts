@@ -32,7 +32,7 @@ export const editor: Translation<typeof english> = {
     addedByFix: 'Aus Lösungsvorschlag',
     notCounted: 'Nicht angerechnet',
     wetFace: 'Hier entsteht Tauwasser',
-    wetFaceSpoken: 'An der Außenseite entsteht Tauwasser',
+    wetFaceSpoken: 'Hier entsteht Tauwasser, an der Außenseite',
     wetCore: 'Tauwasser in der Schicht',
     moveInward: 'Nach innen verschieben',
     moveOutward: 'Nach außen verschieben',
@@ -60,7 +60,6 @@ export const editor: Translation<typeof english> = {
     },
   },
   result: 'Ergebnis: {{value}}',
-  uValue: 'U-Wert',
   menu: {
     label: 'Bauteiloptionen',
     variant: 'Als Variante duplizieren',

@@ -28,7 +28,7 @@ export const editor = {
     addedByFix: 'Added by fix',
     notCounted: 'Not counted',
     wetFace: 'Water collects here',
-    wetFaceSpoken: 'Water collects on its outer face',
+    wetFaceSpoken: 'Water collects here, on its outer face',
     wetCore: 'Water collects inside',
     moveInward: 'Move inwards',
     moveOutward: 'Move outwards',
@@ -55,7 +55,6 @@ export const editor = {
     },
   },
   result: 'Result: {{value}}',
-  uValue: 'U-value',
   menu: {
     label: 'Wall options',
     variant: 'Duplicate as variant',

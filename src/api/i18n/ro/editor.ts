@@ -31,7 +31,7 @@ export const editor: RomanianTranslation<typeof english> = {
     addedByFix: 'Adăugat de soluție',
     notCounted: 'Neluat în calcul',
     wetFace: 'Aici apare condens',
-    wetFaceSpoken: 'Pe fața exterioară apare condens',
+    wetFaceSpoken: 'Aici apare condens, pe fața exterioară',
     wetCore: 'Condens în strat',
     moveInward: 'Mută spre interior',
     moveOutward: 'Mută spre exterior',
@@ -60,7 +60,6 @@ export const editor: RomanianTranslation<typeof english> = {
     },
   },
   result: 'Rezultat: {{value}}',
-  uValue: 'Valoare U',
   menu: {
     label: 'Opțiunile peretelui',
     variant: 'Duplică drept variantă',
