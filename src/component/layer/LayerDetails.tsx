@@ -12,6 +12,7 @@ import { DisclosureRow } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
+import { SHEET_CONTENT_PROPS } from './androidSheetScrolling';
 import { SheetFiguresCard, SolidOverrides } from './FigureOverrides';
 import { FramingSection } from './FramingSection';
 import { LayerMaterialCard } from './LayerMaterialCard';
@@ -26,7 +27,7 @@ export function LayerDetails({ layer, isCounted, onChangeMaterial, onDelete }: P
   const material = useAppSelector(state => getMaterial(selectCatalog(state), layer.materialId));
 
   return (
-    <ScrollContent>
+    <ScrollContent {...SHEET_CONTENT_PROPS}>
       <LayerMaterialCard layer={layer} material={material} onPress={onChangeMaterial} />
       {!isCounted && <Banner tone="info" message={t('layer.notCounted')} />}
       {material.kind === 'sheet' ? (

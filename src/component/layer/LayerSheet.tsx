@@ -1,7 +1,8 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { createId } from '../../api/createId';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
-import { editWall, selectEditedWall, undoEdit } from '../../api/store/editor';
+import { selectEditedWall, undoEdit } from '../../api/store/editor';
+import { deleteLayer } from '../../api/store/layerList';
 import { selectCatalog } from '../../api/store/materials';
 import { isPositionCounted } from '../../api/wall/materialChoice';
 import type { Layer } from '../../api/wall/types';
@@ -52,9 +53,9 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
     }
   }, [isLayerRemoved, closeSheet]);
 
-  function deleteLayer({ id, materialId }: Layer): void {
+  function deleteAndClose({ id, materialId }: Layer): void {
     closeSheet();
-    dispatch(editWall({ layers: layers.filter(other => other.id !== id) }));
+    dispatch(deleteLayer(id));
     const name = getShortMaterialName(getMaterial(catalog, materialId), language);
     showUndoToast(t('editor.layer.deleted', { name }));
   }
@@ -101,7 +102,7 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
         layer={layer}
         isCounted={isCounted}
         onChangeMaterial={() => setIsChangingMaterial(true)}
-        onDelete={() => deleteLayer(layer)}
+        onDelete={() => deleteAndClose(layer)}
       />
     </Sheet>
   );

@@ -25,6 +25,7 @@ import { useSearch } from '../common/useSearch';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { CardSegment } from '../materials/CardSegment';
 import { spacing } from '../theme';
+import { SHEET_LIST_PROPS } from './androidSheetScrolling';
 import { MaterialRow } from './MaterialRow';
 import { getSectionName, SectionFilter } from './SectionFilter';
 
@@ -120,6 +121,7 @@ export function MaterialChoice({ layerId, layerIndex, header, onChosen }: Props)
       </View>
       <FlatList
         {...contentProps}
+        {...SHEET_LIST_PROPS}
         ref={listRef}
         data={items}
         renderItem={renderItem}

@@ -64,6 +64,7 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
               accessibilityHint={getUnit('thickness')}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               returnKeyType="done"
+              inputAccessoryViewButtonLabel={t('common.done')}
               disableFullscreenUI
               style={[
                 styles.input,
