@@ -5,6 +5,7 @@ export { findFixes, searchFixes } from './fixes';
 export { simulateCondensation } from './glaser';
 export { getHeatLoss } from './heatLoss';
 export { AIR_CONDITIONED_RH, COOLING_LIMIT_C, getIndoorClimate } from './indoorClimate';
+export { getKeyMonth } from './keyMonth';
 export { getLayerResistance, getLayerSd } from './layers';
 export { getMonthProfile, getProfilePointAt } from './monthProfile';
 export { CAUTION_NOTES, RUN_OFF_GM2 } from './notes';
