@@ -81,7 +81,7 @@ test('a denied location permission opens Coordinates and leaves the wall unchang
   await openClimateTab('Location');
   await pressButton('Use my location');
   expect(await screen.findByRole(TAB_ROLE, { name: 'Coordinates', selected: true })).toBeOnTheScreen();
-  await pressButton('Done');
+  await pressButton('Back');
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 

@@ -55,7 +55,7 @@ test('a denied location permission opens Coordinates and leaves the wall unchang
   await page.getByRole('tab', { name: 'Location' }).tap();
   await getButton(page, 'Use my location').tap();
   await expect(page.getByRole('tab', { name: 'Coordinates', selected: true })).toBeVisible();
-  await getButton(page, 'Done').tap();
+  await getButton(page, 'Back').tap();
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 

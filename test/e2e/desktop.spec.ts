@@ -13,7 +13,7 @@ async function checkWallAtCoordinates(page: Page, coordinates: string) {
   await page.getByLabel('Latitude').fill(coordinates);
   await getButton(page, 'Use these coordinates').click();
   await page.getByRole('heading', { name: /^near / }).waitFor();
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
 }
 
 async function downloadPdf(page: Page) {

@@ -1,9 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { type LicenceList, loadLicenceList } from '../../api/licences';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
 import { layoutStyles } from '../common/layoutStyles';
@@ -12,6 +11,7 @@ import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
+import { CardSegment } from '../materials/CardSegment';
 import { spacing, useTheme } from '../theme';
 import { Paragraphs } from './Paragraphs';
 
@@ -63,18 +63,20 @@ function PackageList({ packages, paragraphs }: LicenceList): ReactElement {
           {t('about.licences.intro')}
         </Text>
       }
-      renderItem={({ item }) => (
-        <Card style={styles.row}>
-          <DisclosureRow title={item.name} description={item.licence}>
-            <Paragraphs texts={item.paragraphIndices.map(index => paragraphs[index])} />
-          </DisclosureRow>
-        </Card>
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === packages.length - 1}>
+          <View style={styles.row}>
+            <DisclosureRow title={item.name} description={item.licence}>
+              <Paragraphs texts={item.paragraphIndices.map(paragraphIndex => paragraphs[paragraphIndex])} />
+            </DisclosureRow>
+          </View>
+        </CardSegment>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { marginBottom: spacing.xs },
-  row: { marginTop: spacing.sm, paddingVertical: 0 },
+  intro: { marginBottom: spacing.md },
+  row: { paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
@@ -11,13 +12,20 @@ import { useImportFile } from './useImportFile';
 export function BackupScreen(): ReactElement {
   const { t } = useLocalizer();
   const { state, chooseFile, reset } = useImportFile();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function revealRefusal(): void {
+    if (state.status === 'refused') {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   if (state.status === 'planned') {
     return <ImportPreview fileName={state.fileName} plan={state.plan} onClose={reset} />;
   }
   return (
     <Screen header={<Header title={t('backup.title')} />}>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef} onContentSizeChange={revealRefusal}>
         <ExportCard isDisabled={state.status === 'checking'} />
         <ImportCard state={state} onChooseFile={chooseFile} />
       </ScrollContent>

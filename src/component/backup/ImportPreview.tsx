@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { describeRecordCounts } from '../../api/backup/describeBackup';
 import { describeBackupFailure } from '../../api/backup/describeBackupError';
 import { countNewRecords } from '../../api/backup/planImport';
 import { importPlan } from '../../api/store/backup';
 import type { ScreenProps } from '../../navigation/routes';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
@@ -14,8 +12,8 @@ import { Screen } from '../common/Screen';
 import { useShowToast } from '../common/Toast';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useLocalizer } from '../common/useLocalizer';
+import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch } from '../common/useStore';
-import { spacing } from '../theme';
 import { ImportPlanList } from './ImportPlanList';
 import type { PlannedImport } from './useImportFile';
 
@@ -28,7 +26,7 @@ export function ImportPreview({ fileName, plan, onClose }: Props): ReactElement 
   const navigation = useNavigation<ScreenProps<'Backup'>['navigation']>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const showDialog = useShowDialog();
   const [isImported, setIsImported] = useState(false);
   const counts = countNewRecords(plan);
   const hasNewRecords = counts.wallCount + counts.materialCount > 0;
@@ -36,12 +34,15 @@ export function ImportPreview({ fileName, plan, onClose }: Props): ReactElement 
 
   const { isRunning, run } = useAsyncAction(
     async () => {
-      setErrorMessage(null);
       const { isLoaded } = await dispatch(importPlan(plan));
       showToast({ message: t(isLoaded ? 'backup.import.done' : 'backup.import.doneNotListed', { records }) });
       setIsImported(true);
     },
-    error => setErrorMessage(describeBackupFailure(error, 'databaseWriteFailed', localizer)),
+    error =>
+      showDialog({
+        title: t('backup.import.failed'),
+        message: describeBackupFailure(error, 'databaseWriteFailed', localizer),
+      }),
   );
 
   // Back closes the preview. A running transaction cannot be cancelled, so its outcome is awaited here.
@@ -59,21 +60,16 @@ export function ImportPreview({ fileName, plan, onClose }: Props): ReactElement 
 
   const footer = (
     <Footer>
-      <View style={styles.footer}>
-        {errorMessage !== null && (
-          <Banner tone="error" title={t('backup.import.failed')} message={errorMessage} />
-        )}
-        {hasNewRecords ? (
-          <Button
-            label={isRunning ? t('backup.import.adding') : t('backup.import.confirm', { records })}
-            isBusy={isRunning}
-            isDisabled={isImported}
-            onPress={() => run()}
-          />
-        ) : (
-          <Button label={t('common.done')} variant="secondary" onPress={onClose} />
-        )}
-      </View>
+      {hasNewRecords ? (
+        <Button
+          label={isRunning ? t('backup.import.adding') : t('backup.import.confirm', { records })}
+          isBusy={isRunning}
+          isDisabled={isImported}
+          onPress={() => run()}
+        />
+      ) : (
+        <Button label={t('common.done')} variant="secondary" onPress={onClose} />
+      )}
     </Footer>
   );
 
@@ -83,5 +79,3 @@ export function ImportPreview({ fileName, plan, onClose }: Props): ReactElement 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.md } });

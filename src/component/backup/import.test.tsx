@@ -107,6 +107,7 @@ test('keeps the preview after a failed write, so that it can be retried', async 
   jest.spyOn(repositories, 'insertRecords').mockRejectedValueOnce(new Error('Disk full'));
   await pressButton(ADD_LABEL);
   await screen.findByText(/import could not be saved/);
+  await pressButton('OK');
   await pressButton(ADD_LABEL);
   expect(await screen.findByText('Added 1 wall and 1 own material')).toBeOnTheScreen();
 });

@@ -1,17 +1,19 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { getCountryName, searchCities } from '../../api/climate/cities';
 import type { City } from '../../api/climate/types';
+import { SEPARATOR } from '../../api/report/formatFigures';
 import { createCityLocation } from '../../api/wall/location';
 import { Button } from '../common/Button';
-import { Divider, SectionTitle } from '../common/Card';
+import { SectionTitle } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { layoutStyles } from '../common/layoutStyles';
 import { ChoiceRow } from '../common/Row';
 import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
+import { CardSegment } from '../materials/CardSegment';
 import { spacing } from '../theme';
 import { ClimateCard } from './ClimateCard';
 import type { LocationCallbacks } from './useLocationRequest';
@@ -36,17 +38,19 @@ export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Prop
     onLocation(createCityLocation(city));
   }
 
-  function renderCity({ item: city }: { item: City }): ReactElement {
+  function renderCity({ item: city, index }: ListRenderItemInfo<City>): ReactElement {
+    const region = [city.state, getCountryName(city.country, language)].filter(Boolean).join(', ');
     return (
-      <View style={styles.row}>
-        <ChoiceRow
-          title={city.names[language]}
-          description={[city.state, getCountryName(city.country, language)].filter(Boolean).join(', ')}
-          value={formatQuantity('elevation', city.elevationM)}
-          isSelected={city.id === selectedCityId}
-          onPress={() => selectCity(city)}
-        />
-      </View>
+      <CardSegment isFirst={index === 0} isLast={index === cities.length - 1}>
+        <View style={styles.row}>
+          <ChoiceRow
+            title={city.names[language]}
+            description={[region, formatQuantity('elevation', city.elevationM)].join(SEPARATOR)}
+            isSelected={city.id === selectedCityId}
+            onPress={() => selectCity(city)}
+          />
+        </View>
+      </CardSegment>
     );
   }
 
@@ -78,7 +82,6 @@ export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Prop
         renderItem={renderCity}
         renderScrollComponent={renderKeyboardAwareScrollView}
         windowSize={5}
-        ItemSeparatorComponent={Divider}
         ListHeaderComponent={query.trim() === '' ? header : null}
         ListEmptyComponent={noMatch}
       />
@@ -89,5 +92,5 @@ export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Prop
 const styles = StyleSheet.create({
   search: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   header: { gap: spacing.sm },
-  row: { paddingHorizontal: spacing.xs },
+  row: { paddingHorizontal: spacing.lg },
 });

@@ -146,7 +146,7 @@ describe('Coordinates tab', () => {
   test('asks before discarding coordinates that were typed but not used', async () => {
     await openClimateTab('Coordinates');
     await fillField('Latitude', '48');
-    await pressButton('Done');
+    await pressButton('Back');
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
   });
 
@@ -154,7 +154,7 @@ describe('Coordinates tab', () => {
     await openClimateTab('Coordinates');
     await submitCoordinates('45,80', '24,15');
     await screen.findByText('near Sibiu');
-    await pressButton('Done');
+    await pressButton('Back');
     expect(await screen.findByRole('button', { name: /^Place: near Sibiu/ })).toBeOnTheScreen();
   });
 });

@@ -58,7 +58,8 @@ export function ClimateScreen({ navigation }: ScreenProps<'Climate'>): ReactElem
     setProblem(newProblem);
   }
 
-  const doneButton = (
+  // On the Coordinates tab, Done would read as confirming what was typed.
+  const doneButton = tab !== 'coordinates' && (
     <Button label={t('common.done')} variant="plain" size="small" onPress={navigation.goBack} />
   );
 

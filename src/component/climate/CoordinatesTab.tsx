@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   type CoordinatesFormValues,
   createCoordinatesSchema,
@@ -12,9 +13,9 @@ import type { WallLocation } from '../../api/wall/types';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { FormField } from '../common/FormField';
+import { FieldRow } from '../common/FieldRow';
+import { focusFirstInvalidField, FormField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
-import { layoutStyles } from '../common/layoutStyles';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
@@ -25,16 +26,23 @@ import { type LocationCallbacks, useLocationRequest } from './useLocationRequest
 
 type Props = LocationCallbacks & { location: WallLocation; problem: LocationProblem | null };
 
-export function CoordinatesTab({ location, problem, ...callbacks }: Props): ReactElement {
+export function CoordinatesTab({ location, problem, onLocation, onProblem }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const services = useServices();
-  const { run } = useLocationRequest(callbacks);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { run } = useLocationRequest({
+    onLocation,
+    onProblem(newProblem) {
+      onProblem(newProblem);
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    },
+  });
   const initialValues = useMemo(() => getCoordinatesFormValues(location, localizer), [location, localizer]);
   const schema = useMemo(() => createCoordinatesSchema(location, localizer), [location, localizer]);
 
   return (
-    <ScrollContent>
+    <ScrollContent ref={scrollViewRef}>
       {problem && (
         <Banner
           tone="warning"
@@ -81,27 +89,26 @@ function CoordinatesFields({ form, dirty }: FormRenderProps<CoordinatesFormValue
     Keyboard.dismiss();
     splitLatitudeText();
     form.submit();
+    focusFirstInvalidField(form);
   }
 
   return (
     <Card>
-      <View style={layoutStyles.fieldRow}>
+      <FieldRow>
         <FormField
           name="lat"
           quantity="coordinate"
           label={t('climate.coordinates.lat')}
           onChangeText={handleLatitudeText}
           onBlur={splitLatitudeText}
-          style={layoutStyles.rowField}
         />
         <FormField
           name="lon"
           quantity="coordinate"
           label={t('climate.coordinates.lon')}
           onSubmitEditing={submitForm}
-          style={layoutStyles.rowField}
         />
-      </View>
+      </FieldRow>
       <Text variant="caption" color="secondaryText">
         {t('climate.coordinates.pairHint')}
       </Text>

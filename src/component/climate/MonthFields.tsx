@@ -5,34 +5,38 @@ import { Card } from '../common/Card';
 import { FormField } from '../common/FormField';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing } from '../theme';
 
-/** The 24 fields of the own-climate form. */
+/** The 24 fields of the own-climate form. In the narrow layout each month's name stands above its fields. */
 export function MonthFields(): ReactElement {
   const { t, formatMonth } = useLocalizer();
+  const isNarrowLayout = useIsNarrowLayout();
 
   function renderMonth(monthIndex: number): ReactElement {
     const month = formatMonth(monthIndex + 1);
     return (
-      <View key={monthIndex} style={styles.row}>
-        <Text aria-hidden variant="label" style={styles.month}>
-          {formatMonth(monthIndex + 1, 'abbreviated')}
+      <View key={monthIndex} style={isNarrowLayout ? styles.stack : styles.row}>
+        <Text aria-hidden variant="label" style={!isNarrowLayout && [styles.monthColumn, styles.month]}>
+          {isNarrowLayout ? month : formatMonth(monthIndex + 1, 'abbreviated')}
         </Text>
-        <FormField
-          name={`months[${monthIndex}].tempC`}
-          quantity="temperature"
-          label={t('climate.own.temperatureField', { month })}
-          isLabelHidden
-          style={styles.field}
-        />
-        <FormField
-          name={`months[${monthIndex}].rh`}
-          quantity="percentage"
-          label={t('climate.own.humidityField', { month })}
-          isLabelHidden
-          style={styles.field}
-        />
+        <View style={[styles.row, !isNarrowLayout && layoutStyles.fill]}>
+          <FormField
+            name={`months[${monthIndex}].tempC`}
+            quantity="temperature"
+            label={t('climate.own.temperatureField', { month })}
+            isLabelHidden
+            style={layoutStyles.fill}
+          />
+          <FormField
+            name={`months[${monthIndex}].rh`}
+            quantity="percentage"
+            label={t('climate.own.humidityField', { month })}
+            isLabelHidden
+            style={layoutStyles.fill}
+          />
+        </View>
       </View>
     );
   }
@@ -40,11 +44,11 @@ export function MonthFields(): ReactElement {
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
-        <View style={layoutStyles.fill} />
-        <Text variant="caption" color="secondaryText" style={styles.field}>
+        {!isNarrowLayout && <View style={styles.monthColumn} />}
+        <Text variant="caption" color="secondaryText" style={layoutStyles.fill}>
           {t('climate.own.temperature')}
         </Text>
-        <Text variant="caption" color="secondaryText" style={styles.field}>
+        <Text variant="caption" color="secondaryText" style={layoutStyles.fill}>
           {t('climate.own.humidity')}
         </Text>
       </View>
@@ -56,6 +60,7 @@ export function MonthFields(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  month: { flex: 1, marginTop: 14 },
-  field: { flex: 2 },
+  stack: { gap: spacing.xs },
+  monthColumn: { width: 44 },
+  month: { marginTop: 14 },
 });

@@ -12,6 +12,7 @@ import { editWall, selectEditedWall } from '../../api/store/editor';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Footer } from '../common/Footer';
+import { focusFirstInvalidField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
@@ -65,6 +66,8 @@ function OwnClimateForm({
     form.submit();
     if (form.getState().valid) {
       closeScreen();
+    } else {
+      focusFirstInvalidField(form);
     }
   }
 

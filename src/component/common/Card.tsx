@@ -26,14 +26,20 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-type RowGroupProps = { title?: string; role?: 'radiogroup'; children: ReactNode };
+type RowGroupProps = {
+  title?: string;
+  /** The spoken name of a radio group without a title. */
+  label?: string;
+  role?: 'radiogroup';
+  children: ReactNode;
+};
 
 /** A card of rows with a divider between each two. */
-export function RowGroup({ title, role, children }: RowGroupProps): ReactElement {
+export function RowGroup({ title, label = title, role, children }: RowGroupProps): ReactElement {
   return (
     <View>
       {title !== undefined && <SectionTitle>{title}</SectionTitle>}
-      <Card role={role} aria-label={role && title} style={styles.rowGroup}>
+      <Card role={role} aria-label={role && label} style={styles.rowGroup}>
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (

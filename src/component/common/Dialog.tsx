@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import { MAX_PINNED_FONT_SCALE, radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { ActionRow } from './Row';
@@ -53,7 +53,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
           {
             backgroundColor: colors.scrim,
             paddingTop: insets.top + spacing.lg,
-            paddingBottom: insets.bottom + spacing.lg,
+            paddingBottom: insets.bottom + spacing.sm,
           },
           menuItems && !isWideLayout && styles.bottomAligned,
         ]}
@@ -61,12 +61,17 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
         <View style={[styles.panel, { backgroundColor: colors.surface }]}>
           <ScrollView
             bounces={false}
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {/* In a browser the title takes the first focus, so that Enter confirms nothing by accident. */}
             <View tabIndex={-1}>
-              <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
+              <Text
+                role="heading"
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                variant={menuItems ? 'heading' : 'title'}
+              >
                 {title}
               </Text>
             </View>
@@ -85,6 +90,8 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
                 />
               ))}
             </View>
+          </ScrollView>
+          <View style={styles.buttons}>
             {actions?.map(action => (
               <Button
                 key={action.label}
@@ -98,7 +105,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
               variant="secondary"
               onPress={onClose}
             />
-          </ScrollView>
+          </View>
         </View>
         <DismissArea onPress={onClose} />
       </View>
@@ -133,5 +140,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
-  content: { gap: spacing.sm, padding: 20 },
+  content: { gap: spacing.sm, paddingTop: 20, paddingHorizontal: 20 },
+  buttons: { gap: spacing.sm, padding: 20, paddingTop: spacing.sm },
 });

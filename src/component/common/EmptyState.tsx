@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   },
   iconCircle: { padding: 18, marginBottom: spacing.sm, borderRadius: radius.pill },
   text: { maxWidth: 360, textAlign: 'center' },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  actions: { minWidth: 200, marginTop: spacing.md, gap: spacing.sm },
 });

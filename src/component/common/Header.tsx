@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../theme';
+import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useLocalizer } from './useLocalizer';
@@ -22,7 +22,13 @@ export function Header({ title, actions }: Props): ReactElement {
       <IconButton label={t('common.back')} icon={ChevronLeft} size={26} onPress={navigation.goBack} />
       <View style={styles.titleSlot}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         ) : (
@@ -35,7 +41,15 @@ export function Header({ title, actions }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 56,
+    padding: spacing.xs,
+  },
   titleSlot: { flex: 1 },
   title: { textAlign: 'center', fontSize: 17 },
   actions: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { type ColorName, useTheme } from '../theme';
+import { PixelRatio, View } from 'react-native';
+import { type ColorName, MAX_PINNED_FONT_SCALE, useTheme } from '../theme';
 
 export type IconComponent = LucideIcon;
 
@@ -12,7 +12,7 @@ export function Icon({ icon: Glyph, color = 'accent', size = 20 }: Props): React
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
+      <Glyph color={colors[color]} size={size * Math.min(PixelRatio.getFontScale(), MAX_PINNED_FONT_SCALE)} />
     </View>
   );
 }

@@ -48,7 +48,7 @@ function getRowLabel({ title, description, value }: ContentProps): string {
 /** A row that only shows information. */
 export function InfoRow(content: ContentProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.topAligned]}>
       <RowContent {...content} />
     </View>
   );
@@ -165,6 +165,7 @@ const styles = StyleSheet.create({
   /** Leaves room between the text and the focus ring or hover tint. */
   control: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radius.control },
   switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAligned: { alignItems: 'flex-start' },
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
   switch: { alignSelf: 'center' },

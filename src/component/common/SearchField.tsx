@@ -7,17 +7,19 @@ import { createEscapeHandler } from './createEscapeHandler';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useLocalizer } from './useLocalizer';
 
 type Props = { label: string; query: string; onChange(query: string): void };
 
 export function SearchField({ label, query, onChange }: Props): ReactElement {
   const { t } = useLocalizer();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={isNarrowLayout ? t('common.search') : label}
       value={query}
       onChangeText={onChange}
       onKeyPress={query === '' ? undefined : createEscapeHandler(() => onChange(''))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,13 +36,18 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.segment,
               { borderColor: colors.border },
-              isSelected && { backgroundColor: colors.surface },
+              isSelected && { backgroundColor: colors.raisedSurface },
             ]}
             {...(role === 'tablist'
               ? { role: TAB_ROLE, 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
           >
-            <Text variant="label" color={isSelected ? 'accent' : 'secondaryText'} style={styles.label}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              color={isSelected ? 'accent' : 'secondaryText'}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

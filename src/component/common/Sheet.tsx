@@ -5,7 +5,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectAssessment } from '../../api/store/editor';
-import { EDITOR_PANE_WIDTH, radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import {
+  EDITOR_PANE_WIDTH,
+  MAX_PINNED_FONT_SCALE,
+  radius,
+  spacing,
+  useIsWideLayout,
+  useTheme,
+} from '../theme';
 import { Button } from './Button';
 import { DismissArea } from './Dialog';
 import { layoutStyles } from './layoutStyles';
@@ -52,7 +59,12 @@ export function Sheet({ title, action, footer, children }: Props): ReactElement 
       style={[layoutStyles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="title" style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={layoutStyles.fill}
+        >
           {title}
         </Text>
         {isKeyboardVisible && <LiveVerdict />}

@@ -80,7 +80,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, !inputProps.value && styles.placeholder, { color: colors.text }]}
           {...inputProps}
         />
         {Boolean(unit) && (
@@ -114,6 +114,7 @@ function FieldHint({ hint }: { hint?: string }): ReactElement | null {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  placeholder: { fontFamily: fonts.regular },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_PINNED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useTheme,
+} from '../theme';
 import { queueAnnouncement } from './queueAnnouncement';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -58,7 +65,12 @@ function ToastView({ message, action }: Toast): ReactElement {
   const showToast = useShowToast();
   return (
     <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-      <Text variant="label" color="onInverseSurface" style={styles.message}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        color="onInverseSurface"
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -70,7 +82,7 @@ function ToastView({ message, action }: Toast): ReactElement {
             action.onPress();
           }}
         >
-          <Text variant="heading" color="inverseAccent">
+          <Text variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} color="inverseAccent">
             {action.label}
           </Text>
         </Touchable>
@@ -98,6 +110,7 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 14 },
   action: {
+    maxWidth: '50%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginHorizontal: -spacing.sm,

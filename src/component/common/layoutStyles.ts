@@ -7,7 +7,4 @@ export const layoutStyles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
   /** Items side by side that move to the next line when large text leaves no room. */
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  /** Fields of equal width side by side, stacked when the screen is too narrow. */
-  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  rowField: { flexGrow: 1, flexBasis: 140, minWidth: 0 },
 });

@@ -13,7 +13,7 @@ function chooseRoom(name) {
 
 test('shows the class and the winter humidity of each room', async () => {
   await openRoomSheet();
-  expect(screen.getByRole('radio', { name: /^Bedroom, Humidity class 3, 61\s%/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^Bedroom, Humidity class 3 · 20\s°C, 61\s%/ })).toBeChecked();
 });
 
 test('sets the default temperature of the chosen room', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getColdestMonth, getIndoorClimate } from '../../api/calculation';
+import { SEPARATOR } from '../../api/report/formatFigures';
 import { editWall, selectEditedWall } from '../../api/store/editor';
 import { LIMITS } from '../../api/wall/limits';
 import { getWallClimate } from '../../api/wall/location';
@@ -13,7 +13,7 @@ import {
 } from '../../api/wall/roomTypes';
 import type { WallRoom } from '../../api/wall/types';
 import { Card, RowGroup } from '../common/Card';
-import { layoutStyles } from '../common/layoutStyles';
+import { FieldRow } from '../common/FieldRow';
 import { QuantityField } from '../common/QuantityField';
 import { ChoiceRow } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
@@ -47,15 +47,33 @@ export function RoomSheet(): ReactElement {
   return (
     <Sheet title={t('room.title')} footer={<VerdictFooter />}>
       <ScrollContent>
+        <Text variant="caption" color="secondaryText">
+          {t('room.hint', { month })}
+        </Text>
+        <RowGroup label={t('room.types')} role="radiogroup">
+          {ROOM_TYPES.map(({ id, humidityClass }) => (
+            <ChoiceRow
+              key={id}
+              icon={ROOM_ICONS[id]}
+              title={t(`catalog.room.${id}`)}
+              description={[
+                t('room.humidityClass', { humidityClass }),
+                formatQuantity('temperature', changeRoomType(room, id).tempC),
+              ].join(SEPARATOR)}
+              value={formatWinterRh({ ...changeRoomType(room, id), measuredRh: undefined })}
+              isSelected={id === room.typeId}
+              onPress={() => editRoom(changeRoomType(room, id))}
+            />
+          ))}
+        </RowGroup>
         <Card>
-          <View style={layoutStyles.fieldRow}>
+          <FieldRow>
             <QuantityField
               label={t('room.temperature')}
               quantity="temperature"
               range={LIMITS.roomTempC}
               value={room.tempC}
               onChange={(tempC, undoKey) => editRoom(changeRoomTemperature(room, tempC), undoKey)}
-              style={layoutStyles.rowField}
             />
             <QuantityField
               label={t('room.measuredRh')}
@@ -65,9 +83,8 @@ export function RoomSheet(): ReactElement {
               value={room.measuredRh}
               onChange={(measuredRh, undoKey) => editRoom({ ...room, measuredRh }, undoKey)}
               onClear={undoKey => editRoom({ ...room, measuredRh: undefined }, undoKey)}
-              style={layoutStyles.rowField}
             />
-          </View>
+          </FieldRow>
           <Text variant="caption" color="secondaryText">
             {room.measuredRh === undefined
               ? t('room.summary', {
@@ -78,25 +95,7 @@ export function RoomSheet(): ReactElement {
               : t('room.measuredSummary', { humidity: formatWinterRh(room), month })}
           </Text>
         </Card>
-        <RowGroup title={t('room.types')} role="radiogroup">
-          {ROOM_TYPES.map(({ id, humidityClass }) => (
-            <ChoiceRow
-              key={id}
-              icon={ROOM_ICONS[id]}
-              title={t(`catalog.room.${id}`)}
-              description={t('room.humidityClass', { humidityClass })}
-              value={formatWinterRh({ ...changeRoomType(room, id), measuredRh: undefined })}
-              isSelected={id === room.typeId}
-              onPress={() => editRoom(changeRoomType(room, id))}
-            />
-          ))}
-        </RowGroup>
-        <Text variant="caption" color="secondaryText" style={styles.hint}>
-          {t('room.hint', { month })}
-        </Text>
       </ScrollContent>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

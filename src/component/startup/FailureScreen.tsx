@@ -7,6 +7,7 @@ import type { IconComponent } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
 import { useTheme } from '../theme';
 
 type Props = {
@@ -20,6 +21,7 @@ type Props = {
 };
 
 export function FailureScreen({ icon, title, message, detail, actionLabel, onAction }: Props): ReactElement {
+  const { t } = useLocalizer();
   const { colors } = useTheme();
   return (
     <SafeAreaView
@@ -32,7 +34,7 @@ export function FailureScreen({ icon, title, message, detail, actionLabel, onAct
         </EmptyState>
         {detail !== undefined && (
           <Text selectable variant="caption" color="secondaryText" style={styles.detail}>
-            {detail}
+            {t('startup.technicalDetails', { detail })}
           </Text>
         )}
       </ScrollContent>

@@ -1,6 +1,7 @@
 export const lightColors = {
   background: '#F5F4F0',
   surface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
   border: '#E4E2DB',
   controlBorder: '#858E98',
   text: '#17212B',
@@ -32,6 +33,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   background: '#0F151B',
   surface: '#1A222B',
+  raisedSurface: '#394552',
   border: '#2A343F',
   controlBorder: '#6B7885',
   text: '#EDF1F4',

@@ -8,6 +8,8 @@ export const MAX_CONTENT_WIDTH = 640;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const EDITOR_PANE_WIDTH = 460;
 export const MAX_FONT_SCALE = 2;
+/** For icons, and for bars that do not scroll and would otherwise crowd out the content. */
+export const MAX_PINNED_FONT_SCALE = 1.4;
 
 /** One family for each weight: with `fontWeight`, Android falls back to the system font. */
 export const fonts = {

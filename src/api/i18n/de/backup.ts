@@ -25,7 +25,8 @@ export const backup: Translation<typeof english> = {
     confirm: 'Datei exportieren',
     outcome: {
       title: 'Haben Sie die Datei gespeichert oder gesendet?',
-      message: 'Android teilt das Dewline nicht mit. Nur dann ändert sich das Datum der letzten Sicherung.',
+      message:
+        'Dewline kann das nicht erkennen. Das Datum der letzten Sicherung ändert sich nur, wenn Sie bestätigen.',
       yes: 'Ja',
       no: 'Nein',
     },

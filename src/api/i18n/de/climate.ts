@@ -10,12 +10,12 @@ export const climate: Translation<typeof english> = {
     message:
       'Dewline bestimmt einmal Ihren ungefähren Standort und schlägt das Klima auf diesem Gerät nach. Ihr Standort wird nirgendwohin gesendet.',
     action: 'Meinen Standort verwenden',
-    locating: 'Standort wird bestimmt …',
+    locating: 'Standort wird bestimmt…',
   },
   coordinates: {
     lat: 'Breitengrad',
     lon: 'Längengrad',
-    elevation: 'Höhe über NHN (optional)',
+    elevation: 'Höhe über dem Meer (optional)',
     pairHint:
       'Sie können beide Koordinaten aus einer Karte in das Feld Breitengrad einfügen. Westen ist negativ.',
     elevationHint: 'Ohne Angabe gilt die übliche Höhe der umliegenden Ortschaften.',
@@ -62,8 +62,8 @@ export const climate: Translation<typeof english> = {
     own: 'Ihre eigenen Monatswerte für Temperatur ({{unit}}) und Luftfeuchte',
     enterOwn: 'Eigene Werte eingeben',
     editOwn: 'Eigene Werte bearbeiten',
-    reset: 'Auf Dewlines Werte zurücksetzen',
-    wasReset: 'Es gelten wieder Dewlines Werte',
+    reset: 'Auf die Dewline-Werte zurücksetzen',
+    wasReset: 'Es gelten wieder die Dewline-Werte',
   },
   keepOwn: {
     title: 'Eigene Klimawerte behalten?',

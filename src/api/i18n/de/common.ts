@@ -10,11 +10,12 @@ export const common: Translation<typeof english> = {
   delete: 'Löschen',
   undo: 'Rückgängig',
   retry: 'Erneut versuchen',
+  search: 'Suchen',
   clearSearch: 'Suche leeren',
   explainTerm: 'Erklären: {{term}}',
   discard: {
     title: 'Eingaben verwerfen?',
-    message: 'Sie wurden noch nicht gespeichert.',
+    message: 'Die Eingaben sind noch nicht gespeichert.',
     confirm: 'Verwerfen',
     keep: 'Weiter bearbeiten',
   },

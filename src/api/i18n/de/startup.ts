@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const startup: Translation<typeof english> = {
   loading: 'Dewline wird geöffnet',
+  technicalDetails: 'Technische Details: {{detail}}',
   openFailed: {
     title: 'Ihre Bauteile konnten nicht geöffnet werden',
     message:

@@ -16,12 +16,13 @@ export const backup = {
     unreadable_other: '{{number}} stored entries cannot be read and are not in the file.',
     wallTitle: 'Export “{{name}}”?',
     wallCoordinates:
-      'The file holds the wall’s exact coordinates, its layers and the own materials that it uses. Anyone who gets it can see where the wall is.',
+      'The file holds the wall’s exact coordinates, its layers and your materials in it. Anyone who gets it can see where the wall is.',
     wallHint: 'To pass on a single wall, export it from its menu in the list.',
     confirm: 'Export file',
     outcome: {
       title: 'Did you save or send the file?',
-      message: 'Android does not tell Dewline. The date of the last backup changes only if you did.',
+      message:
+        'Dewline cannot see whether it was saved. The date of the last backup changes only if you confirm.',
       yes: 'Yes, I did',
       no: 'No',
     },

@@ -14,7 +14,7 @@ export const climate = {
     lon: 'Longitude',
     elevation: 'Elevation (optional)',
     pairHint: 'You can paste both coordinates from a map into Latitude. West is negative.',
-    elevationHint: 'Left empty, it is the usual elevation of the settlements around.',
+    elevationHint: 'Leave empty to use the typical local elevation.',
     action: 'Use these coordinates',
   },
   city: {

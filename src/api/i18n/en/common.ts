@@ -7,6 +7,7 @@ export const common = {
   delete: 'Delete',
   undo: 'Undo',
   retry: 'Try again',
+  search: 'Search',
   clearSearch: 'Clear search',
   explainTerm: 'Explain: {{term}}',
   discard: {

@@ -1,5 +1,6 @@
 export const startup = {
   loading: 'Opening Dewline',
+  technicalDetails: 'Technical details: {{detail}}',
   openFailed: {
     title: 'Your walls could not be opened',
     message: 'Nothing has been deleted. Check that the device has free storage space, then try again.',

@@ -28,8 +28,7 @@ export const backup: RomanianTranslation<typeof english> = {
     confirm: 'Exportă fișierul',
     outcome: {
       title: 'Ați salvat sau ați trimis fișierul?',
-      message:
-        'Android nu comunică acest lucru aplicației. Data ultimei copii se schimbă doar dacă ați făcut-o.',
+      message: 'Dewline nu poate verifica acest lucru. Data ultimei copii se schimbă doar dacă confirmați.',
       yes: 'Da',
       no: 'Nu',
     },
@@ -45,7 +44,7 @@ export const backup: RomanianTranslation<typeof english> = {
       'Adăugați elemente dintr-o copie de rezervă sau de la un coleg. Vedeți mai întâi ce se adaugă și nimic nu este suprascris.',
     choose: 'Alege un fișier',
     checking: 'Se verifică fișierul',
-    action: { add: 'Noi', copy: 'Ca o copie', skip: 'Omise' },
+    action: { add: 'Noi', copy: 'Duplicate', skip: 'Omise' },
     explanation: {
       add: 'Încă nu sunt pe acest dispozitiv.',
       copy: 'Acestea diferă de versiunea de pe acest dispozitiv. Le păstrați pe amândouă.',

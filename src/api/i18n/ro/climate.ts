@@ -2,7 +2,7 @@ import type { climate as english } from '../en/climate';
 import type { RomanianTranslation } from '../translation';
 
 export const climate: RomanianTranslation<typeof english> = {
-  title: 'Loc',
+  title: 'Amplasament',
   tabs: 'Modul de alegere a locului',
   tab: { location: 'Locație', coordinates: 'Coordonate', city: 'Oraș' },
   location: {

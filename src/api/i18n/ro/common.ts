@@ -10,17 +10,18 @@ export const common: RomanianTranslation<typeof english> = {
   delete: 'Șterge',
   undo: 'Anulează',
   retry: 'Încearcă din nou',
+  search: 'Căutați',
   clearSearch: 'Șterge căutarea',
   explainTerm: 'Explică: {{term}}',
   discard: {
     title: 'Renunțați la datele introduse?',
-    message: 'Ele nu au fost salvate.',
+    message: 'Datele nu au fost salvate.',
     confirm: 'Renunță la date',
     keep: 'Continuă editarea',
   },
   saveError: {
     title: 'Modificările nu sunt încă salvate',
     message:
-      'Ele se păstrează cât timp Dewline rămâne deschis. Eliberați spațiu de stocare, apoi încercați din nou.',
+      'Modificările se păstrează cât timp Dewline rămâne deschis. Eliberați spațiu de stocare, apoi încercați din nou.',
   },
 };

@@ -11,6 +11,6 @@ export const settings: RomanianTranslation<typeof english> = {
   materials: 'Materialele mele',
   writeError: {
     title: 'Această setare nu este salvată',
-    message: 'Ea se aplică până la închiderea Dewline. Eliberați spațiu de stocare, apoi încercați din nou.',
+    message: 'Se aplică până la închiderea Dewline. Eliberați spațiu de stocare, apoi încercați din nou.',
   },
 };

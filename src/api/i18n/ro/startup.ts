@@ -3,6 +3,7 @@ import type { RomanianTranslation } from '../translation';
 
 export const startup: RomanianTranslation<typeof english> = {
   loading: 'Se deschide Dewline',
+  technicalDetails: 'Detalii tehnice: {{detail}}',
   openFailed: {
     title: 'Elementele nu au putut fi deschise',
     message:
@@ -14,7 +15,7 @@ export const startup: RomanianTranslation<typeof english> = {
   },
   newerDatabase: {
     title: 'Actualizați Dewline pentru a deschide elementele',
-    message: 'Ele au fost salvate cu o versiune mai nouă și nu au fost modificate.',
+    message: 'Au fost salvate cu o versiune mai nouă și nu au fost modificate.',
   },
   unexpectedError: {
     title: 'A apărut o problemă',
