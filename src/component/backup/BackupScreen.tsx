@@ -3,6 +3,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { ExportCard } from './ExportCard';
 import { ImportCard } from './ImportCard';
@@ -12,7 +13,14 @@ import { useImportFile } from './useImportFile';
 export function BackupScreen(): ReactElement {
   const { t } = useLocalizer();
   const { state, chooseFile, reset } = useImportFile();
+  const showToast = useShowToast();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function startImport(): void {
+    // The toast of an earlier export would read as the outcome of this import.
+    showToast(null);
+    chooseFile();
+  }
 
   function revealRefusal(): void {
     if (state.status === 'refused') {
@@ -27,7 +35,7 @@ export function BackupScreen(): ReactElement {
     <Screen header={<Header title={t('backup.title')} />}>
       <ScrollContent ref={scrollViewRef} onContentSizeChange={revealRefusal}>
         <ExportCard isDisabled={state.status === 'checking'} />
-        <ImportCard state={state} onChooseFile={chooseFile} />
+        <ImportCard state={state} onChooseFile={startImport} />
       </ScrollContent>
     </Screen>
   );

@@ -43,21 +43,26 @@ export function CoordinatesTab({ location, problem, onLocation, onProblem }: Pro
 
   return (
     <ScrollContent ref={scrollViewRef}>
-      {problem && (
-        <Banner
-          tone="warning"
-          title={t(`climate.problem.${problem}.title`)}
-          message={t(`climate.problem.${problem}.message`)}
-        />
-      )}
       <Form<CoordinatesFormValues>
         initialValues={initialValues}
         // The same place typed differently must also reset the fields.
         initialValuesEqual={Object.is}
         validate={values => getFormErrors(schema, values)}
         onSubmit={values => run(() => resolveCoordinates(schema.parse(values), services))}
-        component={CoordinatesFields}
-      />
+      >
+        {formProps => (
+          <>
+            {problem && formProps.valid && (
+              <Banner
+                tone="warning"
+                title={t(`climate.problem.${problem}.title`)}
+                message={t(`climate.problem.${problem}.message`)}
+              />
+            )}
+            <CoordinatesFields {...formProps} />
+          </>
+        )}
+      </Form>
       <ClimateCard />
     </ScrollContent>
   );

@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; content: ColorName }> = {
   primary: { background: 'accent', content: 'onAccent' },

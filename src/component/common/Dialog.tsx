@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PINNED_FONT_SCALE, radius, spacing, useIsWideLayout, useTheme } from '../theme';
+import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { ActionRow } from './Row';
@@ -67,11 +67,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
           >
             {/* In a browser the title takes the first focus, so that Enter confirms nothing by accident. */}
             <View tabIndex={-1}>
-              <Text
-                role="heading"
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-                variant={menuItems ? 'heading' : 'title'}
-              >
+              <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
                 {title}
               </Text>
             </View>

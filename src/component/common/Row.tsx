@@ -89,7 +89,9 @@ export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): 
       style={[styles.row, styles.control]}
     >
       <RowContent {...content} />
-      <View style={styles.checkSlot}>{isSelected && <Icon icon={Check} />}</View>
+      <View style={!isSelected && styles.invisible}>
+        <Icon icon={Check} />
+      </View>
     </Touchable>
   );
 }
@@ -169,6 +171,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
   switch: { alignSelf: 'center' },
-  checkSlot: { width: 20 },
+  invisible: { opacity: 0 },
   details: { gap: spacing.md, paddingBottom: spacing.lg },
 });

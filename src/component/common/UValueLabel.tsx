@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { Text } from './Text';
 import { useLocalizer } from './useLocalizer';
 
+type Props = { uValue: number; isUnitHidden?: boolean };
+
 /** "U 0.33 W/m²K", with the figure emphasised. */
-export function UValueLabel({ uValue }: { uValue: number }): ReactElement {
+export function UValueLabel({ uValue, isUnitHidden }: Props): ReactElement {
   const { formatValue, getUnit } = useLocalizer();
   return (
     <Text variant="caption" color="secondaryText" style={{ lineHeight: 22 }}>
@@ -11,7 +13,7 @@ export function UValueLabel({ uValue }: { uValue: number }): ReactElement {
       <Text variant="heading" isTabular>
         {formatValue('uValue', uValue)}
       </Text>
-      {` ${getUnit('uValue')}`}
+      {!isUnitHidden && ` ${getUnit('uValue')}`}
     </Text>
   );
 }

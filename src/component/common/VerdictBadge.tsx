@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../api/calculation';
-import { type ColorName, radius, spacing, useTheme } from '../theme';
+import { type ColorName, MAX_FONT_SCALE, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useLocalizer } from './useLocalizer';
@@ -17,14 +17,16 @@ export const VERDICT_APPEARANCES: Record<Verdict, VerdictAppearance> = {
   AtRisk: { icon: TriangleAlert, color: 'risk', tint: 'riskTint', fill: 'riskFill' },
 };
 
-export function VerdictBadge({ verdict }: { verdict: Verdict }): ReactElement {
+type Props = { verdict: Verdict; maxFontScale?: number };
+
+export function VerdictBadge({ verdict, maxFontScale = MAX_FONT_SCALE }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
   const { icon, color, tint } = VERDICT_APPEARANCES[verdict];
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
       <Icon icon={icon} color={color} size={14} />
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {t(`verdict.name.${verdict}`)}
       </Text>
     </View>

@@ -5,10 +5,10 @@ import { WIDE_LAYOUT_MIN_WIDTH } from './metrics';
 export * from './colors';
 export * from './metrics';
 
-export type Theme = { isDark: boolean; colors: Colors };
+type Theme = { isDark: boolean; colors: Colors };
 
-export const lightTheme: Theme = { isDark: false, colors: lightColors };
-export const darkTheme: Theme = { isDark: true, colors: darkColors };
+const lightTheme: Theme = { isDark: false, colors: lightColors };
+const darkTheme: Theme = { isDark: true, colors: darkColors };
 
 /** The theme that matches the device's appearance. */
 export function useTheme(): Theme {
