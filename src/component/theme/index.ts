@@ -7,7 +7,7 @@ export * from './metrics';
 
 type Theme = { isDark: boolean; colors: Colors };
 
-const lightTheme: Theme = { isDark: false, colors: lightColors };
+export const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 
 /** The theme that matches the device's appearance. */
