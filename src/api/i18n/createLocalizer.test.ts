@@ -6,7 +6,7 @@ const NOW = new Date(2027, 0, 10, 0, 30);
 test.each([
   ['en', '4 Mar 2027'],
   ['de', '4. März 2027'],
-  ['ro', '4 mar 2027'],
+  ['ro', '4 mar. 2027'],
 ])('formats a date in %s', (language, expected) => {
   expect(createLocalizer(language, 'metric').formatDate(new Date(2027, 2, 4).toISOString())).toBe(expected);
 });
@@ -49,4 +49,8 @@ test.each([
   [20, '20 de straturi'],
 ])('picks the Romanian plural for %i', (count, expected) => {
   expect(createLocalizer('ro', 'metric').t('report.figure.layerCount', { count })).toBe(expected);
+});
+
+test('writes the Romanian May without a full stop', () => {
+  expect(createLocalizer('ro', 'metric').formatDate(new Date(2027, 4, 4).toISOString())).toBe('4 mai 2027');
 });

@@ -10,20 +10,24 @@ import { i18n } from './i18n';
 import type { Language } from './language';
 import type { Localizer } from './types';
 
-const DATE_FORMATS: Record<Language, { locale: Locale; dayAndMonth: string }> = {
-  en: { locale: enGB, dayAndMonth: 'd MMM' },
-  de: { locale: de, dayAndMonth: 'd. MMM' },
-  ro: { locale: ro, dayAndMonth: 'd MMM' },
+const MAY_INDEX = 4;
+
+const DATE_FORMATS: Record<Language, { locale: Locale; getDayAndMonthPattern(date: Date): string }> = {
+  en: { locale: enGB, getDayAndMonthPattern: () => 'd MMM' },
+  de: { locale: de, getDayAndMonthPattern: () => 'd. MMM' },
+  // date-fns omits the full stop of a Romanian abbreviation. "mai" is not abbreviated.
+  ro: { locale: ro, getDayAndMonthPattern: date => (date.getMonth() === MAY_INDEX ? 'd MMM' : 'd MMM.') },
 };
 
 const MONTH_INDICES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 
 export function createLocalizer(language: Language, unitSystem: UnitSystem): Localizer {
   const t = i18n.getFixedT(language);
-  const { locale, dayAndMonth } = DATE_FORMATS[language];
+  const { locale, getDayAndMonthPattern } = DATE_FORMATS[language];
 
   function formatDate(isoDate: string): string {
-    return format(isoDate, `${dayAndMonth} yyyy`, { locale });
+    const date = new Date(isoDate);
+    return format(date, `${getDayAndMonthPattern(date)} yyyy`, { locale });
   }
 
   function formatRelativeDate(isoDate: string, now: Date): string {
@@ -33,7 +37,7 @@ export function createLocalizer(language: Language, unitSystem: UnitSystem): Loc
       return t(dayCount === 0 ? 'units.today' : 'units.yesterday');
     }
     const isThisYear = date.getFullYear() === now.getFullYear();
-    return isThisYear ? format(date, dayAndMonth, { locale }) : formatDate(isoDate);
+    return isThisYear ? format(date, getDayAndMonthPattern(date), { locale }) : formatDate(isoDate);
   }
 
   function formatList(items: string[]): string {

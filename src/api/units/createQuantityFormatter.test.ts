@@ -24,6 +24,9 @@ describe('formatQuantity', () => {
 
   test.each([
     ['thickness', 88.9, '3.5 in'],
+    ['thickness', 11.1125, '0.4375 in'],
+    ['thickness', 15.875, '0.625 in'],
+    ['thickness', 80, '3.15 in'],
     ['temperature', 20, '68 °F'],
     ['temperatureDifference', 5, '9 °F'],
     ['elevation', 304.8, '1,000 ft'],

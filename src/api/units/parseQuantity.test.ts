@@ -114,6 +114,13 @@ describe('rejected text', () => {
     });
   });
 
+  test.each([
+    ['mu', LIMITS.mu, 'from 1 to 1,000,000.'],
+    ['coordinate', LIMITS.lat, 'from −90 to 90°.'],
+  ])('formats the limits of %s for reading', (quantity, range, expected) => {
+    expect(metric.parseQuantity(quantity, '', range)).toEqual(matchInvalidResult(expected));
+  });
+
   test('suggests a spelling that is not ambiguous again', () => {
     expect(metric.parseQuantity('sd', '1,125', LIMITS.sdM)).toEqual(matchInvalidResult('“1.1250” or “1125”'));
   });

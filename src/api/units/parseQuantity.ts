@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { removeRoundingNoise } from '../calculation/numbers';
 import type { Language } from '../i18n/language';
 import { clampToRange, LIMITS, type Range } from '../wall/limits';
-import { appendUnit, formatInputNumber, roundDisplayValue } from './formatNumber';
+import { appendUnit, formatInputNumber, formatRangeLimit, roundDisplayValue } from './formatNumber';
 import { readCoordinate } from './parseCoordinates';
 import { EXTRA_THICKNESS_UNITS, UNITS, type Unit } from './quantities';
 import { normaliseTypedText, readFraction, readNumber } from './readNumber';
@@ -91,8 +91,8 @@ function describeProblem(problem: Problem, quantity: Quantity, range: Range, loc
   const unit = UNITS[quantity][locale.unitSystem];
   const { min, max } = convertRange(range, unit);
   return locale.t(`units.error.${problem}`, {
-    min: formatInputNumber(unit, min, locale.language),
-    max: appendUnit(formatInputNumber(unit, max, locale.language), unit),
+    min: formatRangeLimit(unit, min, locale.language),
+    max: appendUnit(formatRangeLimit(unit, max, locale.language), unit),
   });
 }
 

@@ -14,6 +14,8 @@ export type Unit = {
   isPadded: boolean;
   /** Decimals in an input field, where they exceed `decimals`. */
   inputDecimals?: number;
+  /** True shows a whole number of sixteenths unrounded, such as 7/16 in as 0.4375. */
+  hasExactSixteenths?: boolean;
 };
 
 const MM_PER_INCH = 25.4;
@@ -50,6 +52,7 @@ export const UNITS: Record<Quantity, Record<UnitSystem, Unit>> = {
     us: createUnit('in', 2, {
       ...createLinearConversion(MM_PER_INCH),
       significantDigits: 2,
+      hasExactSixteenths: true,
       aliases: ['"', 'inch', 'inches', 'Zoll', 'țoli'],
     }),
   },

@@ -8,7 +8,7 @@ export const units: RomanianTranslation<typeof english> = {
   lessThan: 'sub {{amount}}',
   error: {
     empty: 'Introduceți o valoare între {{min}} și {{max}}.',
-    notANumber: 'Acesta nu este un număr. Introduceți o valoare între {{min}} și {{max}}.',
+    notANumber: 'Nu este un număr. Introduceți o valoare între {{min}} și {{max}}.',
     unknownUnit: 'Unitatea nu se potrivește aici. Introduceți o valoare între {{min}} și {{max}}.',
     outOfRange: 'În afara intervalului. Introduceți o valoare între {{min}} și {{max}}.',
     notALatitude: 'Aceasta este o longitudine. Introduceți o latitudine (N sau S) între {{min}} și {{max}}.',
