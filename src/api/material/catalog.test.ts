@@ -21,6 +21,10 @@ test('drops the bracketed suffix from a short name', () => {
   expect(getShortMaterialName(getBuiltInMaterial('stone_wool'), 'en')).toBe('Mineral wool');
 });
 
+test('tells glass wool from stone wool by its English short name', () => {
+  expect(getShortMaterialName(getBuiltInMaterial('glass_wool'), 'en')).toBe('Fiberglass');
+});
+
 test('never shortens the name of a custom material', () => {
   expect(getShortMaterialName(buildCustomMaterial({ name: 'Board (2026)' }), 'en')).toBe('Board (2026)');
 });

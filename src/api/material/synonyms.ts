@@ -1,3 +1,6 @@
+/** US batts are sold by their R-value, and for a stud size. */
+const US_BATT_NAMES = ['R-11', 'R-13', 'R-15', 'R-19', 'R-21', 'R-30', 'R-38', '2x4', '2x6', 'studs'];
+
 /** Trade terms and generic brand names by material id. They are searched and never shown. */
 export const MATERIAL_SYNONYMS: Partial<Record<string, string[]>> = {
   solid_brick: ['Backstein', 'Mauerziegel'],
@@ -18,7 +21,7 @@ export const MATERIAL_SYNONYMS: Partial<Record<string, string[]>> = {
   softwood: ['lumber', 'wood siding', 'spruce', 'pine', 'Fichte', 'molid'],
   hardwood: ['oak', 'Eiche', 'stejar'],
   stone_wool: ['rock wool', 'batts'],
-  glass_wool: ['fibreglass', 'batts', 'Isover', 'Klemmfilz'],
+  glass_wool: ['fiberglass', 'fibreglass', 'batts', 'Isover', 'Klemmfilz', ...US_BATT_NAMES],
   eps: ['EPS', 'Styropor'],
   eps_graphite: ['Neopor', 'Styropor grau', 'grey polystyrene'],
   xps: ['Styrodur', 'Styrofoam'],
