@@ -8,8 +8,8 @@ import { DialogProvider } from '../component/common/useShowDialog';
 import { useAppDispatch } from '../component/common/useStore';
 import type { RootStackParamList } from './routes';
 
-/** The routes that change the open wall live. The Layer route subscribes to the shortcut itself. */
-const UNDO_ROUTES: (keyof RootStackParamList)[] = ['Editor', 'Room', 'Climate', 'Result'];
+/** The routes that change the open wall live. */
+const UNDO_ROUTES: (keyof RootStackParamList)[] = ['Editor', 'Layer', 'Room', 'Climate', 'Result'];
 
 /** What every route has: its dialog, its keyboard shortcuts and, in a browser, its landmark. */
 export function RouteLayout({ children }: { children: ReactNode }): ReactElement {

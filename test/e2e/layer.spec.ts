@@ -64,7 +64,7 @@ test('the arrow keys step the slider', async ({ page }) => {
 });
 
 test('Escape returns from the material choice to the layer, then closes the sheet', async ({ page }) => {
-  await getButton(page, /^Change material/).click();
+  await getButton(page, /, Change$/).click();
   await page.getByRole('textbox', { name: 'Search materials' }).press('Escape');
   await expect(page.getByRole('dialog', { name: 'Layer 2 of 5' })).toBeFocused();
   await page.keyboard.press('Escape');
@@ -72,7 +72,7 @@ test('Escape returns from the material choice to the layer, then closes the shee
 });
 
 test('the search field keeps the focus while it filters a scrolled list', async ({ page }) => {
-  await getButton(page, /^Change material/).click();
+  await getButton(page, /, Change$/).click();
   await getButton(page, /^Phenolic foam/).scrollIntoViewIfNeeded();
   const searchField = page.getByRole('textbox', { name: 'Search materials' });
   await searchField.pressSequentially('drywall', { delay: 30 });

@@ -17,7 +17,7 @@ const WOOL_LAYER = {
 
 describe('changeLayerMaterial', () => {
   function changeMaterial(layer, materialId) {
-    return changeLayerMaterial(layer, getBuiltInMaterial(materialId), BUILT_IN_CATALOG);
+    return changeLayerMaterial(layer, getBuiltInMaterial(materialId), BUILT_IN_CATALOG, 'metric');
   }
 
   test('keeps only the id, thickness and framing within one category', () => {

@@ -2,8 +2,10 @@ import type { WallLayer } from '../calculation/types';
 import { createId } from '../createId';
 import { getMaterial } from '../material/catalog';
 import type { Material, MaterialCatalog } from '../material/types';
+import type { UnitSystem } from '../units/types';
 import { canHaveFraming } from './framing';
 import { resolveLayer } from './resolveWall';
+import { getInitialThickness } from './thicknessScale';
 import type { Layer } from './types';
 
 /** Two sd values that differ by less than this fraction differ only by floating-point rounding. */
@@ -13,7 +15,12 @@ const SD_RELATIVE_TOLERANCE = 1e-12;
  * Drops the overrides and the fix mark, which described the previous material. The thickness is kept between
  * materials of one kind and category. Choosing the layer's current material changes nothing.
  */
-export function changeLayerMaterial(layer: Layer, material: Material, catalog: MaterialCatalog): Layer {
+export function changeLayerMaterial(
+  layer: Layer,
+  material: Material,
+  catalog: MaterialCatalog,
+  unitSystem: UnitSystem,
+): Layer {
   if (material.id === layer.materialId) {
     return layer;
   }
@@ -22,7 +29,7 @@ export function changeLayerMaterial(layer: Layer, material: Material, catalog: M
   return {
     id: layer.id,
     materialId: material.id,
-    thicknessMm: isSimilar ? layer.thicknessMm : material.defaultThicknessMm,
+    thicknessMm: isSimilar ? layer.thicknessMm : getInitialThickness(material, unitSystem),
     ...(layer.framing && canHaveFraming(material) && { framing: layer.framing }),
   };
 }

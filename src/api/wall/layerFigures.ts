@@ -3,7 +3,11 @@ import { removeRoundingNoise } from '../calculation/numbers';
 import { clampToRange, LIMITS, type Range } from './limits';
 import type { Layer } from './types';
 
-export function hasOverrides({ lambdaOverride, muOverride, sdOverride }: Layer): boolean {
+export function hasOverrides({
+  lambdaOverride,
+  muOverride,
+  sdOverride,
+}: Omit<Layer, 'thicknessMm'>): boolean {
   return [lambdaOverride, muOverride, sdOverride].some(override => override !== undefined);
 }
 

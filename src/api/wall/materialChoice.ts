@@ -1,8 +1,10 @@
 import type { Result, Search } from '../calculation';
 import type { Material, MaterialCatalog } from '../material/types';
+import type { UnitSystem } from '../units/types';
 import { getAssessment } from './assessment';
 import { createLayer } from './createWall';
 import { changeLayerMaterial } from './layerEdits';
+import { getInitialThickness } from './thicknessScale';
 import type { Layer, Wall } from './types';
 
 /** The layer that gets the chosen material, and its index. If no layer has `layerId`, one is inserted there. */
@@ -21,13 +23,18 @@ export function applyMaterialChoice(
   { layerId, layerIndex }: LayerSlot,
   material: Material,
   catalog: MaterialCatalog,
+  unitSystem: UnitSystem,
 ): Layer[] {
   if (layers.some(layer => layer.id === layerId)) {
     return layers.map(layer =>
-      layer.id === layerId ? changeLayerMaterial(layer, material, catalog) : layer,
+      layer.id === layerId ? changeLayerMaterial(layer, material, catalog, unitSystem) : layer,
     );
   }
-  const newLayer = { ...createLayer(material), id: layerId };
+  const newLayer = {
+    ...createLayer(material),
+    id: layerId,
+    thicknessMm: getInitialThickness(material, unitSystem),
+  };
   return [...layers.slice(0, layerIndex), newLayer, ...layers.slice(layerIndex)];
 }
 
@@ -36,10 +43,11 @@ export function* searchMaterialPreviews(
   wall: Wall,
   slot: LayerSlot,
   catalog: MaterialCatalog,
+  unitSystem: UnitSystem,
 ): Search<Map<string, MaterialPreview>> {
   const previews = new Map<string, MaterialPreview>();
   for (const material of catalog.values()) {
-    const layers = applyMaterialChoice(wall.layers, slot, material, catalog);
+    const layers = applyMaterialChoice(wall.layers, slot, material, catalog, unitSystem);
     const result = getAssessment({ ...wall, layers }, catalog)?.result;
     if (result) {
       const { thicknessMm } = layers[slot.layerIndex];

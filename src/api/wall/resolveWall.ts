@@ -9,7 +9,7 @@ import type { Layer, Wall } from './types';
 
 /**
  * Combines a layer's overrides with its material's values. An override or framing that does not apply to
- * the material's kind is ignored: a custom material in use can be changed from a solid to a sheet.
+ * the material's kind is ignored: `wallSchema` has no catalog, and so accepts them on any layer.
  */
 export function resolveLayer(layer: Layer, catalog: MaterialCatalog): WallLayer {
   const material = getMaterial(catalog, layer.materialId);

@@ -15,7 +15,7 @@ const BUNDLED_LIMITS = {
   outdoorRh: { min: 0.01, max: 1 },
 } satisfies Record<string, Range>;
 
-/** Spans all material kinds, since a custom material can change its kind while layers use it. */
+/** Spans all material kinds, since a wall is validated without the catalog that gives a layer's kind. */
 const ANY_THICKNESS_MM: Range = {
   min: THICKNESS_LIMITS_MM.sheet.min,
   max: THICKNESS_LIMITS_MM.solid.max,

@@ -1,8 +1,15 @@
+import { buildCustomMaterial } from '../../../test/builders';
 import { createLocalizer } from '../i18n/createLocalizer';
 import { BUILT_IN_MATERIALS, getBuiltInMaterial } from '../material/builtInMaterials';
 import { UNIT_SYSTEMS } from '../units/types';
 import { THICKNESS_LIMITS_MM } from './limits';
-import { findAdjacentStop, findNearestStop, getScaleEnd, listThicknessStops } from './thicknessScale';
+import {
+  findAdjacentStop,
+  findNearestStop,
+  getInitialThickness,
+  getScaleEnd,
+  listThicknessStops,
+} from './thicknessScale';
 
 const METRIC_STOPS_MM = listThicknessStops('solid', 'metric');
 
@@ -52,4 +59,29 @@ test.each(UNIT_SYSTEMS)('every %s scale ends at a stop', unitSystem => {
     const endsMm = stopsMm.map(stopMm => getScaleEnd(material, stopMm, unitSystem));
     expect(stopsMm).toEqual(expect.arrayContaining(endsMm));
   }
+});
+
+describe('getInitialThickness', () => {
+  test.each([
+    ['gypsum_board', 1 / 2],
+    ['osb', 5 / 8],
+    ['concrete_block', 8],
+    ['glass_wool', 5.5],
+    ['fibre_cement', 5 / 16],
+    ['epdm_membrane', 1 / 16],
+  ])('starts %s at %d in', (materialId, expectedInches) => {
+    expect(getInitialThickness(getBuiltInMaterial(materialId), 'us')).toBeCloseTo(expectedInches * 25.4, 9);
+  });
+
+  test('keeps the default in metric units', () => {
+    expect(getInitialThickness(getBuiltInMaterial('gypsum_board'), 'metric')).toBe(12.5);
+  });
+
+  test('keeps the default of a sheet', () => {
+    expect(getInitialThickness(getBuiltInMaterial('polyethylene_sheet'), 'us')).toBe(0.15);
+  });
+
+  test('keeps the default of a custom material', () => {
+    expect(getInitialThickness(buildCustomMaterial({ defaultThicknessMm: 60 }), 'us')).toBe(60);
+  });
 });

@@ -29,6 +29,9 @@ const SCALE_ENDS: Record<UnitSystem, number[]> = {
 /** A scale spans at least this multiple of the material's default thickness. */
 const MIN_SCALE_FACTOR = 1.5;
 
+/** Below this many inches the stops are too coarse for a default thickness, which goes by sixteenths. */
+const THIN_LAYER_INCHES = 3 / 8;
+
 function convertToMm(displayValue: number, unitSystem: UnitSystem): number {
   return removeRoundingNoise(UNITS.thickness[unitSystem].toSi(displayValue));
 }
@@ -46,6 +49,11 @@ export function listThicknessStops(kind: MaterialKind, unitSystem: UnitSystem): 
   return stopsMm.filter(stopMm => stopMm <= THICKNESS_LIMITS_MM[kind].max);
 }
 
+/** The stops that the slider covers when it ends at `endMm`. */
+export function listScaleStops(stopsMm: number[], endMm: number): number[] {
+  return stopsMm.filter(stopMm => stopMm <= endMm);
+}
+
 /** The next stop above (`direction` 1) or below (-1) `thicknessMm`; undefined at the end. */
 export function findAdjacentStop(
   stopsMm: number[],
@@ -61,6 +69,21 @@ export function findNearestStop(stopsMm: number[], thicknessMm: number): number 
   return stopsMm.reduce((nearestMm, stopMm) =>
     Math.abs(stopMm - thicknessMm) < Math.abs(nearestMm - thicknessMm) ? stopMm : nearestMm,
   );
+}
+
+/**
+ * The thickness in mm of a new layer. In US units a built-in material's metric default becomes a round
+ * size in inches. A sheet is too thin for that, and a custom material keeps the thickness that was entered.
+ */
+export function getInitialThickness(material: Material, unitSystem: UnitSystem): number {
+  const { builtIn, kind, defaultThicknessMm } = material;
+  if (unitSystem === 'metric' || !builtIn || kind === 'sheet') {
+    return defaultThicknessMm;
+  }
+  const inches = UNITS.thickness.us.fromSi(defaultThicknessMm);
+  return inches < THIN_LAYER_INCHES
+    ? convertToMm(Math.round(inches * 16) / 16, unitSystem)
+    : findNearestStop(listThicknessStops(kind, unitSystem), defaultThicknessMm);
 }
 
 /** The stop in mm at which the slider ends. It lies above `thicknessMm`, unless that is at the limit. */

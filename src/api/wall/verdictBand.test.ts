@@ -5,7 +5,7 @@ import type { UnitSystem } from '../units/types';
 import { getAssessment } from './assessment';
 import { isEqualExcept, withLayerChanges } from './layerVariants';
 import { listThicknessStops } from './thicknessScale';
-import { clipVerdictBand, describeVerdictBand, searchVerdictBand } from './verdictBand';
+import { describeVerdictBand, searchVerdictBand } from './verdictBand';
 
 const WALL = buildWall({
   layers: [
@@ -38,14 +38,6 @@ test.each(['metric', 'us'] as const)(
   },
 );
 
-test('clipping drops the ranges beyond the scale and shortens the last one', () => {
-  const band = [
-    { verdict: 'Safe' as const, fromMm: 1, toMm: 300 },
-    { verdict: 'AtRisk' as const, fromMm: 310, toMm: 1000 },
-  ];
-  expect(clipVerdictBand(band, 200)).toEqual([{ verdict: 'Safe', fromMm: 1, toMm: 200 }]);
-});
-
 describe('describeVerdictBand', () => {
   test('merges Safe and Acceptable, and names the Safe part', () => {
     expect(
@@ -66,6 +58,27 @@ describe('describeVerdictBand', () => {
         ['Acceptable', 100, 200],
       ]),
     ).toBe('Acceptable or better at 1 mm and from 100 to at least 200 mm.');
+  });
+
+  test('says that a single passing thickness has no margin', () => {
+    expect(
+      describeRanges([
+        ['AtRisk', 1, 9],
+        ['Acceptable', 10, 10],
+        ['AtRisk', 11, 200],
+      ]),
+    ).toBe('Passes only at 10 mm, with no margin.');
+  });
+
+  test('does not name a single Safe thickness within a passing range', () => {
+    expect(
+      describeRanges([
+        ['AtRisk', 1, 7],
+        ['Safe', 8, 8],
+        ['Acceptable', 9, 20],
+        ['AtRisk', 25, 200],
+      ]),
+    ).toBe('Acceptable or better from 8 to 20 mm.');
   });
 
   test('says when no thickness passes', () => {

@@ -1,7 +1,6 @@
 import { isPassing, type Search, searchVerdictRanges, type Verdict, type VerdictRange } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
-import { joinWithoutBreak } from '../report/formatFigures';
 import { withLayerChanges } from './layerVariants';
 import { resolveWall } from './resolveWall';
 import type { Wall } from './types';
@@ -18,13 +17,6 @@ export function searchVerdictBand(
   return searchVerdictRanges(stopsMm, thicknessMm =>
     resolveWall(withLayerChanges(wall, layerId, { thicknessMm }), catalog),
   );
-}
-
-/** The part of `band` up to `endMm`, which must be one of its stops. */
-export function clipVerdictBand(band: VerdictRange[], endMm: number): VerdictRange[] {
-  return band
-    .filter(range => range.fromMm <= endMm)
-    .map(range => ({ ...range, toMm: Math.min(range.toMm, endMm) }));
 }
 
 /** Merges neighbouring ranges whose verdict satisfies `isIncluded`. */
@@ -44,12 +36,8 @@ function listSpans(band: VerdictRange[], isIncluded: (verdict: Verdict) => boole
 }
 
 function describeSpan({ fromMm, toMm }: Span, scale: Span, localizer: Localizer): string {
-  const { t, formatInput, getUnit } = localizer;
-  // Unlike `formatValue`, this does not round an eighth of an inch.
-  const ends = {
-    from: formatInput('thickness', fromMm),
-    to: joinWithoutBreak(formatInput('thickness', toMm), getUnit('thickness')),
-  };
+  const { t, formatValue, formatQuantity } = localizer;
+  const ends = { from: formatValue('thickness', fromMm), to: formatQuantity('thickness', toMm) };
   if (fromMm === toMm) {
     return t('layer.band.single', ends);
   }
@@ -63,17 +51,27 @@ function describeSpan({ fromMm, toMm }: Span, scale: Span, localizer: Localizer)
 export function describeVerdictBand(band: VerdictRange[], localizer: Localizer): string {
   const scale = { fromMm: band[0].fromMm, toMm: band[band.length - 1].toMm };
 
-  function describeSpans(sentence: 'passing' | 'safe' | 'atRisk', spans: Span[]): string {
+  function describeSpans(sentence: 'passing' | 'isolated' | 'safe' | 'atRisk', spans: Span[]): string {
     const ranges = localizer.formatList(spans.map(span => describeSpan(span, scale, localizer)));
     return localizer.t(`layer.band.${sentence}`, { ranges });
   }
 
-  const safeSpans = listSpans(band, verdict => verdict === 'Safe');
-  const sentences = [
-    ...(band.some(range => range.verdict === 'Acceptable')
-      ? [describeSpans('passing', listSpans(band, isPassing))]
-      : []),
+  /** A single stop between others: too narrow to build to. */
+  function isIsolated({ fromMm, toMm }: Span): boolean {
+    return fromMm === toMm && toMm < scale.toMm;
+  }
+
+  const passingSpans = listSpans(band, isPassing);
+  if (passingSpans.length === 0) {
+    return describeSpans('atRisk', [scale]);
+  }
+  if (passingSpans.every(isIsolated)) {
+    return describeSpans('isolated', passingSpans);
+  }
+  const safeSpans = listSpans(band, verdict => verdict === 'Safe').filter(span => !isIsolated(span));
+  const hasAcceptableRange = band.some(range => range.verdict === 'Acceptable');
+  return [
+    ...(hasAcceptableRange ? [describeSpans('passing', passingSpans)] : []),
     ...(safeSpans.length > 0 ? [describeSpans('safe', safeSpans)] : []),
-  ];
-  return sentences.length > 0 ? sentences.join('\n') : describeSpans('atRisk', [scale]);
+  ].join('\n');
 }

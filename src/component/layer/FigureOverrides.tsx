@@ -18,6 +18,7 @@ import { useAppDispatch } from '../common/useStore';
 import { type Figure, FigureTermButton, getFigureLabel } from '../materials/FigureTermButton';
 import { OverrideField } from './OverrideField';
 import { SheetStrengths } from './SheetStrengths';
+import { useLayer } from './useLayer';
 
 const RANGES = { lambda: LIMITS.lambda, mu: LIMITS.mu, sd: LIMITS.sdM };
 
@@ -66,9 +67,10 @@ function ResistanceOverride({ layer, baseLambda }: { layer: Layer; baseLambda: n
   );
 }
 
-type Props<Kind> = { layer: Layer; material: Extract<Material, { kind: Kind }> };
+type Props<Kind> = { layerId: string; material: Extract<Material, { kind: Kind }> };
 
-export function SolidOverrides({ layer, material }: Props<'solid'>): ReactElement {
+export function SolidOverrides({ layerId, material }: Props<'solid'>): ReactElement {
+  const layer = useLayer(layerId);
   const localizer = useLocalizer();
   const { t } = localizer;
   const replacedNote = t('layer.figures.replaced', { field: getFigureLabel('sd', localizer) });
@@ -96,7 +98,8 @@ export function SolidOverrides({ layer, material }: Props<'solid'>): ReactElemen
 }
 
 /** For a sheet only sd enters the calculation, so it takes the place of the thickness slider. */
-export function SheetFiguresCard({ layer, material }: Props<'sheet'>): ReactElement {
+export function SheetFiguresCard({ layerId, material }: Props<'sheet'>): ReactElement {
+  const layer = useLayer(layerId);
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   return (

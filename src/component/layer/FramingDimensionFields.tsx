@@ -27,16 +27,14 @@ export function FramingDimensionFields({ dimensions, onChange }: Props): ReactEl
   const ranges = getDimensionRanges(dimensions);
 
   function renderPreset(preset: FramingPreset): ReactElement {
-    const { formatValue, formatQuantity } = createLocalizer(language, preset.unitSystem);
+    const { formatQuantity } = createLocalizer(language, preset.unitSystem);
     const { widthMm, spacingMm } = preset.dimensions;
-    const spacing = formatQuantity('thickness', spacingMm);
     return (
       <Chip
         key={spacingMm}
-        label={`${formatValue('thickness', widthMm)} / ${spacing}`}
-        accessibilityLabel={t('layer.framing.presetLabel', {
+        label={t('layer.framing.preset', {
           width: formatQuantity('thickness', widthMm),
-          spacing,
+          spacing: formatQuantity('thickness', spacingMm),
         })}
         isSelected={shallowEqual(preset.dimensions, dimensions)}
         onPress={() => onChange(preset.dimensions)}

@@ -11,7 +11,7 @@ import {
   listFramingPresets,
 } from '../../api/wall/framingInput';
 import { LIMITS } from '../../api/wall/limits';
-import type { Layer, LayerFraming } from '../../api/wall/types';
+import type { LayerFraming } from '../../api/wall/types';
 import { Banner } from '../common/Banner';
 import { QuantityField } from '../common/QuantityField';
 import { SwitchRow } from '../common/Row';
@@ -20,11 +20,12 @@ import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
 import { FramingDimensionFields } from './FramingDimensionFields';
+import type { LayerWithoutThickness } from './useLayer';
 
 const MODES = ['dimensions', 'percentage'] as const;
 
 /** The switch for studs or rafters, and their fields while it is on. */
-export function FramingSection({ layer }: { layer: Layer }): ReactElement {
+export function FramingSection({ layer }: { layer: LayerWithoutThickness }): ReactElement {
   const localizer = useLocalizer();
   const { t, unitSystem } = localizer;
   const dispatch = useAppDispatch();

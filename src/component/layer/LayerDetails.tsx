@@ -1,12 +1,9 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { getMaterial } from '../../api/material/catalog';
+import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import { selectCatalog } from '../../api/store/materials';
 import { canHaveFraming } from '../../api/wall/framing';
 import { hasOverrides } from '../../api/wall/layerFigures';
-import type { Layer } from '../../api/wall/types';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { DisclosureRow } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
@@ -17,13 +14,21 @@ import { SheetFiguresCard, SolidOverrides } from './FigureOverrides';
 import { FramingSection } from './FramingSection';
 import { LayerMaterialCard } from './LayerMaterialCard';
 import { SaveMaterialSection } from './SaveMaterialSection';
+import { TextButtonRow } from './TextButtonRow';
 import { ThicknessCard } from './ThicknessCard';
+import { useLayerWithoutThickness } from './useLayer';
 
-type Props = { layer: Layer; isCounted: boolean; onChangeMaterial(): void; onDelete(): void };
+type Props = {
+  layerId: string;
+  isCounted: boolean;
+  onChangeMaterial(): void;
+  onDelete(materialName: string): void;
+};
 
 /** The controls that apply to the kind of the layer's material. */
-export function LayerDetails({ layer, isCounted, onChangeMaterial, onDelete }: Props): ReactElement {
-  const { t } = useLocalizer();
+export function LayerDetails({ layerId, isCounted, onChangeMaterial, onDelete }: Props): ReactElement {
+  const { t, language } = useLocalizer();
+  const layer = useLayerWithoutThickness(layerId);
   const material = useAppSelector(state => getMaterial(selectCatalog(state), layer.materialId));
 
   return (
@@ -31,22 +36,26 @@ export function LayerDetails({ layer, isCounted, onChangeMaterial, onDelete }: P
       <LayerMaterialCard layer={layer} material={material} onPress={onChangeMaterial} />
       {!isCounted && <Banner tone="info" message={t('layer.notCounted')} />}
       {material.kind === 'sheet' ? (
-        <SheetFiguresCard layer={layer} material={material} />
+        <SheetFiguresCard layerId={layerId} material={material} />
       ) : (
-        <ThicknessCard key={material.id} layer={layer} material={material} isCounted={isCounted} />
+        <ThicknessCard key={material.id} layerId={layerId} material={material} isCounted={isCounted} />
       )}
-      {material.kind !== 'ventilatedAir' && (
-        <RowGroup>
-          {canHaveFraming(material) && <FramingSection layer={layer} />}
-          {material.kind === 'solid' && (
-            <DisclosureRow title={t('layer.figures.title')} isInitiallyExpanded={hasOverrides(layer)}>
-              <SolidOverrides layer={layer} material={material} />
-            </DisclosureRow>
-          )}
-          {material.kind !== 'air' && <SaveMaterialSection layer={layer} material={material} />}
-        </RowGroup>
-      )}
-      <Button label={t('layer.delete')} icon={Trash} variant="destructive" onPress={onDelete} />
+      <RowGroup>
+        {canHaveFraming(material) && <FramingSection layer={layer} />}
+        {material.kind === 'solid' && (
+          <DisclosureRow title={t('layer.figures.title')} isInitiallyExpanded={hasOverrides(layer)}>
+            <SolidOverrides layerId={layerId} material={material} />
+          </DisclosureRow>
+        )}
+        {(material.kind === 'solid' || material.kind === 'sheet') && (
+          <SaveMaterialSection layerId={layerId} material={material} />
+        )}
+        <TextButtonRow
+          label={t('layer.delete')}
+          color="risk"
+          onPress={() => onDelete(getShortMaterialName(material, language))}
+        />
+      </RowGroup>
     </ScrollContent>
   );
 }

@@ -43,6 +43,13 @@ test('a layer of a wall that cannot be assessed can still be edited', async () =
   expect(await screen.findByRole('status', { name: /U \d/ })).toBeOnTheScreen();
 });
 
+test('the material card speaks its visible text in order', async () => {
+  await renderLayerSheet(3, buildLinedWall({ lambdaOverride: 0.02 }));
+  expect(screen.getByRole('button', { name: /, Change$/ })).toHaveAccessibleName(
+    /^Mineral wool \(stone\), λ\s0\.02\s·\sμ\s1, Your own figures, Change$/,
+  );
+});
+
 describe('the undo shortcut', () => {
   test('undoes one edit in the sheet', async () => {
     const { services, pressUndo } = createKeyboard();
@@ -88,7 +95,7 @@ describe('"Save as my material"', () => {
     await renderSaveMaterialForm();
     expect(withinFooter().getByText('0.21')).toBeOnTheScreen();
     await pressButton('Save material');
-    await screen.findByRole('button', { name: 'Change material: Super batt' });
+    await screen.findByRole('button', { name: /^Super batt, .*, Change$/ });
     expect(withinFooter().getByText('0.21')).toBeOnTheScreen();
   });
 

@@ -1,16 +1,13 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { createId } from '../../api/createId';
-import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
-import { selectEditedWall, undoEdit } from '../../api/store/editor';
+import { selectEditedWall } from '../../api/store/editor';
 import { deleteLayer } from '../../api/store/layerList';
 import { selectCatalog } from '../../api/store/materials';
 import { isPositionCounted } from '../../api/wall/materialChoice';
-import type { Layer } from '../../api/wall/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../common/Banner';
 import { Sheet } from '../common/Sheet';
 import { useLocalizer } from '../common/useLocalizer';
-import { useShortcut } from '../common/useShortcut';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { VerdictFooter } from '../common/VerdictFooter';
 import { useUndoToast } from '../editor/useUndoToast';
@@ -21,19 +18,24 @@ import { useBackOverride } from './useBackOverride';
 
 /** The material choice is a state of this sheet, because a route opened from a sheet becomes a modal. */
 export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactElement | null {
-  const { t, language } = useLocalizer();
+  const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
-  const { layers } = useAppSelector(selectEditedWall);
-  const catalog = useAppSelector(selectCatalog);
   const [newLayerId] = useState(createId);
   const [isChangingMaterial, setIsChangingMaterial] = useState(false);
 
   const layerId = route.params.layerId ?? newLayerId;
-  const layerIndex = layers.findIndex(({ id }) => id === layerId);
-  const layer: Layer | undefined = layers[layerIndex];
+  // Only primitives are selected, so that an edit of the layer does not render the sheet's frame.
+  const layerIndex = useAppSelector(state =>
+    selectEditedWall(state).layers.findIndex(({ id }) => id === layerId),
+  );
+  const layerCount = useAppSelector(state => selectEditedWall(state).layers.length);
+  const isCounted = useAppSelector(state =>
+    isPositionCounted(selectEditedWall(state).layers, layerIndex, selectCatalog(state)),
+  );
+  const hasLayer = layerIndex !== -1;
   // Undoing the addition of this sheet's own new layer returns to the choice instead.
-  const isLayerRemoved = !layer && layerId !== newLayerId;
+  const isLayerRemoved = !hasLayer && layerId !== newLayerId;
 
   const showDetails = useCallback(() => setIsChangingMaterial(false), []);
   const closeSheet = useCallback(() => {
@@ -42,21 +44,16 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
     }
   }, [navigation]);
 
-  useShortcut(
-    'undo',
-    useCallback(() => dispatch(undoEdit()), [dispatch]),
-  );
-  useBackOverride(isChangingMaterial && layer !== undefined, showDetails);
+  useBackOverride(isChangingMaterial && hasLayer, showDetails);
   useEffect(() => {
     if (isLayerRemoved) {
       closeSheet();
     }
   }, [isLayerRemoved, closeSheet]);
 
-  function deleteAndClose({ id, materialId }: Layer): void {
+  function deleteAndClose(name: string): void {
     closeSheet();
-    dispatch(deleteLayer(id));
-    const name = getShortMaterialName(getMaterial(catalog, materialId), language);
+    dispatch(deleteLayer(layerId));
     showUndoToast(t('editor.layer.deleted', { name }));
   }
 
@@ -64,18 +61,17 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
     return null;
   }
   // Each state mounts its own Sheet, which takes the keyboard focus from the control that is removed.
-  if (!layer) {
+  if (!hasLayer) {
     return (
       <Sheet
         key="add"
         title={t('layer.choice.addTitle')}
         action={{ label: t('common.cancel'), onPress: closeSheet }}
       >
-        <NewLayerChoice layerId={layerId} layers={layers} onChosen={showDetails} />
+        <NewLayerChoice layerId={layerId} onChosen={showDetails} />
       </Sheet>
     );
   }
-  const isCounted = isPositionCounted(layers, layerIndex, catalog);
   if (isChangingMaterial) {
     return (
       <Sheet
@@ -95,14 +91,14 @@ export function LayerSheet({ navigation, route }: ScreenProps<'Layer'>): ReactEl
   return (
     <Sheet
       key="details"
-      title={t('layer.title', { number: layerIndex + 1, total: layers.length })}
+      title={t('layer.title', { number: layerIndex + 1, total: layerCount })}
       footer={<VerdictFooter />}
     >
       <LayerDetails
-        layer={layer}
+        layerId={layerId}
         isCounted={isCounted}
         onChangeMaterial={() => setIsChangingMaterial(true)}
-        onDelete={() => deleteAndClose(layer)}
+        onDelete={deleteAndClose}
       />
     </Sheet>
   );

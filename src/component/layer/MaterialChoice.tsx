@@ -53,7 +53,7 @@ type Props = LayerSlot & {
 /** The searchable library. Each row shows the result that choosing it gives. */
 export function MaterialChoice({ layerId, layerIndex, header, onChosen }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t, unitSystem } = localizer;
   const dispatch = useAppDispatch();
   const contentProps = useScrollContentProps();
   const wall = useAppSelector(selectEditedWall);
@@ -64,14 +64,17 @@ export function MaterialChoice({ layerId, layerIndex, header, onChosen }: Props)
 
   const slot = useMemo(() => ({ layerId, layerIndex }), [layerId, layerIndex]);
   const previews = useSearch(
-    useCallback(() => searchMaterialPreviews(wall, slot, catalog), [wall, slot, catalog]),
+    useCallback(
+      () => searchMaterialPreviews(wall, slot, catalog, unitSystem),
+      [wall, slot, catalog, unitSystem],
+    ),
   );
   const chooseMaterial = useCallback(
     (material: Material) => {
-      dispatch(editWall({ layers: applyMaterialChoice(wall.layers, slot, material, catalog) }));
+      dispatch(editWall({ layers: applyMaterialChoice(wall.layers, slot, material, catalog, unitSystem) }));
       onChosen();
     },
-    [dispatch, wall, slot, catalog, onChosen],
+    [dispatch, wall, slot, catalog, unitSystem, onChosen],
   );
 
   const materials = [...catalog.values()];
@@ -131,12 +134,14 @@ export function MaterialChoice({ layerId, layerIndex, header, onChosen }: Props)
           <View style={styles.header}>
             {header}
             {!isSearching && <SectionFilter sectionId={sectionId} onChange={setSectionId} />}
-            {items.length > 0 && (
-              <Text variant="caption" color="secondaryText" style={styles.hint}>
-                {t('layer.choice.hint')}
-              </Text>
-            )}
           </View>
+        }
+        ListFooterComponent={
+          items.length > 0 ? (
+            <Text variant="caption" color="secondaryText" style={styles.hint}>
+              {t('layer.choice.hint')}
+            </Text>
+          ) : null
         }
         ListEmptyComponent={
           // The wrapper does not grow, which keeps the message above the keyboard.
@@ -162,7 +167,7 @@ export function MaterialChoice({ layerId, layerIndex, header, onChosen }: Props)
 
 const styles = StyleSheet.create({
   search: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  header: { gap: spacing.md },
-  hint: { marginHorizontal: spacing.xs },
+  header: { gap: spacing.xs },
+  hint: { marginTop: spacing.md, marginHorizontal: spacing.xs },
   untitledGap: { height: spacing.md },
 });

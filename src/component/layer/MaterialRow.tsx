@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { getMaterialName } from '../../api/material/catalog';
 import type { Material } from '../../api/material/types';
 import { describeMaterialFigures } from '../../api/report';
-import { SEPARATOR } from '../../api/report/formatFigures';
 import type { MaterialPreview } from '../../api/wall/materialChoice';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
@@ -33,16 +32,14 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
   const figures = isAllowed ? describeMaterialFigures(material, localizer) : t('layer.choice.notFirst');
   // The thickness can change with the material, and the U-value depends on it.
   const thickness = preview && material.kind === 'solid' && formatQuantity('thickness', preview.thicknessMm);
-  const details = thickness ? [figures, thickness] : [figures];
+  const currentNote = isCurrent && t('layer.choice.current');
   const spokenPreview = preview
     ? [t(`verdict.name.${preview.verdict}`), `U ${formatQuantity('uValue', preview.uValue)}`]
     : [];
 
   return (
     <Touchable
-      label={[name, ...(isCurrent ? [t('layer.choice.current')] : []), ...details, ...spokenPreview].join(
-        ', ',
-      )}
+      label={[currentNote, name, thickness, figures, ...spokenPreview].filter(Boolean).join(', ')}
       disabled={!isAllowed}
       onPress={() => onChoose(material)}
       style={[styles.row, isCurrent && { backgroundColor: colors.accentTint }]}
@@ -50,14 +47,17 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
       <MaterialTile material={material} />
       <View style={[styles.content, !isNarrowLayout && styles.contentRow]}>
         <View style={!isNarrowLayout && layoutStyles.fill}>
-          {isCurrent && (
+          {currentNote && (
             <Text variant="captionStrong" color="accent">
-              {t('layer.choice.current')}
+              {currentNote}
             </Text>
           )}
-          <Text variant="label">{name}</Text>
+          <Text variant="label">
+            {name}
+            {thickness && <Text variant="caption" color="secondaryText">{` ${thickness}`}</Text>}
+          </Text>
           <Text variant="caption" color="secondaryText">
-            {details.join(SEPARATOR)}
+            {figures}
           </Text>
         </View>
         <View style={[styles.preview, isNarrowLayout ? layoutStyles.wrappingRow : styles.previewColumn]}>

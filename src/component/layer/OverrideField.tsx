@@ -23,7 +23,7 @@ type Props = {
 /** An optional figure: empty, it shows the material's value as its placeholder. */
 export function OverrideField(props: Props): ReactElement {
   const { label, quantity, range, baseValue, override, overrideNote, termButton, onChange } = props;
-  const { t, formatInput, formatQuantity } = useLocalizer();
+  const { t, formatValue, formatQuantity } = useLocalizer();
   const hints = [t('layer.figures.overridden', { value: formatQuantity(quantity, baseValue) }), overrideNote];
   return (
     <QuantityField
@@ -33,7 +33,7 @@ export function OverrideField(props: Props): ReactElement {
       value={override}
       onChange={onChange}
       onClear={undoKey => onChange(undefined, undoKey)}
-      placeholder={formatInput(quantity, baseValue)}
+      placeholder={t('layer.figures.placeholder', { value: formatValue(quantity, baseValue) })}
       hint={override === undefined ? undefined : hints.filter(Boolean).join(' ')}
       trailing={
         <FieldButtons>

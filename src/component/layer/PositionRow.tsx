@@ -6,7 +6,6 @@ import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import { selectCatalog } from '../../api/store/materials';
 import { isPositionCounted } from '../../api/wall/materialChoice';
 import type { Layer } from '../../api/wall/types';
-import { RowGroup } from '../common/Card';
 import { ActionRow } from '../common/Row';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShowDialog } from '../common/useShowDialog';
@@ -50,13 +49,12 @@ export function PositionRow({ layers, layerIndex, onChange }: Props): ReactEleme
   }
 
   return (
-    <RowGroup>
-      <ActionRow
-        icon={Layers}
-        title={`${t('layer.position.title')}: ${getPositionName(layerIndex)}`}
-        description={describePosition(layerIndex)}
-        onPress={showPositions}
-      />
-    </RowGroup>
+    <ActionRow
+      icon={Layers}
+      title={`${t('layer.position.title')}: ${getPositionName(layerIndex)}`}
+      titleColor="accent"
+      description={isPositionCounted(layers, layerIndex, catalog) ? undefined : t('layer.notCounted')}
+      onPress={showPositions}
+    />
   );
 }

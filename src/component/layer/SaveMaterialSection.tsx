@@ -8,7 +8,6 @@ import { getShortMaterialName } from '../../api/material/catalog';
 import { createMaterialNameSchema } from '../../api/material/materialForm';
 import { createMaterialFromLayer, type SolidOrSheet } from '../../api/material/materialFromLayer';
 import { editLayer } from '../../api/store/editor';
-import type { Layer } from '../../api/wall/types';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
@@ -17,13 +16,15 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { FieldError } from '../common/TextField';
 import { useShowToast } from '../common/Toast';
-import { Touchable } from '../common/Touchable';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
 import { useMaterialSubmit } from '../materials/useMaterialSubmit';
 import { spacing } from '../theme';
+import { TextButtonRow } from './TextButtonRow';
+import { useLayer } from './useLayer';
 
-type Props = { layer: Layer; material: SolidOrSheet };
+type Props = { layerId: string; material: SolidOrSheet };
 
 /** A row that asks for a name, then stores the layer's figures as a custom material. */
 export function SaveMaterialSection(props: Props): ReactElement {
@@ -47,18 +48,16 @@ export function SaveMaterialSection(props: Props): ReactElement {
       <SaveMaterialForm {...props} onSaved={() => setIsOpen(false)} />
     </View>
   ) : (
-    <Touchable label={title} onPress={() => setIsOpen(true)} style={styles.row}>
-      <Text variant="heading" color="accent">
-        {title}
-      </Text>
-    </Touchable>
+    <TextButtonRow label={title} color="accent" onPress={() => setIsOpen(true)} />
   );
 }
 
-function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): void }): ReactElement {
+function SaveMaterialForm({ layerId, material, onSaved }: Props & { onSaved(): void }): ReactElement {
   const localizer = useLocalizer();
   const { t, language } = localizer;
   const dispatch = useAppDispatch();
+  const layer = useLayer(layerId);
+  const isNarrowLayout = useIsNarrowLayout();
   const showToast = useShowToast();
   const submitMaterial = useMaterialSubmit();
   const schema = z.object({ name: createMaterialNameSchema(localizer) });
@@ -89,19 +88,31 @@ function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): voi
             autoCorrect={false}
             selectTextOnFocus
             onSubmitEditing={form.submit}
-            // Inside the field, the button stays above the keyboard.
+            // Inside the field, the button stays above the keyboard, but it takes the name's room.
             trailing={
-              <Button
-                label={t('common.save')}
-                accessibilityLabel={t('layer.saveMaterial.submit')}
-                variant="plain"
-                size="small"
-                isBusy={submitting}
-                onPress={form.submit}
-              />
+              !isNarrowLayout && (
+                <Button
+                  label={t('common.save')}
+                  accessibilityLabel={t('layer.saveMaterial.submit')}
+                  variant="plain"
+                  size="small"
+                  isBusy={submitting}
+                  onPress={form.submit}
+                />
+              )
             }
           />
           {submitError && <FieldError message={submitError} />}
+          {isNarrowLayout && (
+            <Button
+              label={t('layer.saveMaterial.submit')}
+              variant="secondary"
+              size="small"
+              isBusy={submitting}
+              onPress={form.submit}
+              style={styles.submit}
+            />
+          )}
         </>
       )}
     </Form>
@@ -109,7 +120,7 @@ function SaveMaterialForm({ layer, material, onSaved }: Props & { onSaved(): voi
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, justifyContent: 'center', paddingVertical: spacing.md },
+  submit: { marginTop: spacing.sm },
   form: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Localizer } from '../../api/i18n/types';
 import { MATERIAL_SECTION_IDS, type MaterialSectionId } from '../../api/material/materialSections';
 import { Chip } from '../common/Chip';
-import { layoutStyles } from '../common/layoutStyles';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing, useIsWideLayout } from '../theme';
 
@@ -20,7 +19,6 @@ type Props = {
 export function SectionFilter({ sectionId, onChange }: Props): ReactElement {
   const localizer = useLocalizer();
   const isWideLayout = useIsWideLayout();
-  const groupProps = { role: 'radiogroup', 'aria-label': localizer.t('layer.choice.filter') } as const;
   const chips = [null, ...MATERIAL_SECTION_IDS].map(id => (
     <Chip
       key={id}
@@ -30,20 +28,14 @@ export function SectionFilter({ sectionId, onChange }: Props): ReactElement {
     />
   ));
 
-  // A mouse cannot scroll sideways.
-  if (isWideLayout) {
-    return (
-      <View {...groupProps} style={layoutStyles.wrappingRow}>
-        {chips}
-      </View>
-    );
-  }
   return (
     <ScrollView
       horizontal
-      {...groupProps}
+      role="radiogroup"
+      aria-label={localizer.t('layer.choice.filter')}
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      // A mouse needs the scroll bar to scroll sideways.
+      showsHorizontalScrollIndicator={isWideLayout}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >

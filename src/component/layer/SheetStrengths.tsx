@@ -4,13 +4,15 @@ import { editLayer } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import { listCommonSdValues, searchSdVerdicts } from '../../api/wall/sheetStrengths';
 import type { Layer } from '../../api/wall/types';
+import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useSearch } from '../common/useSearch';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
-import { radius, spacing, useTheme } from '../theme';
+import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { useWallIgnoring } from './useWallIgnoring';
 
 type Props = { layer: Layer; materialSdM: number };
@@ -19,6 +21,7 @@ type Props = { layer: Layer; materialSdM: number };
 export function SheetStrengths({ layer, materialSdM }: Props): ReactElement {
   const { t, formatQuantity, unitSystem } = useLocalizer();
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectCatalog);
   const wall = useWallIgnoring(layer.id, 'sdOverride');
@@ -42,6 +45,7 @@ export function SheetStrengths({ layer, materialSdM }: Props): ReactElement {
         onPress={() => dispatch(editLayer(layer.id, { sdOverride: sdM === materialSdM ? undefined : sdM }))}
         style={[
           styles.option,
+          isNarrowLayout ? [layoutStyles.wrappingRow, styles.fullWidthOption] : styles.halfWidthOption,
           isSelected
             ? { borderColor: colors.accent, backgroundColor: colors.accentTint }
             : { borderColor: colors.border },
@@ -50,7 +54,7 @@ export function SheetStrengths({ layer, materialSdM }: Props): ReactElement {
         <Text variant="heading" color={isSelected ? 'accent' : 'text'}>
           {value}
         </Text>
-        {verdict && <VerdictBadge verdict={verdict} />}
+        <View>{verdict && <VerdictBadge verdict={verdict} />}</View>
       </Touchable>
     );
   }
@@ -71,12 +75,15 @@ const styles = StyleSheet.create({
   section: { gap: 6 },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
-    flexGrow: 1,
-    minWidth: '40%',
-    minHeight: 68,
-    gap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radius.control,
     borderWidth: 1,
+  },
+  halfWidthOption: { flexGrow: 1, flexBasis: '40%', minHeight: 68, gap: spacing.xs },
+  fullWidthOption: {
+    width: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    justifyContent: 'space-between',
   },
 });

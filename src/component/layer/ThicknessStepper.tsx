@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import type { Range } from '../../api/wall/limits';
 import { findAdjacentStop } from '../../api/wall/thicknessScale';
@@ -28,6 +28,7 @@ type Props = {
 export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep }: Props): ReactElement {
   const { t, getUnit } = useLocalizer();
   const { colors } = useTheme();
+  const unitId = useId();
   const isNarrowLayout = useIsNarrowLayout();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { inputProps, error } = useQuantityInput({
@@ -62,6 +63,9 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
               {...inputProps}
               aria-label={t('layer.thickness.label')}
               accessibilityHint={getUnit('thickness')}
+              // A browser has no hints.
+              aria-describedby={unitId}
+              aria-invalid={Boolean(error)}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               returnKeyType="done"
               inputAccessoryViewButtonLabel={t('common.done')}
@@ -75,7 +79,7 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
                 },
               ]}
             />
-            <Text aria-hidden variant="caption" color="secondaryText" style={styles.unit}>
+            <Text id={unitId} aria-hidden variant="caption" color="secondaryText" style={styles.unit}>
               {getUnit('thickness')}
             </Text>
           </View>

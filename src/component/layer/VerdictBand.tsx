@@ -8,6 +8,7 @@ import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
+import { CapillaryNote } from './CapillaryNote';
 import { ThicknessSlider } from './ThicknessSlider';
 import { useVerdictBand } from './useVerdictBand';
 
@@ -66,6 +67,7 @@ export function VerdictBand({
         </Text>
       </View>
       <Text variant="caption">{description ?? t('layer.band.pending')}</Text>
+      <CapillaryNote />
     </View>
   );
 }

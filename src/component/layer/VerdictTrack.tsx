@@ -10,19 +10,19 @@ type Props = { band: VerdictRange[] | undefined; endMm: number };
 export const VerdictTrack = memo(function VerdictTrackView({ band = [], endMm }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.track, { backgroundColor: colors.border }]}>
-      {band.map(({ verdict, fromMm }, index) => {
+    <View style={[styles.track, band.length === 0 && { backgroundColor: colors.border }]}>
+      {band.map(({ verdict, fromMm, toMm }, index) => {
         const startMm = index === 0 ? 0 : (band[index - 1].toMm + fromMm) / 2;
+        const finishMm = index === band.length - 1 ? endMm : (toMm + band[index + 1].fromMm) / 2;
         return (
           <View
             key={fromMm}
             style={[
               styles.range,
               {
-                left: `${(startMm / endMm) * 100}%`,
+                flexGrow: finishMm - startMm,
                 backgroundColor: colors[VERDICT_APPEARANCES[verdict].fill],
               },
-              index > 0 && { borderLeftWidth: 1, borderLeftColor: colors.surface },
             ]}
           />
         );
@@ -32,7 +32,7 @@ export const VerdictTrack = memo(function VerdictTrackView({ band = [], endMm }:
 });
 
 const styles = StyleSheet.create({
-  track: { height: 10, borderRadius: radius.pill, overflow: 'hidden' },
-  // Each range runs to the end, and the next one covers it.
-  range: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  track: { flexDirection: 'row', gap: 1, height: 10, borderRadius: radius.pill, overflow: 'hidden' },
+  // The minimum keeps a range of a single stop visible.
+  range: { flexBasis: 0, minWidth: 6 },
 });

@@ -24,6 +24,12 @@ describe('figures from a data sheet', () => {
     expect(screen.getByText('Your figure, in place of 0.035 W/mK.')).toBeOnTheScreen();
   });
 
+  test("an empty field marks its placeholder as the material's value", async () => {
+    await renderLayerSheet(3, buildLinedWall());
+    await pressButton('Figures from a data sheet');
+    expect(screen.getByPlaceholderText('0.035 (material)')).toBeOnTheScreen();
+  });
+
   test('a reset removes the override', async () => {
     const { repositories } = await renderLayerSheet(3, buildLinedWall({ muOverride: 5 }));
     await pressButton('Reset: Vapour resistance factor μ');
@@ -75,7 +81,7 @@ describe('studs or rafters', () => {
   test('a preset stores its width and spacing', async () => {
     const { repositories } = await renderLayerSheet(3, buildLinedWall(), US_OPTIONS);
     switchFraming(true);
-    fireEvent.press(screen.getByRole('radio', { name: /every 24\sin/ }));
+    fireEvent.press(screen.getByRole('radio', { name: /@ 24\sin/ }));
     await waitForStoredLayers(repositories, layers =>
       expect(layers[2].framing).toEqual({
         areaFraction: 0.0625,

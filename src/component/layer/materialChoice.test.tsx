@@ -12,7 +12,7 @@ import { fillField, pressButton, renderEditor } from '../../../test/renderApp';
 
 async function renderMaterialChoice(options?: Parameters<typeof renderEditor>[1]) {
   await renderLayerSheet(3, buildLinedWall(), options);
-  await pressButton(/^Change material/);
+  await pressButton(/, Change$/);
 }
 
 test('a new layer goes outside, and the sheet then shows it', async () => {
@@ -33,7 +33,7 @@ test('a new layer goes to the chosen position', async () => {
 
 test('a ventilated air layer cannot be chosen as the first layer', async () => {
   await renderLayerSheet(1, buildLinedWall());
-  await pressButton(/^Change material/);
+  await pressButton(/, Change$/);
   await fillField('Search materials', 'air gap');
   expect(await screen.findByRole('button', { name: /ventilated, Cannot be the first layer/ })).toBeDisabled();
 });
@@ -43,6 +43,18 @@ test('a row shows the verdict and U-value that choosing it gives', async () => {
   await pressButton(/^Extruded polystyrene.*Safe, U 0\.32/);
   expect(withinFooter().getByText('Safe')).toBeOnTheScreen();
   expect(withinFooter().getByText('0.32')).toBeOnTheScreen();
+});
+
+test('the row of the current material speaks "In use" first, as it shows it', async () => {
+  await renderMaterialChoice();
+  expect(await screen.findByRole('button', { name: /^In use, Mineral wool \(stone\)/ })).toBeOnTheScreen();
+});
+
+test('a new layer starts at a round size in US units', async () => {
+  await renderEditor(buildLinedWall(), { settings: { unitSystem: 'us' } });
+  await pressButton('Add a layer');
+  await chooseMaterial('Plasterboard');
+  expect(await screen.findByLabelText('Thickness')).toHaveDisplayValue('0.5');
 });
 
 test('a search with no match offers the whole library again', async () => {
@@ -68,7 +80,7 @@ test('"My materials" says how to make one while there are none', async () => {
 test('a custom material can be chosen', async () => {
   await renderMaterialChoice({ materials: [buildCustomMaterial()] });
   await pressButton(/^Data sheet board/);
-  expect(await screen.findByRole('button', { name: 'Change material: Data sheet board' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Data sheet board, .*, Change$/ })).toBeOnTheScreen();
 });
 
 test('going back from the choice returns to the layer', async () => {

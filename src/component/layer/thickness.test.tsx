@@ -51,11 +51,56 @@ test('the band states the passing range in words', async () => {
   expect(await screen.findByText(BAND_TEXT)).toBeOnTheScreen();
 });
 
-test('the band stays while the thickness changes, even beyond the scale', async () => {
+test('the band stays while the thickness changes within the scale', async () => {
   await renderLayerSheet(3, buildLinedWall());
   await screen.findByText(BAND_TEXT);
-  fireEvent.changeText(screen.getByLabelText('Thickness'), '300');
+  fireEvent.changeText(screen.getByLabelText('Thickness'), '120');
   expect(screen.getByText(BAND_TEXT)).toBeOnTheScreen();
+});
+
+test('the band covers the larger scale of a thickness beyond it', async () => {
+  await renderLayerSheet(1, buildWall({ layers: [['solid_brick'], ['eps', 100]] }));
+  await screen.findByText(/600 mm\.$/);
+  await fillField('Thickness', '700');
+  expect(await screen.findByText(/1,000 mm\.$/)).toBeOnTheScreen();
+});
+
+test('the band names a capillary-active layer that makes it too cautious', async () => {
+  await renderLayerSheet(1, buildWall({ layers: [['calcium_silicate', 50], ['solid_brick']] }));
+  expect(screen.getByText(/^Likely too cautious: “Calcium silicate board”/)).toBeOnTheScreen();
+});
+
+test('the band has no such note for a dry wall', async () => {
+  await renderLayerSheet(2, buildWall({ layers: [['solid_brick'], ['mineral_foam', 120]] }));
+  expect(screen.queryByText(/^Likely too cautious/)).toBeNull();
+});
+
+test('a step from a thickness between two stops can be reversed', async () => {
+  await renderLayerSheet(1, buildLinedWall(), { settings: { unitSystem: 'us' } });
+  await fillField('Thickness', '7/16');
+  await pressButton('Thicker');
+  await pressButton('Thinner');
+  expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('0.4375');
+});
+
+test('opening and leaving the field in US units keeps the stored thickness', async () => {
+  const { repositories } = await renderLayerSheet(3, buildLinedWall(), { settings: { unitSystem: 'us' } });
+  fireEvent(screen.getByLabelText('Thickness'), 'focus');
+  fireEvent(screen.getByLabelText('Thickness'), 'blur');
+  fireEvent(screen.getByLabelText('Between studs or rafters'), 'valueChange', true);
+  await waitForStoredLayers(repositories, layers =>
+    expect(layers[2]).toMatchObject({ thicknessMm: 80, framing: expect.anything() }),
+  );
+});
+
+test('a thickness edit renders no control that does not show the thickness', async () => {
+  await renderLayerSheet(3, buildLinedWall());
+  const labels = ['Done', /, Change$/, 'Between studs or rafters', 'Save as my material'];
+  const previousProps = labels.map(label => screen.getByLabelText(label).props);
+  await pressButton('Thicker');
+  expect(
+    labels.filter((label, index) => screen.getByLabelText(label).props !== previousProps[index]),
+  ).toEqual([]);
 });
 
 test('a screen reader adjusts the slider by one step', async () => {

@@ -1,16 +1,14 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import type { VerdictRange } from '../../api/calculation';
 import { selectAssessment } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
-import { clipVerdictBand, searchVerdictBand } from '../../api/wall/verdictBand';
+import { listScaleStops } from '../../api/wall/thicknessScale';
+import { searchVerdictBand } from '../../api/wall/verdictBand';
 import { useSearch } from '../common/useSearch';
 import { useAppSelector } from '../common/useStore';
 import { useWallIgnoring } from './useWallIgnoring';
 
-/**
- * The open wall's verdict at each thickness of one layer, up to `endMm`. All of `stopsMm` are assessed, so
- * neither a change of that thickness nor of the scale starts a new search.
- */
+/** The open wall's verdict at each stop of one layer up to `endMm`. A change of its thickness starts no search. */
 export function useVerdictBand(
   layerId: string,
   stopsMm: number[],
@@ -20,9 +18,8 @@ export function useVerdictBand(
   const wall = useWallIgnoring(layerId, 'thicknessMm');
   const isAssessable = useAppSelector(state => selectAssessment(state) !== null);
   const createSearch = useCallback(
-    () => searchVerdictBand(wall, layerId, stopsMm, catalog),
-    [wall, layerId, stopsMm, catalog],
+    () => searchVerdictBand(wall, layerId, listScaleStops(stopsMm, endMm), catalog),
+    [wall, layerId, stopsMm, endMm, catalog],
   );
-  const band = useSearch(isAssessable ? createSearch : null);
-  return useMemo(() => band && clipVerdictBand(band, endMm), [band, endMm]);
+  return useSearch(isAssessable ? createSearch : null);
 }

@@ -48,12 +48,17 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
         {isKindLocked ? (
           <Text variant="label">{`${t('materials.form.kind')}: ${t(`materials.form.${kind.value}`)}`}</Text>
         ) : (
-          <SegmentedControl
-            label={t('materials.form.kind')}
-            options={KINDS.map(value => ({ value, label: t(`materials.form.${value}`) }))}
-            value={kind.value}
-            onChange={changeKind}
-          />
+          <View style={styles.kind}>
+            <Text aria-hidden variant="label">
+              {t('materials.form.kind')}
+            </Text>
+            <SegmentedControl
+              label={t('materials.form.kind')}
+              options={KINDS.map(value => ({ value, label: t(`materials.form.${value}`) }))}
+              value={kind.value}
+              onChange={changeKind}
+            />
+          </View>
         )}
         <Text variant="caption" color="secondaryText" style={styles.kindHint}>
           {t(isKindLocked ? 'materials.form.kindLocked' : `materials.form.${kind.value}Hint`)}
@@ -90,4 +95,4 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ kindHint: { marginTop: -spacing.xs } });
+const styles = StyleSheet.create({ kind: { gap: 6 }, kindHint: { marginTop: -spacing.xs } });

@@ -15,6 +15,7 @@ import { Header } from '../common/Header';
 import { ActionRow } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
@@ -44,6 +45,7 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
   const localizer = useLocalizer();
   const { t } = localizer;
   const contentProps = useScrollContentProps();
+  const isNarrowLayout = useIsNarrowLayout();
   const materials = useAppSelector(selectCustomMaterials);
   const unreadableCount = useAppSelector(state => state.materials.unreadableCount);
   const newestFirst = useMemo(() => [...materials].reverse(), [materials]);
@@ -58,6 +60,7 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
               t(`catalog.category.${item.category}`) + SEPARATOR + describeMaterialFigures(item, localizer)
             }
             leading={<MaterialTile material={item} />}
+            hasChevron={!isNarrowLayout}
             onPress={() => navigation.navigate('MaterialForm', { materialId: item.id })}
           />
         </View>

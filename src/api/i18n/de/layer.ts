@@ -4,8 +4,7 @@ import type { Translation } from '../translation';
 export const layer: Translation<typeof english> = {
   title: 'Schicht {{number}} von {{total}}',
   change: 'Ändern',
-  changeLabel: 'Material ändern: {{material}}',
-  notCounted: 'Zählt nicht mit: Sie liegt außerhalb der Hinterlüftung.',
+  notCounted: 'Nicht angerechnet: Die Schicht liegt außerhalb der Hinterlüftung.',
   delete: 'Schicht löschen',
   choice: {
     addTitle: 'Schicht hinzufügen',
@@ -38,19 +37,22 @@ export const layer: Translation<typeof english> = {
     decrease: 'Dünner',
     increase: 'Dicker',
     sheetHint: 'Nur für die Zeichnung: Das Ergebnis ändert sich dadurch nicht.',
-    airHint: 'Ruhende Luft dämmt ein wenig, ab {{thickness}} aber nicht mehr besser.',
+    airHint: 'Ruhende Luft dämmt ein wenig. Dicker als {{thickness}} bringt nichts mehr.',
     ventilatedHint:
-      'Hier strömt Außenluft. Diese Schicht und alle weiter außen werden deshalb gezeichnet, zählen aber nicht mit.',
+      'Hier strömt Außenluft. Diese Schicht und alle weiter außen werden deshalb gezeichnet, aber nicht angerechnet.',
   },
   band: {
     pending: 'Die Farbe zeigt die Bewertung bei jeder Dicke.',
     passing: 'Vertretbar oder besser {{ranges}}.',
+    isolated: 'Hält die Grenzwerte nur {{ranges}} ein, ohne Reserve.',
     safe: 'Unbedenklich {{ranges}}.',
     atRisk: 'Gefährdet {{ranges}}.',
     single: 'bei {{to}}',
     closed: 'von {{from}} bis {{to}}',
     open: 'von {{from}} bis mindestens {{to}}',
     whole: 'bei jeder Dicke von {{from}} bis {{to}}',
+    capillaryActive:
+      'Wahrscheinlich zu vorsichtig: „{{material}}“ leitet Tauwasser kapillar ab. Das rechnet dieses Verfahren nicht mit.',
   },
   figures: {
     title: 'Werte aus einem Datenblatt',
@@ -61,6 +63,7 @@ export const layer: Translation<typeof english> = {
     resistance: 'R-Wert der ganzen Schicht',
     resistanceTerm:
       'Der R-Wert gibt an, wie gut die ganze Schicht dämmt: je höher, desto besser. Stellen Sie zuerst die Dicke ein, denn der R-Wert ändert sich mit ihr.',
+    placeholder: '{{value}} (Material)',
     overridden: 'Ihr Wert, anstelle von {{value}}.',
     replaced: 'Gilt nicht, solange „{{field}}“ ausgefüllt ist.',
     fixedSd: 'Er bleibt gleich, wenn sich die Dicke ändert.',
@@ -75,7 +78,7 @@ export const layer: Translation<typeof english> = {
     dimensions: 'Breite und Abstand',
     percentage: 'Prozent',
     presets: 'Übliche Breiten und Abstände',
-    presetLabel: '{{width}} breit, alle {{spacing}}',
+    preset: '{{width}} / {{spacing}}',
     widthMm: 'Breite',
     spacingMm: 'Achsabstand',
     fraction: 'Holzanteil',

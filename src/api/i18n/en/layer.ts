@@ -1,7 +1,6 @@
 export const layer = {
   title: 'Layer {{number}} of {{total}}',
   change: 'Change',
-  changeLabel: 'Change material: {{material}}',
   notCounted: 'Not counted: it lies outside the ventilated air gap.',
   delete: 'Delete layer',
   choice: {
@@ -42,12 +41,14 @@ export const layer = {
   band: {
     pending: 'The colour shows the verdict at each thickness.',
     passing: 'Acceptable or better {{ranges}}.',
+    isolated: 'Passes only {{ranges}}, with no margin.',
     safe: 'Safe {{ranges}}.',
     atRisk: 'At risk {{ranges}}.',
     single: 'at {{to}}',
     closed: 'from {{from}} to {{to}}',
     open: 'from {{from}} to at least {{to}}',
     whole: 'at every thickness from {{from}} to {{to}}',
+    capillaryActive: 'Likely too cautious: “{{material}}” wicks water away, which this method ignores.',
   },
   figures: {
     title: 'Figures from a data sheet',
@@ -58,6 +59,7 @@ export const layer = {
     resistance: 'R-value of the whole layer',
     resistanceTerm:
       'The R-value is how well the whole layer resists heat flow: higher insulates better. Set the thickness first, because the R-value grows and shrinks with it.',
+    placeholder: '{{value}} (material)',
     overridden: 'Your figure, in place of {{value}}.',
     replaced: 'Not used while “{{field}}” is filled in.',
     fixedSd: 'It stays the same when the thickness changes.',
@@ -71,7 +73,7 @@ export const layer = {
     dimensions: 'Width and spacing',
     percentage: 'Percentage',
     presets: 'Common widths and spacings',
-    presetLabel: '{{width}} wide, every {{spacing}}',
+    preset: '{{width}} @ {{spacing}}',
     widthMm: 'Width',
     spacingMm: 'Centre to centre',
     fraction: 'Share of timber',

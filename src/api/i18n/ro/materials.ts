@@ -9,7 +9,7 @@ export const materials: RomanianTranslation<typeof english> = {
   empty: {
     title: 'Încă nu aveți materiale proprii',
     message:
-      'Introduceți o singură dată valorile din fișa tehnică a unui produs, apoi folosiți-l în orice perete sau acoperiș.',
+      'Introduceți o singură dată valorile din fișa tehnică a unui produs, apoi folosiți-l în orice element.',
   },
   unreadable_one: 'Un material salvat nu poate fi citit. Rămâne stocat.',
   unreadable_few: '{{count}} materiale salvate nu pot fi citite. Rămân stocate.',
@@ -64,7 +64,7 @@ export const materials: RomanianTranslation<typeof english> = {
   delete: {
     action: 'Șterge materialul',
     title: 'Ștergeți „{{name}}”?',
-    message: 'Niciun perete sau acoperiș nu îl folosește. Ștergerea nu poate fi anulată.',
+    message: 'Niciun element nu îl folosește. Ștergerea nu poate fi anulată.',
     refusedTitle: 'Acest material este folosit',
     refusedMessage: 'Ca să îl ștergeți, înlocuiți-l mai întâi în {{walls}}.',
     done: 'Material șters',

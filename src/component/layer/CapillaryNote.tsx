@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { findMaxIndex } from '../../api/calculation/arrays';
+import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
+import type { Material } from '../../api/material/types';
+import { selectAssessment } from '../../api/store/editor';
+import { selectCatalog } from '../../api/store/materials';
+import type { RootState } from '../../api/store/types';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
+import { spacing } from '../theme';
+
+/** The material of the thickest capillary-active layer, if the result carries the note about one. */
+function selectCapillaryMaterial(state: RootState): Material | undefined {
+  const assessment = selectAssessment(state);
+  if (!assessment?.result.notes.includes('capillaryActive')) {
+    return undefined;
+  }
+  const { input, result } = assessment;
+  const layers = input.layers.slice(0, result.countedLayerCount).filter(layer => layer.capillaryActive);
+  const thickestLayer = layers[findMaxIndex(layers.map(layer => layer.thicknessMm))];
+  return getMaterial(selectCatalog(state), thickestLayer.materialId);
+}
+
+/** Says below the verdict band that the method overstates the condensation of this wall. */
+export function CapillaryNote(): ReactElement | null {
+  const { t, language } = useLocalizer();
+  const material = useAppSelector(selectCapillaryMaterial);
+  return material ? (
+    <Text variant="caption" color="secondaryText" style={styles.note}>
+      {t('layer.band.capillaryActive', { material: getShortMaterialName(material, language) })}
+    </Text>
+  ) : null;
+}
+
+const styles = StyleSheet.create({ note: { marginTop: spacing.sm } });
