@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import type { Repositories } from '../storage/types';
 import { editorSlice, flushEdits, wallEdited } from './editor';
 import { materialsSlice } from './materials';
+import { pdfDetailsSlice } from './pdfDetails';
 import { readDeviceLocale, settingsSlice } from './settings';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 import { wallsSlice } from './walls';
@@ -44,6 +45,7 @@ export function createStore(services: Services): AppStore {
     reducer: {
       editor: editorSlice.reducer,
       materials: materialsSlice.reducer,
+      pdfDetails: pdfDetailsSlice.reducer,
       settings: settingsSlice.reducer,
       walls: wallsSlice.reducer,
     },

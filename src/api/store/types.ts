@@ -3,12 +3,14 @@ import type { Services } from '../services';
 import type { Repositories } from '../storage/types';
 import type { EditorState } from './editor';
 import type { MaterialsState } from './materials';
+import type { PdfDetailsState } from './pdfDetails';
 import type { SettingsState } from './settings';
 import type { WallsState } from './walls';
 
 export type RootState = {
   editor: EditorState;
   materials: MaterialsState;
+  pdfDetails: PdfDetailsState;
   settings: SettingsState;
   walls: WallsState;
 };
