@@ -41,7 +41,7 @@ test('downloads the open wall as a PDF with its author', async ({ page }) => {
   await getButton(page, /^Result/).click();
   await getButton(page, 'Share as PDF').click();
   await page.getByLabel('Prepared by').fill('Energy office');
-  const pdf = await downloadFile(page, 'Export PDF');
+  const pdf = await downloadFile(page, 'Share PDF');
 
   expect(pdf.suggestedFilename()).toBe('North wall.pdf');
   expect(await readFile(await pdf.path(), 'latin1')).toMatch(/^%PDF-.*\/Author \(.*%%EOF\s*$/s);

@@ -37,7 +37,7 @@ export function drawAxis(
     createLine(plot.x, getY(value), plot.x + plot.width, getY(value)),
   );
   return [
-    { type: 'path', polylines: gridLines, stroke: colors.text, strokeWidth: 1, opacity: 0.11 },
+    { type: 'path', polylines: gridLines, stroke: colors.text, strokeWidth: 1, opacity: 0.14 },
     ...ticks.map(
       ({ value, label }): Shape => ({
         type: 'text',

@@ -93,7 +93,7 @@ describe.each(WALLS.map(wall => [wall]))('wall %#, in German on a small phone', 
     expect(lines.flatMap(line => clipPolyline(line, frame.plot))).toEqual(lines);
   });
 
-  test('keeps the condensation label off the lines', () => {
+  test('keeps the first label off the lines', () => {
     const coveredParts = drawProfileYear(wall, options).months.flatMap(shapes => {
       const pill = shapes.find(shape => shape.type === 'rect' && shape.radius);
       const { polylines } = shapes.find(shape => shape.polylines?.length === 2);
@@ -113,6 +113,21 @@ describe('profile', () => {
     const [january] = drawProfileYear(TWO_PLANE_ROOF).months;
 
     expect(january.filter(shape => shape.type === 'circle')).toHaveLength(2);
+  });
+
+  test('labels the second wet plane with its temperature', () => {
+    const [january] = drawProfileYear(TWO_PLANE_ROOF).months;
+
+    expect(getTexts(january)).toEqual([
+      expect.stringMatching(/^Condenses at/),
+      expect.stringMatching(/^\S+\s°C$/),
+    ]);
+  });
+
+  test('labels surface mould in January but not in July', () => {
+    const { months } = drawProfileYear({ templateId: 'oldBrick' });
+
+    expect([getTexts(months[0]), getTexts(months[6])]).toEqual([['Mould risk'], []]);
   });
 
   test('joins the wet points inside one layer into a zone', () => {
@@ -166,7 +181,7 @@ describe('water chart', () => {
       '20',
       '30',
       'g/m²',
-      'Limit 500 ↑',
+      'Limit 500 (off the scale)',
     ]);
   });
 

@@ -4,16 +4,30 @@ import { getLayerSpans, type LayerSpan } from './layerSpans';
 import { drawMaterial, UNCOUNTED_FADE } from './material/drawMaterial';
 import type { Drawing, DrawingTheme, Shape } from './types';
 
-type LayerOptions = { top: number; height: number; theme: DrawingTheme; getFade(layerIndex: number): number };
+const MAX_THUMBNAIL_WIDTH = 80;
+
+type LayerOptions = {
+  top: number;
+  height: number;
+  theme: DrawingTheme;
+  isThumbnail?: boolean;
+  getFade(layerIndex: number): number;
+};
 
 /** The hatched layers side by side, with a line at each face. */
 export function drawLayers(layers: WallLayer[], spans: LayerSpan[], options: LayerOptions): Shape[] {
-  const { top, height, theme, getFade } = options;
+  const { top, height, theme, isThumbnail, getFade } = options;
   const materials = layers.flatMap((layer, index) =>
     drawMaterial(
       layer,
       { x: spans[index].x, y: top, width: spans[index].width, height },
-      { orientation: 'vertical', theme, fade: getFade(index), framingFraction: layer.framing?.areaFraction },
+      {
+        orientation: 'vertical',
+        theme,
+        isThumbnail,
+        fade: getFade(index),
+        framingFraction: layer.framing?.areaFraction,
+      },
     ),
   );
   const faces = [spans[0].x, ...spans.map(span => span.x + span.width)].map(x =>
@@ -42,6 +56,7 @@ export function drawSection({ layers, width, height, mmPerPoint }: Section, them
     top: 0,
     height,
     theme,
+    isThumbnail: width < MAX_THUMBNAIL_WIDTH && layers.length > 1,
     getFade: index => (ventilatedIndex >= 0 && index > ventilatedIndex ? UNCOUNTED_FADE : 0),
   });
   return { width, height, shapes };

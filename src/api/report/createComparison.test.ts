@@ -1,5 +1,6 @@
 import { BUILT_IN_CATALOG, buildWall } from '../../../test/builders';
 import { createLocalizer } from '../i18n/createLocalizer';
+import { TEMPLATE_IDS } from '../wall/templates';
 import { createComparison } from './createComparison';
 
 const EXISTING = buildWall({ templateId: 'oldBrick' });
@@ -13,20 +14,67 @@ function getCells(comparison, id) {
   return comparison.rows.find(row => row.id === id).cells;
 }
 
+function getValues(comparison, id) {
+  return getCells(comparison, id).map(cell => cell.value);
+}
+
+function getRatings(comparison, id) {
+  return getCells(comparison, id).map(cell => cell.rating);
+}
+
 test('has one cell for each wall', () => {
-  expect(getCells(compareWalls(EXISTING, PROPOSED), 'uValue')).toEqual(['1.46', '0.24']);
+  expect(getValues(compareWalls(EXISTING, PROPOSED), 'uValue')).toEqual(['1.46', '0.24']);
 });
 
 test('gives the saving against the first wall', () => {
-  expect(getCells(compareWalls(EXISTING, PROPOSED), 'saving')).toEqual(['–', '103 (84\u00a0%)']);
+  expect(getCells(compareWalls(EXISTING, PROPOSED), 'saving')).toEqual([
+    { value: '–' },
+    { value: '103', detail: '84\u00a0%' },
+  ]);
 });
 
 test('gives a negative saving for a wall that loses more heat', () => {
-  expect(getCells(compareWalls(PROPOSED, EXISTING), 'saving')[1]).toMatch(/^−103 /);
+  expect(getValues(compareWalls(PROPOSED, EXISTING), 'saving')[1]).toBe('−103');
+});
+
+test.each(['metric', 'us'])(
+  'gives the saving as the difference of the printed heat losses in %s units',
+  unitSystem => {
+    const variants = TEMPLATE_IDS.map(templateId => buildWall({ templateId }));
+    const comparison = createComparison(
+      [EXISTING, ...variants],
+      BUILT_IN_CATALOG,
+      createLocalizer('en', unitSystem),
+    );
+    const [existingLoss, ...losses] = getValues(comparison, 'heatLoss').map(Number);
+    const savings = getValues(comparison, 'saving')
+      .slice(1)
+      .map(text => Number(text.replace('−', '-')));
+    expect(savings).toEqual(losses.map(loss => expect.closeTo(existingLoss - loss)));
+  },
+);
+
+test.each([
+  ['climate', { cityId: 'de-munich' }],
+  ['room temperature', { room: { ...PROPOSED.room, tempC: 16 } }],
+])('gives no saving for a different %s', (_, overrides) => {
+  const variant = buildWall({ templateId: 'outsideInsulation', ...overrides });
+  expect(getCells(compareWalls(EXISTING, variant), 'saving')[1]).toEqual({
+    value: '–',
+    detail: 'conditions differ',
+  });
+});
+
+test('rates a failing figure and the best figure', () => {
+  expect(getRatings(compareWalls(EXISTING, PROPOSED), 'fRsi')).toEqual(['failing', 'best']);
+});
+
+test('rates none of equal figures as the best', () => {
+  expect(getRatings(compareWalls(PROPOSED, PROPOSED), 'uValue')).toEqual([undefined, undefined]);
 });
 
 test('leaves the cells of a wall without layers empty', () => {
-  expect(getCells(compareWalls(EXISTING, buildWall()), 'verdict')).toEqual(['At risk', '–']);
+  expect(getValues(compareWalls(EXISTING, buildWall()), 'verdict')).toEqual(['At risk', '–']);
 });
 
 test('has no notice when climate and room agree', () => {

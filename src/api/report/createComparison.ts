@@ -1,57 +1,26 @@
-import { getHeatLoss, type Result } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { getAssessment } from '../wall/assessment';
 import { getLocationLabel, getWallClimate } from '../wall/location';
 import type { Wall } from '../wall/types';
-import { getHeatLossUnit } from './createKeyFigures';
-import {
-  EMPTY_CELL,
-  formatPeakWaterValue,
-  formatTemperatureFactors,
-  getTotalThicknessMm,
-} from './formatFigures';
-import type { Comparison, ComparisonRow } from './types';
+import { createComparisonRows } from './createComparisonRows';
+import type { Comparison } from './types';
 
-/** "64 (78 %)": negative when the wall loses more heat than the baseline. */
-function formatSaving(baseline: Result | null, result: Result, localizer: Localizer): string {
-  const baselineLoss = baseline ? getHeatLoss(baseline) : 0;
-  if (baselineLoss === 0) {
-    return EMPTY_CELL;
-  }
-  const saving = baselineLoss - getHeatLoss(result);
-  const percentage = localizer.formatQuantity('percentage', saving / baselineLoss, 0);
-  return `${localizer.formatValue('heatLoss', saving, Math.abs(saving) < 10 ? 1 : 0)} (${percentage})`;
+/** Equal for two walls exactly when their monthly figures are. */
+function getClimateKey(wall: Wall): string {
+  return getWallClimate(wall)
+    .flatMap(({ tempC, rh }) => [tempC, rh])
+    .join();
 }
 
-function createRows(walls: Wall[], results: (Result | null)[], localizer: Localizer): ComparisonRow[] {
-  const { t, formatValue, getUnit } = localizer;
-
-  function createRow(
-    id: ComparisonRow['id'],
-    unit: string,
-    formatCell: (result: Result, wallIndex: number) => string,
-  ): ComparisonRow {
-    const cells = results.map((result, wallIndex) => (result ? formatCell(result, wallIndex) : EMPTY_CELL));
-    return { id, label: t(`report.comparison.row.${id}`), unit, cells };
+/** The first wall is the existing one. Several proposals are numbered. */
+function getRoleName(wallIndex: number, wallCount: number, { t }: Localizer): string {
+  if (wallIndex === 0) {
+    return t('report.comparison.role.existing');
   }
-
-  return [
-    createRow('verdict', '', result => t(`verdict.name.${result.verdict}`)),
-    createRow('uValue', getUnit('uValue'), result => formatValue('uValue', result.uValue)),
-    createRow('thickness', getUnit('thickness'), (_, wallIndex) =>
-      formatValue('thickness', getTotalThicknessMm(walls[wallIndex].layers)),
-    ),
-    createRow('water', getUnit('water'), result => formatPeakWaterValue(result, localizer)),
-    createRow('fRsi', '', result => {
-      const { actual, required } = formatTemperatureFactors(result, localizer);
-      return `${actual} / ${required}`;
-    }),
-    createRow('heatLoss', getHeatLossUnit(localizer), result => formatValue('heatLoss', getHeatLoss(result))),
-    createRow('saving', getHeatLossUnit(localizer), (result, wallIndex) =>
-      wallIndex === 0 ? EMPTY_CELL : formatSaving(results[0], result, localizer),
-    ),
-  ];
+  return wallCount === 2
+    ? t('report.comparison.role.proposed')
+    : t('report.comparison.role.proposal', { number: wallIndex });
 }
 
 function describeClimate({ location, climateOverride }: Wall, localizer: Localizer): string {
@@ -68,11 +37,7 @@ function describeRoom({ room }: Wall, { t, formatQuantity }: Localizer): string 
 
 /** One description for each distinct climate. Climates that read the same also get their wall's name. */
 function describeDistinctClimates(walls: Wall[], localizer: Localizer): string[] {
-  const climateKeys = walls.map(wall =>
-    getWallClimate(wall)
-      .flatMap(({ tempC, rh }) => [tempC, rh])
-      .join(),
-  );
+  const climateKeys = walls.map(getClimateKey);
   const distinctWalls = walls.filter((_, index) => climateKeys.indexOf(climateKeys[index]) === index);
   const descriptions = distinctWalls.map(wall => describeClimate(wall, localizer));
   return descriptions.map((climate, index) =>
@@ -96,13 +61,24 @@ function createNotices(walls: Wall[], localizer: Localizer): string[] {
   return notices;
 }
 
-/** The figures of two or three walls side by side. Savings are against the first wall. */
+/** The figures of two or three walls side by side. The first is the existing wall, which savings refer to. */
 export function createComparison(walls: Wall[], catalog: MaterialCatalog, localizer: Localizer): Comparison {
-  const results = walls.map(wall => getAssessment(wall, catalog)?.result ?? null);
+  const [existing] = walls;
+  const comparedWalls = walls.map(wall => ({
+    wall,
+    result: getAssessment(wall, catalog)?.result ?? null,
+    sharesConditions:
+      getClimateKey(wall) === getClimateKey(existing) && wall.room.tempC === existing.room.tempC,
+  }));
   return {
     title: localizer.t('report.comparison.title'),
-    walls: walls.map(({ id, name }, index) => ({ id, name, verdict: results[index]?.verdict ?? null })),
-    rows: createRows(walls, results, localizer),
+    walls: comparedWalls.map(({ wall: { id, name }, result }, index) => ({
+      id,
+      name,
+      role: getRoleName(index, walls.length, localizer),
+      verdict: result?.verdict ?? null,
+    })),
+    rows: createComparisonRows(comparedWalls, localizer),
     notices: createNotices(walls, localizer),
   };
 }

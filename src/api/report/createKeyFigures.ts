@@ -3,11 +3,14 @@ import type { Localizer } from '../i18n/types';
 import type { Wall } from '../wall/types';
 import { getTargetUValue, U_VALUE_REFERENCES } from '../wall/uValueTargets';
 import {
+  describeRequiredFactor,
   formatPeakWaterValue,
   formatTemperatureFactors,
   getTotalThicknessMm,
   getWaterDecimals,
   isOverWaterLimit,
+  joinWithoutBreak,
+  roundAsDisplayed,
   SEPARATOR,
 } from './formatFigures';
 import type { KeyFigure } from './types';
@@ -24,13 +27,20 @@ function createUValueFigure({ uValue }: Result, localizer: Localizer): KeyFigure
 
 function createMouldFigure(result: Result, localizer: Localizer): KeyFigure {
   const { t } = localizer;
+  const { mouldOk, hasSummerMould } = result;
+  const details = [
+    joinWithoutBreak('fRsi', formatTemperatureFactors(result, localizer).actual),
+    describeRequiredFactor(result, localizer),
+    hasSummerMould && t('report.figure.innerMould'),
+  ];
   return {
     id: 'mould',
     label: t('report.figure.mould'),
-    value: t(result.mouldOk ? 'report.figure.passes' : 'report.figure.fails'),
+    value: t(mouldOk ? 'report.figure.passes' : 'report.figure.fails'),
     unit: '',
-    detail: t('report.figure.fRsiDetail', formatTemperatureFactors(result, localizer)),
-    isPassing: result.mouldOk,
+    detail: details.filter(Boolean).join(SEPARATOR),
+    // A sound surface is no success while mould can grow behind it.
+    isPassing: mouldOk && hasSummerMould ? undefined : mouldOk,
   };
 }
 
@@ -80,6 +90,13 @@ function createThicknessFigure({ layers }: Wall, localizer: Localizer): KeyFigur
   };
 }
 
+/** The difference of the printed figures, or the exact difference where they read as equal. */
+function getUValueExcess(uValue: number, targetUValue: number, localizer: Localizer): number {
+  const printedExcess =
+    roundAsDisplayed('uValue', uValue, localizer) - roundAsDisplayed('uValue', targetUValue, localizer);
+  return printedExcess > 0 ? printedExcess : uValue - targetUValue;
+}
+
 function createTargetFigure(
   wall: Wall,
   targetUValue: number,
@@ -96,7 +113,10 @@ function createTargetFigure(
     result.uValue <= targetUValue
       ? t('report.figure.targetReached')
       : t('report.figure.targetMissed', {
-          difference: localizer.formatQuantity('uValue', result.uValue - targetUValue),
+          difference: localizer.formatQuantity(
+            'uValue',
+            getUValueExcess(result.uValue, targetUValue, localizer),
+          ),
         });
   return {
     id: 'uValueTarget',
@@ -104,6 +124,8 @@ function createTargetFigure(
     value: localizer.formatValue('uValue', targetUValue),
     unit: localizer.getUnit('uValue'),
     detail: distance + SEPARATOR + source,
+    caveat:
+      reference && `${t(`catalog.uValueReferenceNote.${reference.id}`)} ${t('result.target.disclaimer')}`,
   };
 }
 

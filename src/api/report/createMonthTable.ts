@@ -15,13 +15,21 @@ const COLUMNS = [
   { id: 'storedWater', heading: 'stored', quantity: 'water' },
 ] as const;
 
+/** The decimals of both water columns, so that their digits line up. Grams need none. */
+function getColumnDecimals({ maxAccumGm2 }: Result, { unitSystem, toDisplayValue }: Localizer): number {
+  if (unitSystem === 'metric' || maxAccumGm2 === 0) {
+    return 0;
+  }
+  return toDisplayValue('water', maxAccumGm2) < 0.1 ? 3 : 2;
+}
+
 /** "+120", "−45" or "0"; a trace reads "< +1" or "> −1". */
-function formatWaterChange(changeGm2: number, { formatValue }: Localizer): string {
+function formatWaterChange(changeGm2: number, decimals: number, { formatValue }: Localizer): string {
   if (isWaterTrace(Math.abs(changeGm2))) {
     const trace = formatValue('water', TRACE_WATER_GM2);
     return changeGm2 > 0 ? joinWithoutBreak('<', `+${trace}`) : joinWithoutBreak('>', `−${trace}`);
   }
-  return (changeGm2 > 0 ? '+' : '') + formatValue('water', changeGm2);
+  return (changeGm2 > 0 ? '+' : '') + formatValue('water', changeGm2, decimals);
 }
 
 function createMonthRow(month: MonthResult, result: Result, localizer: Localizer): TableRow {
@@ -31,7 +39,8 @@ function createMonthRow(month: MonthResult, result: Result, localizer: Localizer
     [month.indoorTempC, month.indoorRh],
     [month.surfaceTempC, month.surfaceRh],
   ];
-  const waterDecimals =
+  const decimals = getColumnDecimals(result, localizer);
+  const peakDecimals =
     month.accumGm2 === result.maxAccumGm2 ? getWaterDecimals(result, localizer) : undefined;
   const hasMould = month.hasSurfaceMould || result.summerMould?.months.includes(month.month);
   return {
@@ -41,8 +50,8 @@ function createMonthRow(month: MonthResult, result: Result, localizer: Localizer
         formatValue('temperature', tempC, 1),
         formatValue('percentage', Math.min(rh, 1)),
       ]),
-      formatWaterChange(month.condensateGm2, localizer),
-      formatWaterValue(month.accumGm2, localizer, waterDecimals),
+      formatWaterChange(month.condensateGm2, decimals, localizer),
+      formatWaterValue(month.accumGm2, localizer, peakDecimals ?? decimals),
     ],
     remarks: [
       ...(hasMould ? [t('report.months.mouldRisk')] : []),
@@ -63,6 +72,6 @@ export function createMonthTable(result: Result, localizer: Localizer): Table {
       unit: getUnit(quantity),
     })),
     rows: result.months.map(month => createMonthRow(month, result, localizer)),
-    footnotes: [t('report.months.footnote')],
+    footnotes: [t('report.months.humidityNote'), t('report.months.surfaceAndWaterNote')],
   };
 }

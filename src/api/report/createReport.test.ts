@@ -1,5 +1,5 @@
 import { BUILT_IN_CATALOG, buildCustomMaterial, buildWall } from '../../../test/builders';
-import { findFixes } from '../calculation';
+import { findFixes, runSearch, searchSafetyMargin } from '../calculation';
 import { createLocalizer } from '../i18n/createLocalizer';
 import { LANGUAGES } from '../i18n/language';
 import { createMaterialCatalog } from '../material/catalog';
@@ -16,8 +16,17 @@ const { result: RESULT } = getAssessment(INSIDE_INSULATION, BUILT_IN_CATALOG);
 
 function buildReport(wall, overrides = {}) {
   const catalog = overrides.catalog ?? BUILT_IN_CATALOG;
-  const fixes = findFixes(resolveWall(wall, catalog));
-  return createReport({ wall, catalog, fixes, localizer: english, now: new Date(2027, 0, 10), ...overrides });
+  const input = resolveWall(wall, catalog);
+  const margin = runSearch(searchSafetyMargin(input));
+  return createReport({
+    wall,
+    catalog,
+    fixes: findFixes(input),
+    margin,
+    localizer: english,
+    now: new Date(2027, 0, 10),
+    ...overrides,
+  });
 }
 
 function buildText(wall, overrides) {
@@ -51,12 +60,31 @@ describe('layer table', () => {
 
 describe('key figures', () => {
   function getDetail(id, wall, result) {
-    return createKeyFigures(wall, result, english).find(figure => figure.id === id).detail;
+    return createKeyFigures(wall, result, english)
+      .find(figure => figure.id === id)
+      .detail.replace(/\u00a0/g, ' ');
   }
 
   test('adds decimals to an fRsi that fails by less than its rounding', () => {
     const result = { ...RESULT, fRsi: 0.7781, fRsiMin: 0.7812, mouldOk: false };
     expect(getDetail('mould', INSIDE_INSULATION, result)).toBe('fRsi 0.778 · needs 0.781');
+  });
+
+  test('omits a required fRsi of zero', () => {
+    expect(getDetail('mould', INSIDE_INSULATION, { ...RESULT, fRsiMin: 0 })).toBe('fRsi 0.92');
+  });
+
+  test('does not present a sound surface as a success when summer mould grows behind it', () => {
+    const [, figure] = createKeyFigures(INSIDE_INSULATION, { ...RESULT, hasSummerMould: true }, english);
+    expect(figure).toMatchObject({
+      isPassing: undefined,
+      detail: expect.stringContaining('Mould risk inside'),
+    });
+  });
+
+  test('gives the distance to the target as the difference of the printed figures', () => {
+    const wall = { ...INSIDE_INSULATION, uValueTarget: { kind: 'custom', uValue: 0.236 } };
+    expect(getDetail('uValueTarget', wall, { ...RESULT, uValue: 0.334 })).toMatch(/^U is 0\.09 /);
   });
 
   test('shows a narrow miss of the U-value target', () => {
@@ -73,11 +101,16 @@ test('the month table shows traces of water as bounds', () => {
   expect(row.cells.slice(-2)).toEqual(['>\u00a0−1', '<\u00a01']);
 });
 
-test('lists a caution apart from the notes', () => {
-  const { cautions, notes } = buildReport(buildWall({ layers: [['calcium_silicate', 80], ['solid_brick']] }));
-  expect([cautions, notes.items]).toEqual([
-    [expect.stringContaining('Insulating from inside')],
-    [expect.stringContaining('liquid transport')],
+test('the month table gives every amount in US units the same decimals', () => {
+  const { rows } = createMonthTable(RESULT, createLocalizer('en', 'us'));
+  expect(rows.flatMap(row => row.cells.slice(-2)).filter(cell => !/\.\d\d$/.test(cell))).toEqual([]);
+});
+
+test('lists the capillary note among the cautions', () => {
+  const { cautions } = buildReport(buildWall({ layers: [['calcium_silicate', 80], ['solid_brick']] }));
+  expect(cautions).toEqual([
+    expect.stringMatching(/calcium silicate/i),
+    expect.stringContaining('Insulating from inside'),
   ]);
 });
 
@@ -96,6 +129,7 @@ describe('text report', () => {
   test.each([
     ['the date', '10 Jan 2027'],
     ['the verdict and reason', 'At risk\nIn Berlin, water condenses'],
+    ['the safety margin', 'Safety margin: Passes up to'],
     ['R beside U', 'U-value: 0.33 W/m²K (R 3.02 m²K/W)'],
     ['a layer', '2. Mineral wool (stone): d 80 mm · λ 0.035 W/mK · μ 1 · R 2.29 m²K/W · sd 0.08 m'],
     ['the climate’s period', '1991–2020'],
@@ -106,6 +140,24 @@ describe('text report', () => {
     ['the edition of the class lines', '2001 edition'],
   ])('holds %s', (_, expected) => {
     expect(buildText(INSIDE_INSULATION)).toContain(expected);
+  });
+
+  test('says that a wall only just passes', () => {
+    const wall = buildWall({
+      layers: [
+        ['calcium_silicate', 20],
+        ['solid_brick', 380],
+      ],
+      room: { typeId: 'bedroom', tempC: 20, measuredRh: 0.59 },
+    });
+    expect(buildText(wall)).toContain('Only just passes: A small change');
+  });
+
+  test('gives a reference value with its caveat', () => {
+    const uValueTarget = { kind: 'reference', referenceId: 'romaniaRenovation' };
+    expect(buildText({ ...INSIDE_INSULATION, uValueTarget })).toMatch(
+      /thermal bridges \(R′\).*For orientation only/,
+    );
   });
 
   test('rounds coordinates to two decimals', () => {

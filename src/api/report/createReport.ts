@@ -1,15 +1,16 @@
-import { CAUTION_NOTES, type Fix, type Result } from '../calculation';
+import { CAUTION_NOTES, type Fix, type Result, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
-import { getAssessment } from '../wall/assessment';
+import { type Assessment, getAssessment } from '../wall/assessment';
 import type { Wall } from '../wall/types';
 import { createClimateSection, createRoomSection } from './createConditions';
 import { createKeyFigures } from './createKeyFigures';
 import { createLayerTable } from './createLayerTable';
 import { createMonthTable } from './createMonthTable';
 import { describeFix, describeMissingFix } from './describeFix';
-import { describeNote, describeOmissions } from './describeNote';
+import { describeCautions, describeNote, describeOmissions } from './describeNote';
 import { describeReason } from './describeReason';
+import { describeSafetyMargin } from './describeSafetyMargin';
 import { describeSummary } from './describeSummary';
 import { joinWithoutBreak, SEPARATOR } from './formatFigures';
 import type { Report, ReportFix, Section } from './types';
@@ -18,6 +19,7 @@ export type ReportOptions = {
   wall: Wall;
   catalog: MaterialCatalog;
   fixes: Fix[];
+  margin: SafetyMargin;
   localizer: Localizer;
   now: Date;
   /** From `searchFixFindings`. It is named when the wall is at risk and `fixes` is empty. */
@@ -49,6 +51,17 @@ function createFixSection(result: Result, options: ReportOptions): Report['fixes
   return { ...section, emptyText: `${title}. ${detail}`.trim() };
 }
 
+function createMargin(margin: SafetyMargin, assessment: Assessment, localizer: Localizer): Report['margin'] {
+  const { t } = localizer;
+  const { isMarginal } = margin;
+  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, localizer);
+  return {
+    title: t(isMarginal ? 'result.margin.marginalTitle' : 'result.margin.title'),
+    text: [isMarginal && t('result.margin.marginal'), humidity, colderYear].filter(Boolean).join(' '),
+    isMarginal,
+  };
+}
+
 export function createMethodSection({ t }: Localizer): Section<string> {
   return { title: t('report.method.title'), items: METHOD_PARAGRAPHS.map(id => t(`report.method.${id}`)) };
 }
@@ -62,7 +75,6 @@ export function createReport(options: ReportOptions): Report {
     throw new Error(`The layers of wall "${wall.id}" cannot be assessed`);
   }
   const { result } = assessment;
-  const cautionCodes = result.notes.filter(code => CAUTION_NOTES.includes(code));
   const noteCodes = result.notes.filter(code => !CAUTION_NOTES.includes(code));
   return {
     title: wall.name,
@@ -71,7 +83,8 @@ export function createReport(options: ReportOptions): Report {
     verdict: result.verdict,
     verdictName: t(`verdict.name.${result.verdict}`),
     reason: describeReason(wall, assessment, catalog, localizer),
-    cautions: cautionCodes.map(code => describeNote(code, localizer)),
+    cautions: describeCautions(assessment, catalog, localizer),
+    margin: createMargin(options.margin, assessment, localizer),
     keyFigures: { title: t('report.figure.title'), items: createKeyFigures(wall, result, localizer) },
     layerTable: createLayerTable(wall, assessment, catalog, localizer),
     climate: createClimateSection(wall, localizer),

@@ -2,7 +2,7 @@ import type { Result, WallLayer } from '../calculation';
 import { getSum } from '../calculation/arrays';
 import type { Localizer } from '../i18n/types';
 import { isWaterTrace, TRACE_WATER_GM2 } from '../units/createQuantityFormatter';
-import { NO_BREAK_SPACE } from '../units/formatNumber';
+import { NO_BREAK_SPACE, roundDisplayValue } from '../units/formatNumber';
 import { UNITS } from '../units/quantities';
 import type { Quantity } from '../units/types';
 
@@ -29,6 +29,12 @@ export function getDistinctDecimals(
     decimals += 1;
   }
   return decimals;
+}
+
+/** `value` as it is printed, in SI units, so that a difference agrees with the printed figures. */
+export function roundAsDisplayed(quantity: Quantity, value: number, { unitSystem }: Localizer): number {
+  const unit = UNITS[quantity][unitSystem];
+  return unit.toSi(roundDisplayValue(unit, unit.fromSi(value)));
 }
 
 export function isOverWaterLimit(result: Result): boolean {
@@ -68,6 +74,12 @@ export function formatTemperatureFactors(
     actual: localizer.formatValue('factor', fRsi, decimals),
     required: localizer.formatValue('factor', fRsiMin, decimals),
   };
+}
+
+/** "needs 0.78"; undefined in a climate so warm that no fRsi is required. */
+export function describeRequiredFactor(result: Result, localizer: Localizer): string | undefined {
+  const { required } = formatTemperatureFactors(result, localizer);
+  return result.fRsiMin > 0 ? localizer.t('report.figure.requiredFactor', { value: required }) : undefined;
 }
 
 export function getTotalThicknessMm(layers: Pick<WallLayer, 'thicknessMm'>[]): number {

@@ -14,8 +14,9 @@ function formatFact({ label, value }: Fact): string {
   return `${label}: ${value}`;
 }
 
-function formatKeyFigure({ label, value, unit, detail }: KeyFigure): string {
-  return `${label}: ${joinWithoutBreak(value, unit)} (${detail})`;
+function formatKeyFigure({ label, value, unit, detail, caveat }: KeyFigure): string {
+  const line = `${label}: ${joinWithoutBreak(value, unit)} (${detail})`;
+  return caveat ? `${line}\n${caveat}` : line;
 }
 
 /** Every figure carries its own label and unit, since columns do not line up in a proportional font. */
@@ -44,7 +45,12 @@ function formatFixes({ title, items, emptyText }: Report['fixes']): string[] {
 export function formatTextReport(report: Report): string {
   return [
     `${report.title}\n${report.subtitle}${SEPARATOR}${report.date}`,
-    [report.verdictName, getPlainText(report.reason), ...report.cautions].join('\n'),
+    [
+      report.verdictName,
+      getPlainText(report.reason),
+      ...report.cautions,
+      `${report.margin.title}: ${report.margin.text}`,
+    ].join('\n'),
     ...formatBlock(report.keyFigures.title, report.keyFigures.items.map(formatKeyFigure)),
     ...formatFixes(report.fixes),
     ...formatTable(report.layerTable),

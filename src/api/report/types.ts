@@ -30,6 +30,8 @@ export type KeyFigure = {
   detail: string;
   /** Set on the figures that decide the verdict. */
   isPassing?: boolean;
+  /** The limits of a reference value, which a report prints with it. */
+  caveat?: string;
 };
 
 export type Fact = { label: string; value: string };
@@ -50,6 +52,8 @@ export type Report = {
   verdictName: string;
   reason: TextSegment[];
   cautions: string[];
+  /** Its title is "Only just passes" when `isMarginal` is true. */
+  margin: { title: string; text: string; isMarginal: boolean };
   keyFigures: Section<KeyFigure>;
   layerTable: Table;
   climate: Section<Fact>;
@@ -63,18 +67,30 @@ export type Report = {
   method: Section<string>;
 };
 
+export type ComparisonCell = {
+  /** Without the unit. */
+  value: string;
+  /** Such as "needs 0.78". */
+  detail?: string;
+  /** Set on a figure that puts its wall at risk, and on the best figure of a row. */
+  rating?: 'failing' | 'best';
+};
+
 export type ComparisonRow = {
   id: 'verdict' | 'uValue' | 'thickness' | 'water' | 'fRsi' | 'heatLoss' | 'saving';
   label: string;
   unit: string;
-  /** One for each wall, without the unit. */
-  cells: string[];
+  /** One for each wall. */
+  cells: ComparisonCell[];
 };
 
 export type Comparison = {
   title: string;
-  /** `verdict` is null for a wall that cannot be calculated, such as one without layers. */
-  walls: { id: string; name: string; verdict: Verdict | null }[];
+  /**
+   * `role` is "Existing" for the first wall, and "Proposed" or "Proposal 2" for the others. `verdict` is null
+   * for a wall that cannot be calculated, such as one without layers.
+   */
+  walls: { id: string; name: string; role: string; verdict: Verdict | null }[];
   rows: ComparisonRow[];
   /** Differences other than the build-up, which make the figures less comparable. */
   notices: string[];

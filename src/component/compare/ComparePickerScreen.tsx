@@ -1,4 +1,3 @@
-import Columns2 from 'lucide-react-native/icons/columns-2';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,7 +9,7 @@ import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
-import { ScrollContent, useScrollContentProps } from '../common/ScrollContent';
+import { renderKeyboardAwareScrollView, ScrollContent, useScrollContentProps } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
@@ -19,6 +18,7 @@ import { spacing } from '../theme';
 import { PagingFooter } from '../walls/PagingFooter';
 import { useWallList } from '../walls/useWallList';
 import { SelectableWallCard } from './SelectableWallCard';
+import { SingleWallNotice } from './SingleWallNotice';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT, useWallSelection } from './useWallSelection';
 
 /** A longer list gets a search field. */
@@ -27,13 +27,13 @@ const VISIBLE_WALL_COUNT = 6;
 /** Indexed by the number of chosen walls. */
 const BUTTON_LABELS = ['chooseTwo', 'chooseAnother', 'compareTwo', 'compareThree'] as const;
 
-function BaselineRow({ wallId, onClear }: { wallId: string; onClear(): void }): ReactElement {
+function ExistingWallRow({ wallId, onClear }: { wallId: string; onClear(): void }): ReactElement {
   const { t } = useLocalizer();
   const name = useAppSelector(state => selectWallById(state, wallId).name);
   return (
-    <View style={styles.baseline}>
-      <Text variant="label" numberOfLines={1} style={layoutStyles.fill}>
-        {t('compare.picker.baseline', { name })}
+    <View style={styles.existingRow}>
+      <Text variant="label" numberOfLines={1} style={styles.existingName}>
+        {t('compare.picker.existing', { name })}
       </Text>
       <Button label={t('compare.picker.clear')} variant="plain" size="small" onPress={onClear} />
     </View>
@@ -53,11 +53,7 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
     return (
       <Screen header={header}>
         <ScrollContent>
-          <EmptyState
-            icon={Columns2}
-            title={t('compare.picker.single.title')}
-            message={t('compare.picker.single.message', { action: t('editor.menu.variant') })}
-          />
+          <SingleWallNotice navigation={navigation} />
         </ScrollContent>
       </Screen>
     );
@@ -65,7 +61,7 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
 
   const footer = (
     <Footer>
-      {wallIds.length > 0 && <BaselineRow wallId={wallIds[0]} onClear={clearSelection} />}
+      {wallIds.length > 0 && <ExistingWallRow wallId={wallIds[0]} onClear={clearSelection} />}
       <Button
         label={t(`compare.picker.${BUTTON_LABELS[wallIds.length]}`)}
         isDisabled={wallIds.length < MIN_COMPARED_COUNT}
@@ -82,7 +78,7 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
         renderItem={({ item }) => (
           <SelectableWallCard
             wall={item}
-            selectionIndex={wallIds.indexOf(item.id)}
+            isSelected={wallIds.includes(item.id)}
             isSelectionFull={wallIds.length === MAX_COMPARED_COUNT}
             onToggle={toggleWall}
           />
@@ -90,7 +86,7 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
         initialNumToRender={VISIBLE_WALL_COUNT}
         maxToRenderPerBatch={3}
         windowSize={7}
-        keyboardDismissMode="on-drag"
+        renderScrollComponent={renderKeyboardAwareScrollView}
         onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
         ListHeaderComponent={
           <View style={styles.intro}>
@@ -119,5 +115,11 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.md, paddingBottom: spacing.md },
-  baseline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
+  existingRow: {
+    ...layoutStyles.wrappingRow,
+    justifyContent: 'space-between',
+    rowGap: 0,
+    marginTop: -spacing.xs,
+  },
+  existingName: { maxWidth: '100%' },
 });

@@ -1,9 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Wall } from '../../api/wall/types';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { useLocalizer } from '../common/useLocalizer';
 import { radius, spacing, useTheme } from '../theme';
 import { useWallSummary, WallCardContent } from '../walls/WallCardContent';
 
@@ -11,29 +10,25 @@ const MARK_SIZE = 26;
 
 type Props = {
   wall: Wall;
-  /** The wall's index in the selection, or -1. */
-  selectionIndex: number;
+  isSelected: boolean;
   isSelectionFull: boolean;
   onToggle(wallId: string): void;
 };
 
 export const SelectableWallCard = memo(function SelectableWallCardView({
   wall,
-  selectionIndex,
+  isSelected,
   isSelectionFull,
   onToggle,
 }: Props): ReactElement {
-  const { t, formatValue } = useLocalizer();
   const { colors } = useTheme();
   const summary = useWallSummary(wall);
-  const isSelected = selectionIndex !== -1;
-  const number = formatValue('count', selectionIndex + 1);
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      label={isSelected ? `${summary.label}, ${t('compare.picker.position', { number })}` : summary.label}
+      label={summary.label}
       disabled={!isSelected && (isSelectionFull || summary.result === null)}
       onPress={() => onToggle(wall.id)}
       style={[
@@ -52,11 +47,7 @@ export const SelectableWallCard = memo(function SelectableWallCardView({
               : { borderColor: colors.controlBorder },
           ]}
         >
-          {isSelected && (
-            <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
-              {number}
-            </Text>
-          )}
+          {isSelected && <Check size={16} strokeWidth={3} color={colors.onAccent} aria-hidden />}
         </View>
       )}
     </Touchable>

@@ -2,9 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
-const BRICK = buildWall({ name: 'Brick', templateId: 'oldBrick' });
-const EPS = buildWall({ name: 'EPS', templateId: 'outsideInsulation' });
-const TIMBER = buildWall({ name: 'Timber', templateId: 'timberFrame' });
+const BRICK = buildWall({ name: 'Brick', templateId: 'oldBrick', createdAt: '2026-01-01T00:00:00.000Z' });
+const EPS = buildWall({
+  name: 'EPS',
+  templateId: 'outsideInsulation',
+  createdAt: '2026-01-02T00:00:00.000Z',
+});
+const TIMBER = buildWall({
+  name: 'Timber',
+  templateId: 'timberFrame',
+  createdAt: '2026-01-03T00:00:00.000Z',
+});
 const BLANK = buildWall({ name: 'Blank' });
 
 function getWallCheckbox(name) {
@@ -51,10 +59,10 @@ describe('picker', () => {
     expect(getWallCheckbox('Blank')).toBeDisabled();
   });
 
-  test('makes the second wall the baseline when the first is deselected', async () => {
+  test('makes the next wall the existing one when the oldest is deselected', async () => {
     await chooseWalls([BRICK, EPS], ['Brick', 'EPS', 'Brick']);
 
-    expect(screen.getByText('Baseline: EPS')).toBeOnTheScreen();
+    expect(screen.getByText('Existing: EPS')).toBeOnTheScreen();
   });
 
   test('starts with the wall whose menu opened it', async () => {
@@ -63,16 +71,24 @@ describe('picker', () => {
     expect(getWallCheckbox('EPS')).toBeChecked();
   });
 
+  test('takes the original as existing when its newer variant opened the picker', async () => {
+    await openPickerFromMenu([EPS, BRICK]);
+    fireEvent.press(getWallCheckbox('Brick'));
+
+    expect(screen.getByText('Existing: Brick')).toBeOnTheScreen();
+  });
+
   test('does not start with a wall without a result', async () => {
     await openPickerFromMenu([BLANK, BRICK]);
 
     expect(getWallCheckbox('Blank')).not.toBeChecked();
   });
 
-  test('says how to get a second wall', async () => {
+  test('opens a variant of the only wall', async () => {
     await openPickerFromMenu([BRICK]);
+    await pressButton('Duplicate as variant');
 
-    expect(screen.getByText('A comparison needs two walls')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Brick \(variant\)/ })).toBeOnTheScreen();
   });
 
   test('finds a wall beyond the first page', async () => {
@@ -85,13 +101,23 @@ describe('picker', () => {
 });
 
 describe('comparison', () => {
-  test('shows three walls in the order of choice', async () => {
+  test('shows three walls oldest first', async () => {
     await compareWalls([EPS, TIMBER, BRICK]);
 
-    expect(screen.getByLabelText('U-value W/m²K, EPS: 0.24, Timber: 0.19, Brick: 1.46')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('U-value W/m²K, Brick: 1.46, EPS: 0.24, Timber: 0.19 (best)'),
+    ).toBeOnTheScreen();
   });
 
-  test('gives the saving against the first wall', async () => {
+  test('makes the chosen wall the existing one', async () => {
+    await compareWalls([BRICK, EPS]);
+    await pressButton('Change the existing wall');
+    await pressButton('EPS, Proposed');
+
+    expect(screen.getByLabelText(/^Saving .*, EPS: –, Brick: −\d+/)).toBeOnTheScreen();
+  });
+
+  test('gives the saving against the existing wall', async () => {
     await compareWalls([BRICK, EPS]);
 
     expect(screen.getByLabelText(/^Saving .*, Brick: –, EPS: \d+ \(84\s%\)/)).toBeOnTheScreen();

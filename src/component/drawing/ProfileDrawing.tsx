@@ -1,5 +1,3 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { getProfilePointAt } from '../../api/calculation';
@@ -10,9 +8,10 @@ import { addCursor, drawProfileLines } from '../../api/drawing/profile/profileLi
 import { getReadoutDepth, getReadoutStops } from '../../api/drawing/profile/readoutDepth';
 import { findMainWetPoint } from '../../api/drawing/profile/wetZones';
 import type { Assessment } from '../../api/wall/assessment';
-import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
-import { spacing, useTheme } from '../theme';
+import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { DrawingView } from './DrawingView';
 import { Legend } from './Legend';
 import { ProfileReadout } from './ProfileReadout';
@@ -43,6 +42,8 @@ export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, mon
   // An edit can make the wall thinner than the cursor is deep.
   const depthMm = Math.min(cursorDepthMm ?? 0, Math.max(...stopsMm));
   const point = cursorDepthMm === null ? null : { ...getProfilePointAt(profile, depthMm), depthMm };
+
+  const toggleLabel = localizer.t(point ? 'drawing.readout.close' : 'drawing.readout.open');
 
   // Responder events carry locationX on every platform; a Pressable's onPress does not in the browser.
   function moveCursor({ nativeEvent }: GestureResponderEvent): void {
@@ -78,13 +79,16 @@ export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, mon
       </View>
       <View style={styles.footer}>
         <Legend entries={getProfileLegend(localizer, colors)} />
-        <IconButton
-          label={localizer.t(point ? 'drawing.readout.close' : 'drawing.readout.open')}
-          icon={point ? X : Crosshair}
-          color="accent"
-          size={20}
+        <Touchable
+          label={toggleLabel}
+          aria-expanded={point !== null}
+          style={styles.toggle}
           onPress={toggleReadout}
-        />
+        >
+          <Text variant="captionStrong" color="accent">
+            {toggleLabel}
+          </Text>
+        </Touchable>
       </View>
       {point && <ProfileReadout point={point} stopsMm={stopsMm} onChangeDepth={setCursorDepthMm} />}
     </View>
@@ -98,6 +102,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginRight: -spacing.md,
+    marginRight: -spacing.sm,
+  },
+  toggle: {
+    maxWidth: '40%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
   },
 });

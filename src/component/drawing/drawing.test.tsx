@@ -46,7 +46,7 @@ test('reads the outer surface for a tap beyond the wall', () => {
 test('opens the readout at the wet plane from its button', () => {
   renderLocalised(<ProfileDrawing assessment={WET_WALL} month={1} />);
 
-  pressButton('Read values at any depth');
+  pressButton('Read values');
 
   expect(screen.getByText('100 %')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('opens the readout at the wet plane from its button', () => {
 test('steps the readout to the middle of the next layer', () => {
   renderLocalised(<ProfileDrawing assessment={DRY_WALL} month={1} />);
 
-  pressButton('Read values at any depth');
+  pressButton('Read values');
   pressButton('Further outside');
 
   expect(screen.getByText('7.5 mm from inside')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTotalThicknessMm } from '../../api/report/formatFigures';
+import { drawSection } from '../../api/drawing/section';
+import { getTotalThicknessMm, joinWithoutBreak } from '../../api/report/formatFigures';
 import { selectCatalog } from '../../api/store/materials';
 import { getAssessment } from '../../api/wall/assessment';
 import { getLocationLabel } from '../../api/wall/location';
@@ -10,11 +11,18 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
-import { UValueLabel } from '../common/UValueLabel';
-import { VerdictBadge } from '../common/VerdictBadge';
-import { WallSection } from '../drawing/WallSection';
-import { radius, spacing, useTheme } from '../theme';
+import { VERDICT_APPEARANCES } from '../common/VerdictBadge';
+import { DrawingView } from '../drawing/DrawingView';
+import { useMeasuredWidth } from '../drawing/useMeasuredWidth';
+import { lightColors, lightTheme, radius, spacing, useTheme } from '../theme';
 import type { PdfSubject } from './createPdfFile';
+
+/** Text on paper, which follows neither the dark theme nor the device's text size. */
+function PaperText({ color = 'text', ...textProps }: ComponentProps<typeof Text>): ReactElement {
+  return (
+    <Text {...textProps} numberOfLines={2} maxFontSizeMultiplier={1} style={{ color: lightColors[color] }} />
+  );
+}
 
 /** The top of the report's first page, drawn as a sheet of paper that leaves the frame at the bottom. */
 export const PdfPreview = memo(function PdfPreviewView({ subject }: { subject: PdfSubject }): ReactElement {
@@ -27,22 +35,24 @@ export const PdfPreview = memo(function PdfPreviewView({ subject }: { subject: P
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.accentTint }]}>
-      <View style={[styles.page, { backgroundColor: colors.surface }]}>
-        <View style={[styles.spreadRow, styles.pageHeader, { borderBottomColor: colors.accent }]}>
-          <Text variant="captionStrong" color="accent">
+      <View style={styles.page}>
+        <View style={[styles.spreadRow, styles.pageHeader]}>
+          <PaperText variant="captionStrong" color="accent">
             Dewline
-          </Text>
-          <Text variant="caption" color="secondaryText">
+          </PaperText>
+          <PaperText variant="caption" color="secondaryText">
             {formatDate(new Date().toISOString())}
-          </Text>
+          </PaperText>
         </View>
         <View>
-          <Text variant="title">{isComparison ? t('report.comparison.title') : subject.wall.name}</Text>
-          <Text variant="caption" color="secondaryText">
+          <PaperText variant="title">
+            {isComparison ? t('report.comparison.title') : subject.wall.name}
+          </PaperText>
+          <PaperText variant="caption" color="secondaryText">
             {isComparison
               ? t('drawing.pdf.comparisonSubtitle')
               : getLocationLabel(subject.wall.location, localizer)}
-          </Text>
+          </PaperText>
         </View>
         {walls.map(wall => (
           <WallPreview key={wall.id} wall={wall} maxThicknessMm={maxThicknessMm} isCompared={isComparison} />
@@ -55,21 +65,34 @@ export const PdfPreview = memo(function PdfPreviewView({ subject }: { subject: P
 type WallPreviewProps = { wall: Wall; maxThicknessMm: number; isCompared: boolean };
 
 function WallPreview({ wall, maxThicknessMm, isCompared }: WallPreviewProps): ReactElement {
+  const { t, formatQuantity } = useLocalizer();
+  const { width, onLayout } = useMeasuredWidth();
+  const height = isCompared ? 32 : 64;
   const catalog = useAppSelector(selectCatalog);
   const { layers } = resolveWall(wall, catalog);
   const result = getAssessment(wall, catalog)?.result;
   return (
     <View style={styles.wall}>
-      {isCompared && <Text variant="label">{wall.name}</Text>}
+      {isCompared && <PaperText variant="label">{wall.name}</PaperText>}
       {layers.length > 0 && (
-        <View style={[styles.section, { width: `${(100 * getTotalThicknessMm(layers)) / maxThicknessMm}%` }]}>
-          <WallSection layers={layers} height={isCompared ? 32 : 64} />
+        <View
+          style={[
+            styles.section,
+            { width: `${(100 * getTotalThicknessMm(layers)) / maxThicknessMm}%`, height },
+          ]}
+          onLayout={onLayout}
+        >
+          {width !== null && <DrawingView drawing={drawSection({ layers, width, height }, lightTheme)} />}
         </View>
       )}
       {result && (
         <View style={styles.spreadRow}>
-          <VerdictBadge verdict={result.verdict} />
-          <UValueLabel uValue={result.uValue} />
+          <PaperText variant="heading" color={VERDICT_APPEARANCES[result.verdict].color}>
+            {t(`verdict.name.${result.verdict}`)}
+          </PaperText>
+          <PaperText variant="label">
+            {joinWithoutBreak('U', formatQuantity('uValue', result.uValue))}
+          </PaperText>
         </View>
       )}
     </View>
@@ -80,6 +103,7 @@ const styles = StyleSheet.create({
   frame: { paddingTop: 20, paddingHorizontal: spacing.xl, borderRadius: radius.card, overflow: 'hidden' },
   page: {
     width: '100%',
+    backgroundColor: lightColors.surface,
     maxWidth: 400,
     alignSelf: 'center',
     gap: spacing.md,
@@ -88,7 +112,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: spacing.xs,
     boxShadow: '0 4px 16px rgba(15, 21, 27, 0.16)',
   },
-  pageHeader: { paddingBottom: spacing.xs, borderBottomWidth: 1.5 },
+  pageHeader: { paddingBottom: spacing.xs, borderBottomWidth: 1.5, borderBottomColor: lightColors.accent },
   spreadRow: { ...layoutStyles.wrappingRow, justifyContent: 'space-between' },
   wall: { gap: spacing.sm },
   section: { borderRadius: spacing.xs, overflow: 'hidden' },

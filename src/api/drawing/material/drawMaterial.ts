@@ -2,13 +2,14 @@ import { clampValue } from '../../calculation/numbers';
 import { createIndices, createLine, expandBounds } from '../geometry';
 import { mixColors } from '../mixColors';
 import type { Bounds, DrawingTheme, Shape } from '../types';
-import { drawHatch, type Orientation } from './hatches';
+import { drawHatch, type HatchName, type Orientation } from './hatches';
 import { getMaterialStyle, type MaterialIdentity } from './materialStyles';
 import { PALETTE, type PaletteName } from './palette';
 
 /** The `fade` of a layer that the calculation leaves out. */
 export const UNCOUNTED_FADE = 0.58;
 
+const DETAIL_HATCHES: HatchName[] = ['arrows', 'dashes'];
 const STUD_SPACING = 96;
 const MIN_STUD_WIDTH = 9;
 const STUD_STROKE_WIDTH = 0.8;
@@ -20,6 +21,8 @@ type MaterialOptions = {
   fade: number;
   /** The share of the layer that studs take; absent without framing. */
   framingFraction?: number;
+  /** Leaves out the hatches that are only noise in a small picture. */
+  isThumbnail?: boolean;
 };
 
 function getColors(name: PaletteName, { theme, fade }: MaterialOptions): string[] {
@@ -55,13 +58,15 @@ function drawStud(bounds: Bounds, options: MaterialOptions): Shape[] {
 
 /** Fills `bounds` with the material's colour, its hatch and any studs. */
 export function drawMaterial(material: MaterialIdentity, bounds: Bounds, options: MaterialOptions): Shape[] {
-  const { orientation, framingFraction } = options;
+  const { orientation, framingFraction, isThumbnail } = options;
   const [paletteName, hatchName] = getMaterialStyle(material);
   const [fill, hatchColor] = getColors(paletteName, options);
   const studBounds = framingFraction === undefined ? [] : getStudBounds(bounds, orientation, framingFraction);
   return [
     { type: 'rect', ...bounds, fill },
-    drawHatch(hatchName, bounds, orientation, hatchColor),
+    ...(isThumbnail && DETAIL_HATCHES.includes(hatchName)
+      ? []
+      : [drawHatch(hatchName, bounds, orientation, hatchColor)]),
     ...studBounds.flatMap(stud => drawStud(stud, options)),
   ];
 }

@@ -3,8 +3,11 @@ import { createIndices, createLine } from '../geometry';
 import type { Point, Polyline } from '../types';
 import { createArc, scatterMarks } from './hatchPrimitives';
 
-/** The drafting symbol for soft insulation: one line that loops from face to face. */
-export function createLoopHatch(width: number, height: number): Polyline[] {
+/** Wider loops stretch into spikes. */
+const MAX_LOOP_BAND_WIDTH = 44;
+
+/** One line that loops between x = 0 and `width`. */
+function createLoops(width: number, height: number): Polyline {
   const margin = Math.min(1.5, width / 6);
   const radius = Math.min(clampValue(0.8 * Math.sqrt(width), 3, 14), Math.max(1, width / 2 - margin));
   const period = 2 * radius;
@@ -12,11 +15,20 @@ export function createLoopHatch(width: number, height: number): Polyline[] {
   // The angle past a half circle at which each arc meets the tangent that leads to the next.
   const overlapAngle = Math.min(0.5, Math.atan2(radius, outerX - innerX));
   const sweepAngle = Math.PI + 2 * overlapAngle;
-  const loops = createIndices(height / period + 2).flatMap(index => [
+  return createIndices(height / period + 2).flatMap(index => [
     ...createArc([innerX, (index - 0.5) * period], radius, -Math.PI / 2 + overlapAngle, -sweepAngle, 10),
     ...createArc([outerX, index * period], radius, -Math.PI / 2 - overlapAngle, sweepAngle, 10),
   ]);
-  return [loops];
+}
+
+/** The drafting symbol for soft insulation, repeated in bands across a thick layer. */
+export function createLoopHatch(width: number, height: number): Polyline[] {
+  const bandCount = Math.max(1, Math.ceil(width / MAX_LOOP_BAND_WIDTH));
+  const bandWidth = width / bandCount;
+  const loops = createLoops(bandWidth, height);
+  return createIndices(bandCount).map(band =>
+    loops.map((point): Point => [point[0] + band * bandWidth, point[1]]),
+  );
 }
 
 /** A honeycomb of foam cells. */

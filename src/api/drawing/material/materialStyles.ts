@@ -11,7 +11,8 @@ const CATEGORY_STYLES: Record<MaterialCategory, MaterialStyle> = {
   plaster: ['plaster', 'dots'],
   board: ['gypsum', 'diagonal'],
   timber: ['softwood', 'grain'],
-  insulation: ['stoneWool', 'loops'],
+  // Neutral, since a custom insulation can be made of anything.
+  insulation: ['mineralBoard', 'loops'],
   membrane: ['retarder', 'dashes'],
   finish: ['paint', 'film'],
   cladding: ['cement', 'laps'],
@@ -53,6 +54,7 @@ const MATERIAL_STYLES = new Map<string, MaterialStyle>(
     particleboard: ['woodFibre', 'dots'],
     wood_wool_board: ['limestone', 'fibre'],
     hardwood: ['hardwood', 'grain'],
+    stone_wool: ['stoneWool', 'loops'],
     glass_wool: ['glassWool', 'loops'],
     eps: ['polystyrene', 'cells'],
     eps_graphite: ['graphite', 'cells'],

@@ -24,7 +24,7 @@ export const PALETTE = {
   plantFibre: { light: ['#D9DFAE', '#98A356'], dark: ['#5A7038', '#B2CB80'] },
   cellulose: { light: ['#DCD8CF', '#9C9584'], dark: ['#62605C', '#B9B5AB'] },
   polystyrene: { light: ['#E2EFF8', '#9DC0DB'], dark: ['#386385', '#86B6DA'] },
-  graphite: { light: ['#C3CBD6', '#8793A4'], dark: ['#414D5F', '#8C9BB1'] },
+  graphite: { light: ['#B7C7E6', '#6F88BB'], dark: ['#394A7A', '#8FA4DA'] },
   extruded: { light: ['#CDEBDD', '#7DBD9F'], dark: ['#2B6E5B', '#78C4A8'] },
   urethane: { light: ['#FBE4BF', '#E0B06A'], dark: ['#9C6F33', '#E8C084'] },
   phenolic: { light: ['#F6D2D2', '#D99698'], dark: ['#8D4A58', '#D897A3'] },

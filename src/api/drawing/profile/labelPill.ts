@@ -6,6 +6,8 @@ import type { Bounds, ChartOptions, Point, Polyline, Shape } from '../types';
 /** The label never covers `lines`, and covers `bands` only when no other position is near. */
 type Obstacles = { lines: Polyline[]; bands: Bounds[] };
 
+export type Label = { text: string; anchor: Point; fill: string; textFill: string };
+
 const SEARCH_STEP = 6;
 const PLOT_MARGIN = 3;
 const LINE_CLEARANCE = 7;
@@ -29,69 +31,86 @@ function getPositionCost(pill: Bounds, anchor: Point, bands: Bounds[]): number {
   );
 }
 
-function findPillBounds(
-  width: number,
-  height: number,
-  anchor: Point,
-  plot: Bounds,
-  obstacles: Obstacles,
-): Bounds {
+/** Every position of the pill inside `plot`, the top right corner first. */
+function getPositions(text: string, plot: Bounds, fontSize: number): Bounds[] {
+  const width = estimateTextWidth(text, fontSize) + 1.4 * fontSize;
+  const height = 2 * fontSize;
   const area = expandBounds(plot, -PLOT_MARGIN);
   const columns = createIndices(Math.max(1, (area.width - width) / SEARCH_STEP));
-  const candidates = createIndices((area.height - height) / SEARCH_STEP).flatMap(row =>
-    columns.map(column => {
-      const pill = {
-        x: area.x + area.width - width - column * SEARCH_STEP,
-        y: area.y + row * SEARCH_STEP,
-        width,
-        height,
-      };
-      return { pill, cost: getPositionCost(pill, anchor, obstacles.bands) };
-    }),
+  return createIndices((area.height - height) / SEARCH_STEP).flatMap(row =>
+    columns.map(column => ({
+      x: area.x + area.width - width - column * SEARCH_STEP,
+      y: area.y + row * SEARCH_STEP,
+      width,
+      height,
+    })),
   );
-  const isClear = ({ pill }: { pill: Bounds }): boolean => {
-    const clearance = expandBounds(pill, LINE_CLEARANCE);
-    return obstacles.lines.every(line => clipPolyline(line, clearance).length === 0);
-  };
-  const topRightCandidate = candidates[0];
-  return (candidates.sort((a, b) => a.cost - b.cost).find(isClear) ?? topRightCandidate).pill;
 }
 
-/** A label inside `plot`, as near to `anchor` as the obstacles allow, and the leader line that joins them. */
-export function drawLabelPill(
-  text: string,
+function findClearPosition(
+  positions: Bounds[],
   anchor: Point,
+  { lines, bands }: Obstacles,
+  otherPills: Bounds[],
+): Bounds | undefined {
+  return positions
+    .map(pill => ({ pill, cost: getPositionCost(pill, anchor, bands) }))
+    .sort((a, b) => a.cost - b.cost)
+    .find(({ pill }) => {
+      const clearance = expandBounds(pill, LINE_CLEARANCE);
+      return (
+        otherPills.every(other => !doBoundsOverlap(other, clearance)) &&
+        lines.every(line => clipPolyline(line, clearance).length === 0)
+      );
+    })?.pill;
+}
+
+function drawPill({ text, fill, textFill }: Label, bounds: Bounds, fontSize: number): Shape[] {
+  return [
+    { type: 'rect', ...bounds, radius: bounds.height / 2, fill },
+    {
+      type: 'text',
+      text,
+      x: bounds.x + bounds.width / 2,
+      y: getCentredBaseline(bounds.y + bounds.height / 2, fontSize),
+      fontSize,
+      fill: textFill,
+      anchor: 'middle',
+      isStrong: true,
+    },
+  ];
+}
+
+/**
+ * Each label inside `plot`, as near to its anchor as the obstacles allow, and the leader lines that join them.
+ * Without a clear position, the first label takes the top right corner and any other is left out.
+ */
+export function drawLabelPills(
+  labels: Label[],
   plot: Bounds,
   obstacles: Obstacles,
-  { fontSize, theme: { colors } }: ChartOptions,
-): { leader: Shape; pill: Shape[] } {
-  const height = 2 * fontSize;
-  const bounds = findPillBounds(
-    estimateTextWidth(text, fontSize) + 1.4 * fontSize,
-    height,
-    anchor,
-    plot,
-    obstacles,
-  );
+  { fontSize }: ChartOptions,
+): { leaders: Shape[]; pills: Shape[] } {
+  const placed: { label: Label; bounds: Bounds }[] = [];
+  for (const label of labels) {
+    const positions = getPositions(label.text, plot, fontSize);
+    const bounds = findClearPosition(
+      positions,
+      label.anchor,
+      obstacles,
+      placed.map(pill => pill.bounds),
+    );
+    if (bounds || placed.length === 0) {
+      placed.push({ label, bounds: bounds ?? positions[0] });
+    }
+  }
   return {
-    leader: {
+    leaders: placed.map(({ label: { anchor, fill }, bounds }) => ({
       type: 'path',
       polylines: [[anchor, getLeaderEnd(bounds, anchor)]],
-      stroke: colors.water,
+      stroke: fill,
       strokeWidth: 1.2,
-    },
-    pill: [
-      { type: 'rect', ...bounds, radius: height / 2, fill: colors.water },
-      {
-        type: 'text',
-        text,
-        x: bounds.x + bounds.width / 2,
-        y: getCentredBaseline(bounds.y + height / 2, fontSize),
-        fontSize,
-        fill: colors.onWater,
-        anchor: 'middle',
-        isStrong: true,
-      },
-    ],
+    })),
+    pills: placed.flatMap(({ label, bounds }) => drawPill(label, bounds, fontSize)),
   };
 }

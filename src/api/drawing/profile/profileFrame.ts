@@ -1,6 +1,6 @@
 import { getMonthProfile } from '../../calculation';
 import { clampValue } from '../../calculation/numbers';
-import type { MonthProfile } from '../../calculation/types';
+import type { MonthProfile, Result } from '../../calculation/types';
 import type { Assessment } from '../../wall/assessment';
 import { drawAxis, getAxisWidth, getTickStep, getTickValues, type Tick } from '../axis';
 import { getLayerSpans, type LayerSpan } from '../layerSpans';
@@ -13,6 +13,7 @@ import { drawLayerNumbers } from './layerNumbers';
 /** The part of the profile drawing that is the same in every month: section, axis and labels. */
 export type ProfileFrame = Drawing & {
   options: ChartOptions;
+  result: Result;
   plot: Bounds;
   /** The layers that the calculation counts. */
   countedSpans: LayerSpan[];
@@ -23,7 +24,7 @@ const MAX_TICK_STEP_COUNT = 6;
 const MIN_RANGE_K = 10;
 const PLOT_PADDING = 12;
 /** The layers are toned down so that the lines stand out. */
-const LAYER_FADE = { light: 0.22, dark: 0.24 };
+const LAYER_FADE = { light: 0.33, dark: 0.55 };
 
 /** January first. */
 export function getYearProfiles({ input, result }: Assessment): MonthProfile[] {
@@ -119,8 +120,8 @@ export function drawProfileFrame(
   const sectionRight = width - airWidth;
   const spans = getLayerSpans(input.layers, plot.x + airWidth, plot.width - 2 * airWidth);
   const countedFade = LAYER_FADE[theme.isDark ? 'dark' : 'light'];
-  const getFade = (index: number): number =>
-    index < result.countedLayerCount ? countedFade : UNCOUNTED_FADE;
+  const uncountedFade = countedFade + (1 - countedFade) * UNCOUNTED_FADE;
+  const getFade = (index: number): number => (index < result.countedLayerCount ? countedFade : uncountedFade);
   const numbers = drawLayerNumbers(spans, plot.y + plot.height, options);
   const hasUncountedLayers = result.countedLayerCount < spans.length;
 
@@ -137,6 +138,7 @@ export function drawProfileFrame(
         : []),
     ],
     options,
+    result,
     plot,
     countedSpans: spans.slice(0, result.countedLayerCount),
     getY,

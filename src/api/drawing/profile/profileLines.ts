@@ -1,8 +1,8 @@
-import type { MonthProfile, ProfilePoint } from '../../calculation/types';
+import { getProfilePointAt, type MonthProfile, type ProfilePoint } from '../../calculation';
 import { createLine } from '../geometry';
 import { getXAtDepth } from '../layerSpans';
 import type { Bounds, DrawingColors, PathShape, Point, Polyline, Shape } from '../types';
-import { drawLabelPill } from './labelPill';
+import { drawLabelPills, type Label } from './labelPill';
 import type { ProfileFrame } from './profileFrame';
 import { findMainWetPoint, getWetZones, type WetPoint } from './wetZones';
 
@@ -12,6 +12,7 @@ type ProfileSeries = 'tempC' | 'dewPointC';
 const BOUNDARY_LAYER_WIDTH = 7;
 const WET_BAND_MARGIN = 3;
 const LINE_END_INSET = 1.5;
+const MAX_LABEL_COUNT = 3;
 
 export function drawSeriesLine(series: ProfileSeries, polyline: Polyline, colors: DrawingColors): PathShape {
   const path = { type: 'path' as const, polylines: [polyline] };
@@ -48,10 +49,47 @@ function drawMarker([x, y]: Point, radius: number, fill: string, colors: Drawing
   return { type: 'circle', x, y, radius, fill, stroke: colors.surface, strokeWidth: 1.8 };
 }
 
-/** One month's temperature and dew point with its wet planes and zones, to be painted over the frame. */
-export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Shape[] {
+/**
+ * Mould on the inner surface, and summer mould inside the layers. The label gives no temperature: the
+ * mould check uses a higher surface resistance than the drawn line, so its surface is colder.
+ */
+function createMouldLabels(frame: ProfileFrame, profile: MonthProfile): Label[] {
+  const { months, summerMould } = frame.result;
   const { localizer, theme } = frame.options;
-  const { colors } = theme;
+  const depthsMm = [
+    ...(months[profile.month - 1].hasSurfaceMould ? [0] : []),
+    ...(summerMould?.months.includes(profile.month) ? [summerMould.depthMm] : []),
+  ];
+  return depthsMm.map(depthMm => ({
+    text: localizer.t('drawing.mouldRisk'),
+    anchor: getPosition(frame, depthMm, getProfilePointAt(profile, depthMm).tempC),
+    fill: theme.colors.risk,
+    textFill: theme.colors.surface,
+  }));
+}
+
+/** The main wet point comes first, with a sentence. Each other zone has only its temperature. */
+function createWaterLabels(frame: ProfileFrame, profile: MonthProfile, zones: WetPoint[][]): Label[] {
+  const { localizer, theme } = frame.options;
+  const mainPoint = findMainWetPoint(profile.wetPoints);
+  return zones
+    .map(zone => findMainWetPoint(zone) ?? zone[0])
+    .sort((a, b) => Number(b === mainPoint) - Number(a === mainPoint))
+    .map(point => {
+      const temperature = localizer.formatQuantity('temperature', point.tempC);
+      const key = point.isCondensing ? 'drawing.condensesAt' : 'drawing.driesAt';
+      return {
+        text: point === mainPoint ? localizer.t(key, { temperature }) : temperature,
+        anchor: getPosition(frame, point.depthMm, point.tempC),
+        fill: theme.colors.water,
+        textFill: theme.colors.onWater,
+      };
+    });
+}
+
+/** One month's temperature and dew point with its mould and water, to be painted over the frame. */
+export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Shape[] {
+  const { colors } = frame.options.theme;
   const temperatureLine = getSeriesPolyline(frame, profile, 'tempC');
   const dewPointLine = getSeriesPolyline(frame, profile, 'dewPointC');
   const lines = [temperatureLine, dewPointLine];
@@ -60,27 +98,21 @@ export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Sh
     drawSeriesLine('tempC', temperatureLine, colors),
     drawSeriesLine('dewPointC', dewPointLine, colors),
   ];
-  const mainPoint = findMainWetPoint(profile.wetPoints);
-  if (mainPoint === undefined) {
-    return lineShapes;
-  }
-
   const zones = getWetZones(profile);
   const bands = zones.map(zone => getWetBand(frame, zone));
-  const markedPoints = zones.map(zone => findMainWetPoint(zone) ?? zone[0]);
-  const text = localizer.t(mainPoint.isCondensing ? 'drawing.condensesAt' : 'drawing.driesAt', {
-    temperature: localizer.formatQuantity('temperature', mainPoint.tempC),
-  });
-  const anchor = getPosition(frame, mainPoint.depthMm, mainPoint.tempC);
-  const label = drawLabelPill(text, anchor, frame.plot, { lines, bands }, frame.options);
+  const labels = [...createMouldLabels(frame, profile), ...createWaterLabels(frame, profile, zones)];
+  const { leaders, pills } = drawLabelPills(
+    labels.slice(0, MAX_LABEL_COUNT),
+    frame.plot,
+    { lines, bands },
+    frame.options,
+  );
   return [
     ...bands.map((band): Shape => ({ type: 'rect', ...band, fill: colors.water, opacity: 0.5 })),
     ...lineShapes,
-    label.leader,
-    ...markedPoints.map(point =>
-      drawMarker(getPosition(frame, point.depthMm, point.tempC), 5.5, colors.water, colors),
-    ),
-    ...label.pill,
+    ...leaders,
+    ...labels.map(({ anchor, fill }) => drawMarker(anchor, 5.5, fill, colors)),
+    ...pills,
   ];
 }
 

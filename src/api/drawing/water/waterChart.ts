@@ -115,13 +115,7 @@ export function drawWaterChart(
         fill: getBarColor(phase, theme.colors),
       }),
     ),
-    ...drawLimit(
-      result.limitGm2,
-      getY(result.limitGm2),
-      plot,
-      bars.map(bar => bar.bounds),
-      options,
-    ),
+    ...drawLimit(result.limitGm2, getY(result.limitGm2), plot, options),
   ];
   return { width, height: bottom + getMonthAxisHeight(fontSize), shapes, plot };
 }

@@ -4,22 +4,21 @@ import type { Translation } from '../translation';
 export const compare: Translation<typeof english> = {
   picker: {
     title: 'Bauteile vergleichen',
-    intro: 'Wählen Sie zwei oder drei. Das zuerst gewählte ist die Basis für die Einsparung.',
+    intro: 'Wählen Sie zwei oder drei. Das älteste gilt als Bestand; im Vergleich können Sie das ändern.',
     chooseTwo: 'Zwei Bauteile wählen',
     chooseAnother: 'Noch eines wählen',
     compareTwo: 'Zwei Bauteile vergleichen',
     compareThree: 'Drei Bauteile vergleichen',
-    baseline: 'Basis: {{name}}',
-    clear: 'Aufheben',
-    position: 'Nummer {{number}} im Vergleich',
+    existing: 'Bestand: {{name}}',
+    clear: 'Auswahl leeren',
     single: {
       title: 'Ein Vergleich braucht zwei Bauteile',
-      message:
-        'Öffnen Sie ein Bauteil und wählen Sie im Menü „{{action}}“, um eine Änderung daneben zu prüfen.',
+      message: 'Legen Sie eine Variante an, ändern Sie sie und vergleichen Sie beide.',
     },
   },
-  baseline: 'Basis',
-  alternative: 'Option {{number}}',
+  changeExisting: 'Bestand wechseln',
+  existingQuestion: 'Welches Bauteil ist der Bestand?',
+  best: 'bester Wert',
   scale: 'Im gleichen Maßstab, innen ist links.',
   notice: 'Nur bedingt vergleichbar',
 };

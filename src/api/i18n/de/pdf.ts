@@ -12,18 +12,12 @@ export const pdf: Translation<typeof english> = {
     'Bestand und Planung nebeneinander; je Bauteil Bewertung, Zeichnung, Tauwasserdiagramm, Schichten, Klima und Raum; Verfahren und Unterschriftszeile.',
   paper: { metric: 'Format A4, metrische Einheiten', us: 'Format Letter, US-Einheiten' },
   paperHint: 'Sprache, Einheiten und Format folgen den Einstellungen.',
-  share: 'PDF exportieren',
-  creating: 'PDF wird erstellt …',
+  share: 'PDF teilen',
+  creating: 'PDF wird erstellt\u00a0…',
   failed: {
-    title: 'Das PDF konnte nicht exportiert werden',
+    title: 'Das PDF konnte nicht geteilt werden',
     message:
       'Ihre Eingaben bleiben erhalten. Prüfen Sie den freien Speicherplatz und versuchen Sie es erneut.',
-  },
-  discard: {
-    title: 'Eingaben verwerfen?',
-    message: 'Sie stehen noch in keinem PDF.',
-    confirm: 'Verwerfen',
-    keep: 'Weiter bearbeiten',
   },
   authorNotSaved: 'Der Name unter „Erstellt von“ konnte nicht gespeichert werden.',
 };

@@ -7,13 +7,14 @@ export const report: Translation<typeof english> = {
   figure: {
     title: 'Kennwerte',
     uValue: 'U-Wert',
-    mould: 'Schimmelprüfung',
+    mould: 'Schimmel raumseitig',
     passes: 'Bestanden',
     fails: 'Nicht bestanden',
-    fRsiDetail: 'fRsi {{actual}} · nötig {{required}}',
+    requiredFactor: 'nötig\u00a0{{value}}',
+    innerMould: 'Schimmelrisiko im Bauteilinneren',
     water: 'Max. Tauwasser',
     noCondensation: 'Kein Tauwasser',
-    waterLimit: 'Dewlines Grenzwert: {{water}}',
+    waterLimit: 'Dewline-Grenzwert: {{water}}',
     accumulates: 'reichert sich jedes Jahr an',
     heatLoss: 'Wärmeverlust',
     perYear: '{{unit}} im Jahr',
@@ -35,11 +36,11 @@ export const report: Translation<typeof english> = {
     studs: '{{fraction}} ({{width}} im Achsabstand {{spacing}})',
     addedByFix: 'aus Lösungsvorschlag',
     notCounted: 'nicht angerechnet',
-    typicalFigures: 'Die Baustoffwerte sind typische Werte; gleichen Sie sie mit den Datenblättern ab.',
+    typicalFigures: 'Die Materialwerte sind typische Werte; gleichen Sie sie mit den Datenblättern ab.',
     ownFigures: '{{mark}} Eigene Angabe. Alle anderen Werte sind typische Werte.',
     framingNote: 'Der U-Wert berücksichtigt den Holzanteil. R, Tauwasser und Schimmel gelten für das Gefach.',
     notCountedNote:
-      'Eine Hinterlüftung und die Schichten außerhalb davon bleiben in allen Prüfungen unberücksichtigt.',
+      'Eine Hinterlüftung und die Schichten außerhalb davon werden in keiner Prüfung angerechnet.',
   },
   climate: {
     title: 'Klima',
@@ -56,7 +57,7 @@ export const report: Translation<typeof english> = {
     humidityClass: 'Luftfeuchteklasse',
     temperature: 'Temperatur',
     humidity: 'Luftfeuchte im Winter',
-    assumedHumidity: '{{humidity}} im {{month}}, nach der Klasse',
+    assumedHumidity: '{{humidity}} im {{month}} (angenommen)',
     measuredHumidity: '{{humidity}}, gemessen',
   },
   months: {
@@ -69,8 +70,9 @@ export const report: Translation<typeof english> = {
     stored: 'Wasser',
     mouldRisk: 'Schimmelrisiko',
     airConditioned: 'klimatisiert',
-    footnote:
-      'Prozentwerte sind die relative Luftfeuchte. „Oberfläche“ ist die Innenoberfläche. „Änderung“ ist, was im Monat anfällt (+) oder verdunstet (−), „Wasser“ die Menge am Monatsende.',
+    humidityNote: 'Prozentwerte sind die relative Luftfeuchte.',
+    surfaceAndWaterNote:
+      '„Oberfläche“ ist die Innenoberfläche. „Änderung“ ist, was im Monat anfällt (+) oder verdunstet (−), „Wasser“ die Menge am Monatsende.',
   },
   fixes: { title: 'Lösungsvorschläge' },
   method: {
@@ -79,9 +81,9 @@ export const report: Translation<typeof english> = {
       'Berechnet mit Dewline: der U-Wert nach dem Verfahren der EN ISO 6946, Schimmel und Tauwasser monatsweise nach dem Verfahren der EN ISO 13788 (Glaser).',
     humidityClasses:
       'Die Raumluftfeuchte folgt, sofern nicht gemessen, den Klassenlinien der Ausgabe 2001 mit deren Faktor 1,1.',
-    limits: 'Die Grenzwerte für die Tauwassermenge sind Dewlines eigene.',
+    limits: 'Die Grenzwerte für die Tauwassermenge hat Dewline selbst festgelegt.',
     disclaimer:
-      'Diese vereinfachte Berechnung dient der Orientierung und ersetzt keine bauaufsichtliche Prüfung.',
+      'Diese vereinfachte Berechnung dient der Orientierung und ersetzt keinen Feuchteschutznachweis, etwa nach DIN 4108-3.',
   },
   comparison: {
     title: 'Vergleich',
@@ -90,10 +92,12 @@ export const report: Translation<typeof english> = {
       uValue: 'U-Wert',
       thickness: 'Dicke',
       water: 'Max. Tauwasser',
-      fRsi: 'fRsi / nötig',
+      fRsi: 'fRsi',
       heatLoss: 'Wärmeverlust (Schätzung)',
-      saving: 'Einsparung gegenüber dem ersten',
+      saving: 'Einsparung gegenüber Bestand',
     },
+    role: { existing: 'Bestand', proposed: 'Planung', proposal: 'Planung {{number}}' },
+    otherConditions: 'andere Bedingungen',
     ownClimate: 'eigene Werte',
     climateOfWall: '{{climate}} für „{{name}}“',
     climatesDiffer:

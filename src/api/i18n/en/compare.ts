@@ -1,21 +1,22 @@
 export const compare = {
   picker: {
     title: 'Compare walls',
-    intro: 'Choose two or three. The first one you choose is the baseline for savings.',
+    intro:
+      'Choose two or three. The oldest counts as the existing wall; you can change that in the comparison.',
     chooseTwo: 'Choose two walls',
     chooseAnother: 'Choose one more',
     compareTwo: 'Compare two walls',
     compareThree: 'Compare three walls',
-    baseline: 'Baseline: {{name}}',
+    existing: 'Existing: {{name}}',
     clear: 'Clear',
-    position: 'Number {{number}} in the comparison',
     single: {
       title: 'A comparison needs two walls',
-      message: 'Open a wall and choose “{{action}}” from its menu to try a change beside it.',
+      message: 'Make a variant, change it, and compare the two.',
     },
   },
-  baseline: 'Baseline',
-  alternative: 'Option {{number}}',
+  changeExisting: 'Change the existing wall',
+  existingQuestion: 'Which wall is the existing one?',
+  best: 'best',
   scale: 'Drawn to one scale, inside at the left.',
   notice: 'Not like for like',
 } as const;

@@ -2,24 +2,18 @@ export const pdf = {
   title: 'PDF report',
   details: 'On the first page (optional)',
   authorHint: 'Remembered for your next report.',
-  contents: 'What it holds',
+  contents: 'Contents',
   wallContents:
     'Verdict and reason, drawing, water chart, layers, climate and room, month table, fixes, notes, method and a signature line.',
   comparisonContents:
     'Existing and proposed side by side; each wall’s verdict, drawing, water chart, layers, climate and room; method and a signature line.',
   paper: { metric: 'A4 paper, metric units', us: 'Letter paper, US units' },
   paperHint: 'Language, units and paper size follow the settings.',
-  share: 'Export PDF',
+  share: 'Share PDF',
   creating: 'Creating the PDF…',
   failed: {
-    title: 'The PDF could not be exported',
+    title: 'The PDF could not be shared',
     message: 'What you typed is kept. Check the free storage space and try again.',
-  },
-  discard: {
-    title: 'Discard what you typed?',
-    message: 'It is not in a PDF yet.',
-    confirm: 'Discard',
-    keep: 'Keep editing',
   },
   authorNotSaved: 'The author could not be remembered.',
 } as const;

@@ -4,22 +4,22 @@ import type { RomanianTranslation } from '../translation';
 export const compare: RomanianTranslation<typeof english> = {
   picker: {
     title: 'Compară elemente',
-    intro: 'Alegeți două sau trei. Primul ales este referința pentru economie.',
-    chooseTwo: 'Alegeți două elemente',
-    chooseAnother: 'Mai alegeți unul',
+    intro:
+      'Alegeți două sau trei. Cel mai vechi este considerat existent; puteți schimba aceasta în comparație.',
+    chooseTwo: 'Alege două elemente',
+    chooseAnother: 'Mai alege unul',
     compareTwo: 'Compară două elemente',
     compareThree: 'Compară trei elemente',
-    baseline: 'Referință: {{name}}',
+    existing: 'Existent: {{name}}',
     clear: 'Deselectează',
-    position: 'Numărul {{number}} în comparație',
     single: {
       title: 'O comparație are nevoie de două elemente',
-      message:
-        'Deschideți un element și alegeți „{{action}}” din meniu ca să încercați o modificare alături de el.',
+      message: 'Creați o variantă, modificați-o și comparați-le.',
     },
   },
-  baseline: 'Referință',
-  alternative: 'Opțiunea {{number}}',
+  changeExisting: 'Schimbă elementul existent',
+  existingQuestion: 'Care este elementul existent?',
+  best: 'cea mai bună valoare',
   scale: 'La aceeași scară, cu interiorul în stânga.',
   notice: 'Condițiile nu sunt aceleași',
 };

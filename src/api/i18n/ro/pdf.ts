@@ -5,24 +5,18 @@ export const pdf: RomanianTranslation<typeof english> = {
   title: 'Raport PDF',
   details: 'Pe prima pagină (opțional)',
   authorHint: 'Se reține pentru următorul raport.',
-  contents: 'Ce conține',
+  contents: 'Conținut',
   wallContents:
     'Verdictul și motivul, desenul, graficul apei, straturile, clima și încăperea, tabelul lunar, soluțiile, notele, metoda și o linie pentru semnătură.',
   comparisonContents:
     'Existent și propus, alăturate; pentru fiecare element verdictul, desenul, graficul apei, straturile, clima și încăperea; metoda și o linie pentru semnătură.',
   paper: { metric: 'Format A4, unități metrice', us: 'Format Letter, unități SUA' },
   paperHint: 'Limba, unitățile și formatul urmează setările.',
-  share: 'Exportă PDF',
+  share: 'Trimite PDF-ul',
   creating: 'Se creează PDF-ul…',
   failed: {
-    title: 'PDF-ul nu a putut fi exportat',
+    title: 'PDF-ul nu a putut fi trimis',
     message: 'Textul introdus este păstrat. Verificați spațiul de stocare liber și încercați din nou.',
-  },
-  discard: {
-    title: 'Renunțați la textul introdus?',
-    message: 'El nu apare încă într-un PDF.',
-    confirm: 'Șterge textul',
-    keep: 'Continuă editarea',
   },
   authorNotSaved: 'Numele autorului nu a putut fi reținut.',
 };

@@ -13,7 +13,7 @@ export type Block = {
   continuationHeader?: Block;
 };
 
-export const SECTION_GAP = 16;
+export const SECTION_GAP = 12;
 export const COLUMN_GAP = 20;
 
 function transformShape(shape: Shape, offsetX: number, offsetY: number, scale: number): Shape {

@@ -1,35 +1,27 @@
 import { drawSection } from '../../drawing/section';
 import { getSharedMmPerPoint } from '../../drawing/sharedScale';
-import type { Localizer } from '../../i18n/types';
-import { getAssessment } from '../../wall/assessment';
+import { type Assessment, getAssessment } from '../../wall/assessment';
 import { resolveLayer } from '../../wall/resolveWall';
 import type { Wall } from '../../wall/types';
 import { createComparison } from '../createComparison';
-import { createReport } from '../createReport';
 import { joinWithoutBreak, SEPARATOR } from '../formatFigures';
-import type { Comparison, ComparisonRow } from '../types';
+import type { Comparison, ComparisonRow, Report } from '../types';
 import { type Block, createColumns, createIndentedBlock, scaleDrawing, stackBlocks } from './blocks';
 import { createCharts, createLayerBlocks, getPrintTheme, PRINT_SCALE } from './drawingBlocks';
 import { createBulletItem, createParagraph, TEXT_STYLES } from './paragraph';
-import { createRuledRow } from './table';
+import { searchReport } from './searchReport';
+import { createRuledRow, createTableBlocks } from './table';
 import { createBulletSection, createClosingBlocks, createConditions, createTitleBlocks } from './textBlocks';
 import type { Layout, PdfOptions } from './types';
 import { createVerdictCard, createVerdictLabel } from './verdictBlocks';
 import { writeDocument } from './writeDocument';
 
 type ComparisonPdfOptions = PdfOptions & { walls: Wall[] };
+type Evidence = { wall: Wall; role: string; assessment: Assessment; report: Report };
 
 const ROW_LABEL_WIDTH = 165;
 const WALL_COLUMN_GAP = 14;
 const SECTION_HEIGHT = 90;
-
-/** The first wall is the existing one. Several proposals are numbered. */
-function getRoleName(wallIndex: number, wallCount: number, { t }: Localizer): string {
-  if (wallIndex === 0) {
-    return t('drawing.pdf.existing');
-  }
-  return wallCount === 2 ? t('drawing.pdf.proposed') : t('drawing.pdf.proposal', { number: wallIndex });
-}
 
 /** A row of the overview: `label`, then a cell for each wall. */
 function createOverviewRow<Item>(
@@ -45,7 +37,11 @@ function createOverviewRow<Item>(
 }
 
 /** Each wall's role, its section at the shared scale, and its name. */
-function createSectionRow({ walls, catalog, localizer }: ComparisonPdfOptions, layout: Layout): Block {
+function createSectionRow(
+  { walls, catalog, localizer }: ComparisonPdfOptions,
+  comparison: Comparison,
+  layout: Layout,
+): Block {
   const buildUps = walls.map(wall => wall.layers.map(layer => resolveLayer(layer, catalog)));
   const createLabel = (label: Layout): Block =>
     createParagraph(localizer.t('drawing.pdf.sectionScale'), TEXT_STYLES.caption, label);
@@ -57,7 +53,7 @@ function createSectionRow({ walls, catalog, localizer }: ComparisonPdfOptions, l
       getPrintTheme(layout),
     );
     return stackBlocks([
-      createParagraph(getRoleName(index, walls.length, localizer), TEXT_STYLES.heading, cell),
+      createParagraph(comparison.walls[index].role, TEXT_STYLES.heading, cell),
       { ...scaleDrawing(section, PRINT_SCALE), spaceBefore: 3 },
       createParagraph(wall.name, TEXT_STYLES.strong, cell, 5),
     ]);
@@ -75,31 +71,41 @@ function createFigureRow(
   ];
   const createLabel = (labelLayout: Layout): Block =>
     createParagraph(labelSegments, TEXT_STYLES.body, labelLayout);
-  const row = createOverviewRow(createLabel, cells, layout, (text, cell, index) => {
+  const row = createOverviewRow(createLabel, cells, layout, ({ value, detail, rating }, cell, index) => {
     const { verdict } = walls[index];
+    const segments = [
+      { text: value, isStrong: true, color: rating === 'failing' ? ('risk' as const) : undefined },
+      { text: detail ? ` (${detail})` : '', color: 'secondaryText' as const },
+    ];
     return id === 'verdict' && verdict
-      ? createVerdictLabel(verdict, text, TEXT_STYLES.lead.fontSize, cell)
-      : createParagraph(text, TEXT_STYLES.strong, cell);
+      ? createVerdictLabel(verdict, value, TEXT_STYLES.lead.fontSize, cell)
+      : createParagraph(segments, TEXT_STYLES.body, cell);
   });
   return createRuledRow(row, layout);
 }
 
-/** The verdict, drawings and layers of each wall that can be assessed. A shared climate and room appear once. */
-function createEvidenceBlocks(
-  options: ComparisonPdfOptions,
-  { notices }: Comparison,
-  layout: Layout,
-): Block[] {
-  const { walls, catalog, localizer } = options;
-  const assessedWalls = walls.flatMap((wall, index) => {
-    const assessment = getAssessment(wall, catalog);
-    return assessment ? [{ wall, assessment, role: getRoleName(index, walls.length, localizer) }] : [];
-  });
-  return assessedWalls.flatMap(({ wall, assessment, role }, index) => {
-    const report = createReport({ ...options, wall, fixes: [] });
+/** Resolves to the reports of the walls that can be assessed. */
+async function searchEvidence(options: ComparisonPdfOptions, comparison: Comparison): Promise<Evidence[]> {
+  const evidence: Evidence[] = [];
+  for (const [index, wall] of options.walls.entries()) {
+    const assessment = getAssessment(wall, options.catalog);
+    if (assessment) {
+      const report = await searchReport(assessment, { ...options, wall, fixes: [] });
+      evidence.push({ wall, role: comparison.walls[index].role, assessment, report });
+    }
+  }
+  return evidence;
+}
+
+/** Each wall's verdict, drawings and layers. A shared climate and room appear once. */
+function createEvidenceBlocks(evidence: Evidence[], { notices }: Comparison, layout: Layout): Block[] {
+  return evidence.flatMap(({ wall, role, assessment, report }, index) => {
     const title = [{ text: role, color: 'accent' as const }, { text: SEPARATOR + wall.name }];
     const layerTable = { ...report.layerTable, title: role + SEPARATOR + report.layerTable.title };
-    const showsConditions = notices.length > 0 || index === assessedWalls.length - 1;
+    const showsConditions = notices.length > 0 || index === evidence.length - 1;
+    // A reader cannot look up entered climate figures, so they are printed.
+    const showsMonths = showsConditions && Boolean(wall.climateOverride);
+    const monthTable = { ...report.monthTable, title: role + SEPARATOR + report.monthTable.title };
     return [
       stackBlocks([
         createParagraph(title, TEXT_STYLES.figure, layout, 20),
@@ -109,6 +115,7 @@ function createEvidenceBlocks(
       ...createLayerBlocks(layerTable, assessment, layout),
       ...createBulletSection(report.notes, layout),
       ...(showsConditions ? [createConditions(report, layout)] : []),
+      ...(showsMonths ? [stackBlocks(createTableBlocks(monthTable, layout))] : []),
     ];
   });
 }
@@ -117,15 +124,16 @@ function createEvidenceBlocks(
 export async function createComparisonPdf(options: ComparisonPdfOptions): Promise<string> {
   const { walls, catalog, localizer, details } = options;
   const comparison = createComparison(walls, catalog, localizer);
+  const evidence = await searchEvidence(options, comparison);
   return writeDocument(comparison.title, options, layout => [
     ...createTitleBlocks(comparison.title, localizer.t('drawing.pdf.comparisonSubtitle'), details, layout),
-    { ...createRuledRow(createSectionRow(options, layout), layout), spaceBefore: 14 },
+    { ...createRuledRow(createSectionRow(options, comparison, layout), layout), spaceBefore: 14 },
     ...comparison.rows.map(row => createFigureRow(row, comparison, layout)),
     ...comparison.notices.map(notice => ({
       ...createBulletItem(notice, TEXT_STYLES.body, layout),
       spaceBefore: 5,
     })),
-    ...createEvidenceBlocks(options, comparison, layout),
+    ...createEvidenceBlocks(evidence, comparison, layout),
     ...createClosingBlocks(details, layout),
   ]);
 }

@@ -1,25 +1,25 @@
 import { getAssessment } from '../../wall/assessment';
-import { createReport, type ReportOptions } from '../createReport';
 import { stackBlocks } from './blocks';
 import { createCharts, createLayerBlocks } from './drawingBlocks';
+import { type PdfReportOptions, searchReport } from './searchReport';
 import { createTableBlocks } from './table';
 import { createBulletSection, createClosingBlocks, createConditions, createTitleBlocks } from './textBlocks';
 import type { PdfOptions } from './types';
-import { createFixBlocks, createKeyFigureRow, createVerdictCard } from './verdictBlocks';
+import { createFixBlocks, createKeyFigureBlock, createVerdictCard } from './verdictBlocks';
 import { writeDocument } from './writeDocument';
 
 /** Resolves to one wall's report in base64. Rejects when `getAssessment` gives null for the wall. */
-export async function createWallPdf(options: PdfOptions & ReportOptions): Promise<string> {
+export async function createWallPdf(options: PdfOptions & PdfReportOptions): Promise<string> {
   const { wall, catalog, details } = options;
   const assessment = getAssessment(wall, catalog);
   if (!assessment) {
     throw new Error(`Cannot create a PDF: the layers of wall "${wall.id}" cannot be assessed`);
   }
-  const report = createReport(options);
+  const report = await searchReport(assessment, options);
   return writeDocument(report.title, options, layout => [
     ...createTitleBlocks(report.title, report.subtitle, details, layout),
     createVerdictCard(report, layout),
-    createKeyFigureRow(report, layout),
+    createKeyFigureBlock(report, layout),
     createCharts(assessment, layout),
     ...createLayerBlocks(report.layerTable, assessment, layout),
     ...createFixBlocks(report, layout),

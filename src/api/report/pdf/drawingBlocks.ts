@@ -1,4 +1,4 @@
-import { getMonthProfile } from '../../calculation';
+import { getKeyMonth, getMonthProfile } from '../../calculation';
 import { getProfileLegend, getWaterLegend, type LegendEntry } from '../../drawing/legend';
 import { drawProfileFrame } from '../../drawing/profile/profileFrame';
 import { drawProfileLines } from '../../drawing/profile/profileLines';
@@ -24,7 +24,7 @@ import type { Layout } from './types';
 export const PRINT_SCALE = 0.62;
 
 const CHART_FONT_SIZE = 12;
-const PLOT_HEIGHT = 195;
+const PLOT_HEIGHT = 175;
 const PROFILE_WIDTH_SHARE = 0.56;
 const SWATCH_SIZE = { width: 32, height: 19 };
 
@@ -59,7 +59,7 @@ function createLegend(entries: LegendEntry[], layout: Layout): Block {
 
 function createProfileFigure(assessment: Assessment, layout: Layout): Block {
   const { localizer, colors } = layout;
-  const month = assessment.result.coldestMonth;
+  const month = getKeyMonth(assessment.result);
   const profile = getMonthProfile(assessment.input, assessment.result, month);
   const frame = drawProfileFrame(assessment, [profile], getChartOptions(layout));
   const title = localizer.t('drawing.pdf.profile', {
@@ -77,7 +77,7 @@ function createWaterChart({ result }: Assessment, layout: Layout): Block {
   return scaleDrawing(drawWaterChart(result, null, getChartOptions(layout)), PRINT_SCALE);
 }
 
-/** The coldest month's profile beside the water chart, or above the low chart of a dry wall. */
+/** The key month's profile beside the water chart, or above the low chart of a dry wall. */
 export function createCharts(assessment: Assessment, layout: Layout): Block {
   const { localizer, colors } = layout;
   const heading = createHeading(localizer.t('drawing.pdf.water'), layout);

@@ -5,7 +5,7 @@ import { type Block, createIndentedBlock, SECTION_GAP } from './blocks';
 import type { Layout, PdfColors } from './types';
 
 type ColorName = keyof PdfColors;
-type TextStyle = { fontSize: number; color: ColorName; isStrong?: boolean };
+export type TextStyle = { fontSize: number; color: ColorName; isStrong?: boolean };
 type StyledSegment = TextSegment & { color?: ColorName };
 type Run = Pick<TextShape, 'text' | 'x' | 'fill' | 'isStrong'>;
 
@@ -19,7 +19,7 @@ export const TEXT_STYLES = {
   caption: { fontSize: 7.5, color: 'secondaryText' },
 } satisfies Record<string, TextStyle>;
 
-const LINE_HEIGHT_EM = 1.38;
+const LINE_HEIGHT_EM = 1.32;
 /** A word with the white space before it. No-break spaces belong to the word. */
 const WORD = /[ \t\r\n]*[^ \t\r\n]+|[ \t\r\n]+$/g;
 

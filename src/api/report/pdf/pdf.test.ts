@@ -71,6 +71,47 @@ describe('wall report', () => {
     );
   });
 
+  test.each(['en', 'de', 'ro'])(
+    'fits a six-layer wall with fixes and a target on two Letter pages in %s',
+    async language => {
+      const wallOptions = {
+        layers: [
+          ['gypsum_board'],
+          ['stone_wool', 80],
+          ['lime_plaster'],
+          ['solid_brick'],
+          ['lime_plaster'],
+          ['latex_paint'],
+        ],
+        uValueTarget: { kind: 'reference', referenceId: 'romaniaRenovation' },
+      };
+      const fixes = findFixes(buildInput(wallOptions));
+
+      expect(
+        await readWallPdf(wallOptions, { fixes, localizer: createLocalizer(language, 'us') }),
+      ).toHaveLength(2);
+    },
+  );
+
+  test('says beside the verdict that a wall only just passes', async () => {
+    const [page] = await readWallPdf({
+      layers: [
+        ['calcium_silicate', 20],
+        ['solid_brick', 380],
+      ],
+      room: { typeId: 'bedroom', tempC: 20, measuredRh: 0.59 },
+    });
+
+    expect(page.text).toMatch(/Only just passes.*U-value/);
+  });
+
+  test('gives a reference value with its caveat', async () => {
+    const uValueTarget = { kind: 'reference', referenceId: 'romaniaRenovation' };
+    const [page] = await readWallPdf({ templateId: 'outsideInsulation', uValueTarget });
+
+    expect(page.text).toMatch(/Reached.*thermal bridges.*For orientation only/);
+  });
+
   test.each([
     ['metric', [595, 842]],
     ['us', [612, 792]],
@@ -158,6 +199,13 @@ describe('comparison', () => {
     const [plainWidth, linedWidth] = readSectionLayerWidths(await createComparisonPdf({ ...OPTIONS, walls }));
 
     expect(linedWidth).toBeCloseTo(plainWidth, 2);
+  });
+
+  test('prints entered climate figures', async () => {
+    const climateOverride = buildWall().location.monthly.map(month => ({ ...month, tempC: -7.3 }));
+    const wallOptions = { templateId: 'oldBrick', climateOverride };
+
+    expect(await readComparisonText(wallOptions, wallOptions)).toContain('−7.3');
   });
 
   test('gives the climate of each wall when they differ', async () => {

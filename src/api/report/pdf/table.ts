@@ -11,7 +11,7 @@ import {
 } from './paragraph';
 import type { Layout } from './types';
 
-const ROW_PADDING = 2.2;
+const ROW_PADDING = 1.5;
 const CELL_GAP = 12;
 const MIN_COLUMN_WIDTH = 44;
 const MARKER_INDENT = 26;

@@ -10,13 +10,14 @@ import {
   stackBlocks,
   translateShapes,
 } from './blocks';
-import { createBulletItem, createHeading, createParagraph, TEXT_STYLES } from './paragraph';
+import { createBulletItem, createHeading, createParagraph, TEXT_STYLES, type TextStyle } from './paragraph';
 import { createRuledRow } from './table';
 import type { Layout, PdfDetails } from './types';
 
 const DETAIL_NAMES = ['project', 'client', 'author'] as const;
 const FACT_LABEL_STYLE = { ...TEXT_STYLES.body, color: 'secondaryText' } as const;
-const SIGNATURE_SPACE = 38;
+const SMALL_PRINT_STYLE = { ...TEXT_STYLES.caption, color: 'text' } as const;
+const SIGNATURE_SPACE = 32;
 
 /** The document's title, and those of the project, client and author lines that are filled in. */
 export function createTitleBlocks(
@@ -62,8 +63,12 @@ export function createConditions({ climate, room }: Report, layout: Layout): Blo
   return createColumns([climate, room], layout, createFactList);
 }
 
-export function createBulletSection({ title, items }: Section<string>, layout: Layout): Block[] {
-  const bullets = items.map(item => createBulletItem(item, TEXT_STYLES.body, layout));
+export function createBulletSection(
+  { title, items }: Section<string>,
+  layout: Layout,
+  style: TextStyle = TEXT_STYLES.body,
+): Block[] {
+  const bullets = items.map(item => createBulletItem(item, style, layout));
   return bullets.length === 0 ? [] : [createHeading(title, layout), ...bullets];
 }
 
@@ -89,7 +94,7 @@ export function createClosingBlocks({ author }: PdfDetails, layout: Layout): Blo
   return [
     {
       ...createColumns(sections, layout, (section, column) =>
-        stackBlocks(createBulletSection(section, column)),
+        stackBlocks(createBulletSection(section, column, SMALL_PRINT_STYLE)),
       ),
       keepWithNext: true,
     },

@@ -1,6 +1,7 @@
 import type { Verdict } from '../../calculation/types';
 import { createLine } from '../../drawing/geometry';
 import type { Polyline, Shape } from '../../drawing/types';
+import { joinWithoutBreak, SEPARATOR } from '../formatFigures';
 import type { KeyFigure, Report, ReportFix } from '../types';
 import {
   type Block,
@@ -59,7 +60,16 @@ export function createVerdictLabel(verdict: Verdict, text: string, fontSize: num
   );
 }
 
-export function createVerdictCard({ verdict, verdictName, reason, cautions }: Report, layout: Layout): Block {
+/** A narrow pass is set as large as the reason. */
+function createMarginParagraph({ title, text, isMarginal }: Report['margin'], layout: Layout): Block {
+  const segments = [{ text: `${title}:`, isStrong: true }, { text: ` ${text}` }];
+  return createParagraph(segments, isMarginal ? TEXT_STYLES.lead : TEXT_STYLES.body, layout, 3);
+}
+
+export function createVerdictCard(
+  { verdict, verdictName, reason, cautions, margin }: Report,
+  layout: Layout,
+): Block {
   const contentLayout = { ...layout, width: layout.width - 2 * CARD_PADDING };
   const content = stackBlocks([
     createVerdictLabel(verdict, verdictName, 15, contentLayout),
@@ -67,6 +77,7 @@ export function createVerdictCard({ verdict, verdictName, reason, cautions }: Re
     ...cautions.map(caution =>
       createParagraph(caution, { ...TEXT_STYLES.body, color: 'secondaryText' }, contentLayout, 3),
     ),
+    createMarginParagraph(margin, contentLayout),
   ]);
   const height = content.height + 2 * CARD_PADDING - 3;
   const fill = layout.colors[VERDICT_COLORS[verdict].tint];
@@ -98,8 +109,30 @@ function createKeyFigure({ label, value, unit, detail, isPassing }: KeyFigure, l
   ]);
 }
 
-export function createKeyFigureRow({ keyFigures }: Report, layout: Layout): Block {
-  return { ...createColumns(keyFigures.items, layout, createKeyFigure, 10), spaceBefore: 12 };
+function createTargetLine({ label, value, unit, detail, caveat }: KeyFigure, layout: Layout): Block {
+  const segments = [
+    { text: `${label} ${joinWithoutBreak(value, unit)}`, isStrong: true },
+    { text: SEPARATOR + detail },
+  ];
+  return stackBlocks([
+    createParagraph(segments, TEXT_STYLES.body, layout, 6),
+    ...(caveat ? [createParagraph(caveat, TEXT_STYLES.caption, layout)] : []),
+  ]);
+}
+
+/** The figures in columns, and below them the U-value target, whose text needs the full width. */
+export function createKeyFigureBlock({ keyFigures: { items } }: Report, layout: Layout): Block {
+  const target = items.find(({ id }) => id === 'uValueTarget');
+  const columns = createColumns(
+    items.filter(item => item !== target),
+    layout,
+    createKeyFigure,
+    10,
+  );
+  return stackBlocks([
+    { ...columns, spaceBefore: 10 },
+    ...(target ? [createTargetLine(target, layout)] : []),
+  ]);
 }
 
 function createFix({ title, detail, verdict, outcome }: ReportFix, index: number, layout: Layout): Block {

@@ -9,10 +9,10 @@ const PAGE_SIZES: Record<UnitSystem, PageSize> = {
   metric: { width: 595.28, height: 841.89 }, // A4
   us: { width: 612, height: 792 }, // Letter
 };
-const MARGIN = { side: 46, top: 60, bottom: 50 };
+const MARGIN = { side: 42, top: 56, bottom: 46 };
 const HEADER_TOP = 28;
 const HEADER_HEIGHT = 18;
-const FOOTER_GAP = 12;
+const FOOTER_GAP = 10;
 const PAGE_NUMBER_WIDTH = 70;
 const APP_NAME = 'Dewline';
 

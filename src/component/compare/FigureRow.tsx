@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Comparison, ComparisonCell, ComparisonRow } from '../../api/report';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
+import { Text } from '../common/Text';
+import { useLocalizer } from '../common/useLocalizer';
+import { radius, spacing, useTheme } from '../theme';
+import { Columns } from './Columns';
+
+const RATING_COLORS = { best: 'safe', failing: 'risk' } as const;
+
+/** `role` names the wall where no column heading does. */
+function FigureCell({
+  cell: { value, detail, rating },
+  role,
+}: {
+  cell: ComparisonCell;
+  role?: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  const isBest = rating === 'best';
+  return (
+    <View
+      style={[styles.cell, role !== undefined && styles.line, isBest && { backgroundColor: colors.safeTint }]}
+    >
+      {role !== undefined && (
+        <Text variant="label" style={styles.role}>
+          {role}
+        </Text>
+      )}
+      <View style={role !== undefined && styles.lineFigure}>
+        <View style={styles.value}>
+          <Text variant="title" color={rating ? RATING_COLORS[rating] : 'text'}>
+            {value}
+          </Text>
+          {isBest && <Icon icon={Check} color="safe" size={16} />}
+        </View>
+        {detail !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+type Props = { row: ComparisonRow; walls: Comparison['walls']; isStacked: boolean };
+
+/** The label stands above the figures, which leaves them the full width. */
+export function FigureRow({ row: { label, unit, cells }, walls, isStacked }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const { colors } = useTheme();
+  const spokenCells = cells.map(({ value, detail, rating }, index) =>
+    [`${walls[index].name}: ${value}`, detail && `(${detail})`, rating === 'best' && `(${t('compare.best')})`]
+      .filter(Boolean)
+      .join(' '),
+  );
+  const figures = cells.map((cell, index) => (
+    <FigureCell key={walls[index].id} cell={cell} role={isStacked ? walls[index].role : undefined} />
+  ));
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[`${label} ${unit}`.trim(), ...spokenCells].join(', ')}
+      style={[styles.row, { borderTopColor: colors.border }]}
+    >
+      <Text variant="caption" color="secondaryText">
+        <Text variant="captionStrong">{label}</Text>
+        {unit !== '' && ` ${unit}`}
+      </Text>
+      {isStacked ? figures : <Columns cells={figures} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: 10, borderTopWidth: 1 },
+  cell: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.small },
+  line: { ...layoutStyles.wrappingRow, justifyContent: 'flex-end', rowGap: 0 },
+  lineFigure: { maxWidth: '100%', alignItems: 'flex-end' },
+  role: { flexGrow: 1 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
