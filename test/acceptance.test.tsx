@@ -46,7 +46,7 @@ test('240 mm of solid brick has a U-value of 2.13', async () => {
   await pressButton(/^Solid brick/);
   await fillField('Thickness', '240');
   await pressButton('Done');
-  expect(await screen.findByRole('button', { name: /^Result: .*U 2\.13\sW/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Result: .* 2\.13 U-value/ })).toBeOnTheScreen();
 });
 
 test('inside insulation without a retarder is at risk, and the reason names the interface and months', async () => {

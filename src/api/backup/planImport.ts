@@ -2,7 +2,7 @@ import { BUILT_IN_MATERIALS } from '../material/builtInMaterials';
 import type { CustomMaterial } from '../material/types';
 import { mapInChunks, type ProgressListener } from '../storage/mapInChunks';
 import type { Records, Repositories } from '../storage/types';
-import { createCopyName } from '../wall/createWall';
+import { appendNameSuffix } from '../wall/createWall';
 import type { Wall } from '../wall/types';
 import type { RecordCounts } from './describeBackup';
 import { readAllWalls } from './readAllWalls';
@@ -35,7 +35,7 @@ function createCopy<Item extends NamedRecord>(record: Item, copyNumber: number):
   return {
     ...record,
     id: `${record.id}~${copyNumber}`,
-    name: createCopyName(record.name, `(${copyNumber})`),
+    name: appendNameSuffix(record.name, `(${copyNumber})`),
   };
 }
 

@@ -1,8 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { MAX_LAYER_COUNT } from '../calculation';
 import { createId } from '../createId';
+import { getLayerStates, type LayerState } from '../wall/layerStates';
 import type { Layer } from '../wall/types';
-import { editWall, selectEditedWall } from './editor';
+import { editWall, selectAssessment, selectEditedWall } from './editor';
 import type { AppThunk, RootState } from './types';
+
+const selectLayerStates = createSelector([selectEditedWall, selectAssessment], (wall, assessment) =>
+  getLayerStates(wall.layers, assessment?.result),
+);
+
+/** Undefined once the layer is deleted: its row stays mounted for one more render. */
+export function selectLayerState(state: RootState, layerId: string): LayerState | undefined {
+  return selectLayerStates(state).find(({ layer }) => layer.id === layerId);
+}
 
 export function selectCanAddLayer(state: RootState): boolean {
   return selectEditedWall(state).layers.length < MAX_LAYER_COUNT;

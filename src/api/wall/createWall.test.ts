@@ -59,6 +59,17 @@ describe('createCopyName', () => {
     expect(createCopyName('North wall', '(copy)')).toBe('North wall (copy)');
   });
 
+  test.each([
+    ['North wall (copy)', 'North wall (copy 2)'],
+    ['North wall (copy 9)', 'North wall (copy 10)'],
+  ])('numbers the copy of "%s"', (name, expectedName) => {
+    expect(createCopyName(name, '(copy)')).toBe(expectedName);
+  });
+
+  test('keeps another word in brackets', () => {
+    expect(createCopyName('North wall (old)', '(copy)')).toBe('North wall (old) (copy)');
+  });
+
   test('shortens the name to stay within 60 characters', () => {
     expect(createCopyName('a'.repeat(60), '(copy)')).toBe(`${'a'.repeat(53)} (copy)`);
   });

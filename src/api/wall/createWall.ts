@@ -43,10 +43,21 @@ export function createLayer(material: Material): Layer {
 }
 
 /** Appends a space and `suffix`, such as "(copy)", and shortens `name` to MAX_NAME_LENGTH code points in all. */
-export function createCopyName(name: string, suffix: string): string {
+export function appendNameSuffix(name: string, suffix: string): string {
   const ending = ` ${suffix.trim()}`;
   const stem = Array.from(name)
     .slice(0, MAX_NAME_LENGTH - Array.from(ending).length)
     .join('');
   return stem.trimEnd() + ending;
+}
+
+/** Captures a name's stem, the word in its closing brackets and that word's optional number. */
+const SUFFIXED_NAME = /^(.*) \(([^\s()]+)(?: (\d+))?\)$/;
+
+/** Appends `suffix`, a word in brackets. A `name` that has it counts up: "(copy)" becomes "(copy 2)". */
+export function createCopyName(name: string, suffix: string): string {
+  const [, stem, word, copyNumber = '1'] = SUFFIXED_NAME.exec(name) ?? [];
+  return `(${word})` === suffix
+    ? appendNameSuffix(stem, `(${word} ${Number(copyNumber) + 1})`)
+    : appendNameSuffix(name, suffix);
 }

@@ -10,6 +10,11 @@ test('marks the cold face of inside insulation as wet', () => {
   expect(states.map(state => state.hasWetOuterFace)).toEqual([false, true, false, false, false]);
 });
 
+test('marks the same face on the layer outside it', () => {
+  const states = getLayerStates(WALL.layers, RESULT);
+  expect(states.map(state => state.hasWetInnerFace)).toEqual([false, false, true, false, false]);
+});
+
 test('gives a zone inside a layer as fractions of its thickness', () => {
   // The 80 mm of wool start behind 12.5 mm of plasterboard.
   const position = { innerLayerIndex: 1, outerLayerIndex: 1, fromDepthMm: 32.5, toDepthMm: 72.5 };
@@ -29,6 +34,6 @@ test('does not count a ventilated air layer or the layers outside it', () => {
 test('leaves a layer counted and dry without a result', () => {
   const [layer] = WALL.layers;
   expect(getLayerStates([layer], undefined)).toEqual([
-    { layer, isCounted: true, hasWetOuterFace: false, wetRange: null },
+    { layer, isCounted: true, hasWetInnerFace: false, hasWetOuterFace: false, wetRange: null },
   ]);
 });

@@ -9,6 +9,8 @@ export type LayerState = {
   layer: Layer;
   /** False for a ventilated air layer and the layers outside it. */
   isCounted: boolean;
+  /** Water collects between the previous layer and this one. */
+  hasWetInnerFace: boolean;
   /** Water collects between this layer and the next. */
   hasWetOuterFace: boolean;
   wetRange: WetRange | null;
@@ -16,17 +18,22 @@ export type LayerState = {
 
 /** Without a `result`, all layers are counted and dry. */
 export function getLayerStates(layers: Layer[], result: Result | undefined): LayerState[] {
+  const zones = result?.condensationZones ?? [];
+  const isOuterFaceWet = (layerIndex: number): boolean =>
+    zones.some(zone => zone.innerLayerIndex === layerIndex && zone.outerLayerIndex > layerIndex);
   let outerFaceDepthMm = 0;
   return layers.map((layer, layerIndex) => {
     const innerFaceDepthMm = outerFaceDepthMm;
     outerFaceDepthMm += layer.thicknessMm;
     const getFraction = (depthMm: number): number => (depthMm - innerFaceDepthMm) / layer.thicknessMm;
-    const zones = result?.condensationZones.filter(zone => zone.innerLayerIndex === layerIndex) ?? [];
-    const coreZone = zones.find(zone => zone.outerLayerIndex === layerIndex);
+    const coreZone = zones.find(
+      zone => zone.innerLayerIndex === layerIndex && zone.outerLayerIndex === layerIndex,
+    );
     return {
       layer,
       isCounted: layerIndex < (result?.countedLayerCount ?? layers.length),
-      hasWetOuterFace: zones.some(zone => zone.outerLayerIndex > layerIndex),
+      hasWetInnerFace: isOuterFaceWet(layerIndex - 1),
+      hasWetOuterFace: isOuterFaceWet(layerIndex),
       wetRange: coreZone
         ? { from: getFraction(coreZone.fromDepthMm), to: getFraction(coreZone.toDepthMm) }
         : null,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getColdestMonth, getIndoorClimate } from '../../api/calculation';
+import { getColdestMonth, getIndoorClimate, getKeyMonth } from '../../api/calculation';
 import { SEPARATOR } from '../../api/report/formatFigures';
-import { selectEditedWall } from '../../api/store/editor';
+import { selectAssessment, selectEditedWall } from '../../api/store/editor';
 import { getWallClimate } from '../../api/wall/location';
 import { resolveRoom } from '../../api/wall/roomTypes';
 import { layoutStyles } from '../common/layoutStyles';
@@ -10,14 +10,18 @@ import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 
-/** The air on one side of the open wall in the coldest month. */
+/** The air on one side of the open wall in the month that shows its finding. */
 export function AirConditions({ side }: { side: 'inside' | 'outside' }): ReactElement {
   const { t, formatMonth, formatQuantity } = useLocalizer();
   const climate = useAppSelector(state => getWallClimate(selectEditedWall(state)));
   const room = useAppSelector(state => selectEditedWall(state).room);
+  const month = useAppSelector(state => {
+    const result = selectAssessment(state)?.result;
+    return result ? getKeyMonth(result) : getColdestMonth(climate);
+  });
 
   const isInside = side === 'inside';
-  const outdoorAir = climate[getColdestMonth(climate) - 1];
+  const outdoorAir = climate[month - 1];
   const { tempC, rh } = isInside ? getIndoorClimate(resolveRoom(room), outdoorAir) : outdoorAir;
   const figures = [formatQuantity('temperature', tempC), formatQuantity('percentage', rh)];
 

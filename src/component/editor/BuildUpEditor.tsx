@@ -7,7 +7,7 @@ import { MAX_LAYER_COUNT, type WallKind } from '../../api/calculation';
 import { editWall, selectEditedWall } from '../../api/store/editor';
 import { selectCanAddLayer } from '../../api/store/layerList';
 import { Button } from '../common/Button';
-import { SectionTitle } from '../common/Card';
+import { layoutStyles } from '../common/layoutStyles';
 import { useScrollContentProps } from '../common/ScrollContent';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
@@ -25,6 +25,7 @@ const WALL_KINDS: WallKind[] = ['wall', 'roof'];
 export function BuildUpEditor(): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollContentProps = useScrollContentProps();
+  const wallId = useAppSelector(state => selectEditedWall(state).id);
   return (
     <Animated.ScrollView ref={scrollViewRef} {...scrollContentProps}>
       <View style={styles.content}>
@@ -32,7 +33,7 @@ export function BuildUpEditor(): ReactElement {
         <LocationPrompt />
         <View style={styles.buildUp}>
           <AirConditions side="inside" />
-          <LayerList scrollViewRef={scrollViewRef} />
+          <LayerList key={wallId} scrollViewRef={scrollViewRef} />
           <AirConditions side="outside" />
         </View>
         <AddLayerButton />
@@ -70,14 +71,18 @@ function WallKindControl(): ReactElement {
   const dispatch = useAppDispatch();
   const currentKind = useAppSelector(state => selectEditedWall(state).kind);
   return (
-    <View>
-      <SectionTitle>{t('editor.kind')}</SectionTitle>
-      <SegmentedControl
-        label={t('editor.kind')}
-        options={WALL_KINDS.map(kind => ({ value: kind, label: t(`catalog.kind.${kind}`) }))}
-        value={currentKind}
-        onChange={kind => dispatch(editWall({ kind }))}
-      />
+    <View style={layoutStyles.wrappingRow}>
+      <Text aria-hidden variant="label" color="secondaryText" style={styles.kindLabel}>
+        {t('editor.kind')}
+      </Text>
+      <View style={styles.kindControl}>
+        <SegmentedControl
+          label={t('editor.kind')}
+          options={WALL_KINDS.map(kind => ({ value: kind, label: t(`catalog.kind.${kind}`) }))}
+          value={currentKind}
+          onChange={kind => dispatch(editWall({ kind }))}
+        />
+      </View>
     </View>
   );
 }
@@ -85,5 +90,7 @@ function WallKindControl(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   buildUp: { gap: 6, marginTop: spacing.xs },
+  kindLabel: { flexGrow: 1 },
+  kindControl: { flexGrow: 1, minWidth: '50%' },
   limit: { textAlign: 'center' },
 });

@@ -7,6 +7,7 @@ import { selectEditedWall } from '../../api/store/editor';
 import { getLocationLabel } from '../../api/wall/location';
 import { Chip } from '../common/Chip';
 import { layoutStyles } from '../common/layoutStyles';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { ROOM_ICONS } from '../room/roomIcons';
@@ -18,6 +19,7 @@ export function ConditionChips(): ReactElement {
   const location = useAppSelector(state => selectEditedWall(state).location);
   const hasOwnClimate = useAppSelector(state => selectEditedWall(state).climateOverride !== undefined);
   const room = useAppSelector(state => selectEditedWall(state).room);
+  const isNarrowLayout = useIsNarrowLayout();
   const { t, formatQuantity } = localizer;
 
   const locationParts = [
@@ -30,13 +32,13 @@ export function ConditionChips(): ReactElement {
     <View style={layoutStyles.wrappingRow}>
       <Chip
         icon={MapPin}
-        label={locationParts.join(SEPARATOR)}
+        label={isNarrowLayout && !hasOwnClimate ? locationParts[0] : locationParts.join(SEPARATOR)}
         accessibilityLabel={t('editor.locationChip', { value: locationParts.join(', ') })}
         onPress={() => navigation.navigate('Climate')}
       />
       <Chip
         icon={ROOM_ICONS[room.typeId]}
-        label={roomParts.join(SEPARATOR)}
+        label={isNarrowLayout ? roomParts[0] : roomParts.join(SEPARATOR)}
         accessibilityLabel={t('editor.roomChip', { value: roomParts.join(', ') })}
         onPress={() => navigation.navigate('Room')}
       />

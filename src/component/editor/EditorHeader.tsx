@@ -15,14 +15,13 @@ import {
 } from '../../api/store/editor';
 import { openVariant } from '../../api/store/variants';
 import { createCopyName } from '../../api/wall/createWall';
-import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { useUndoToast } from './useUndoToast';
-import { WallNameField } from './WallNameField';
+import { WallNameHeader } from './WallNameHeader';
 
 export function EditorHeader(): ReactElement {
   const { t } = useLocalizer();
@@ -31,8 +30,7 @@ export function EditorHeader(): ReactElement {
   const undo = (): void => dispatch(undoEdit());
 
   return (
-    <Header
-      title={<WallNameField />}
+    <WallNameHeader
       actions={
         <>
           <IconButton label={t('common.undo')} icon={Undo2} isDisabled={!canUndo} onPress={undo} />

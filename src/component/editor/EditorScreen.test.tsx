@@ -27,6 +27,21 @@ describe('conditions', () => {
     expect(screen.getByText('January · 1.1 °C · 89 %')).toBeOnTheScreen();
   });
 
+  test('the air is that of a summer month when mould grows in summer', async () => {
+    await renderEditor(
+      buildWall({
+        cityId: 'us-miami',
+        layers: [['gypsum_board'], ['polyethylene_sheet'], ['stone_wool', 100], ['osb', 11]],
+      }),
+    );
+    expect(screen.getByText(/^(July|August) · /)).toBeOnTheScreen();
+  });
+
+  test('a narrow screen shows the chips without their figures', async () => {
+    await renderEditor(WALL, { windowWidth: 320 });
+    expect(screen.getByRole('button', { name: /^Room: / })).toHaveTextContent('Bedroom');
+  });
+
   test('an assumed place is named', async () => {
     await renderEditor(ASSUMED_WALL);
     expect(screen.getByText('For now, the verdict assumes Berlin.')).toBeOnTheScreen();
@@ -42,7 +57,7 @@ describe('conditions', () => {
 describe('result strip', () => {
   test('gives the verdict, the summary and the U-value', async () => {
     await renderEditor(WALL);
-    const name = /^Result: At risk, Up to .* of water, U 0.33 W\/m²K$/;
+    const name = /^Result: At risk, Up to .* of water, 0.33 U-value, W\/m²K$/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -50,12 +65,12 @@ describe('result strip', () => {
     // 1 / (0.10 + 0.24 / 0.8 + 0.04)
     await renderEditor(buildWall({ layers: [['solid_brick', 240]] }));
     switchToRoof();
-    expect(screen.getByRole('button', { name: /^Result: .*U 2.27/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Result: .* 2.27 U-value/ })).toBeOnTheScreen();
   });
 
   test('asks for a layer instead of judging an empty wall', async () => {
     await renderEditor(buildWall());
-    expect(screen.getByRole('status')).toHaveTextContent(/^Add a layer/);
+    expect(screen.getByRole('status')).toHaveTextContent(/^No verdict yet/);
     expect(screen.queryByRole('button', { name: /^Result: / })).toBeNull();
   });
 

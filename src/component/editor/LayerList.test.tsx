@@ -4,9 +4,10 @@ import { pressButton, renderEditor } from '../../../test/renderApp';
 import { MAX_LAYER_COUNT } from '../../api/calculation';
 
 const WALL = buildWall({ templateId: 'insideInsulation' });
+const FULL_WALL = buildWall({ layers: Array(MAX_LAYER_COUNT).fill(['lime_plaster']) });
 
-function getRow(layerNumber: number) {
-  return screen.getByRole('button', { name: new RegExp(`^Layer ${layerNumber}: `) });
+function findRow(layerNumber: number) {
+  return screen.findByRole('button', { name: new RegExp(`^Layer ${layerNumber}: `) });
 }
 
 async function chooseMenuItem(layerNumber: number, label: string) {
@@ -17,12 +18,31 @@ async function chooseMenuItem(layerNumber: number, label: string) {
 describe('rows', () => {
   test('give material, thickness and figures', async () => {
     await renderEditor(WALL);
-    expect(getRow(4)).toHaveAccessibleName('Layer 4: Solid brick, λ 0.8 · μ 10, 380 mm');
+    expect(await findRow(4)).toHaveAccessibleName('Layer 4: Solid brick, λ 0.8 · μ 10, 380 mm');
   });
 
   test('mark the face where water collects', async () => {
     await renderEditor(WALL);
-    expect(within(getRow(2)).getByText('Water collects here')).toBeOnTheScreen();
+    expect(await findRow(2)).toHaveAccessibleName(/Water collects here, on its outer face$/);
+  });
+
+  test('draw one marker for a wet face', async () => {
+    await renderEditor(WALL);
+    await findRow(5);
+    expect(screen.getAllByText('Water collects here', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test.each([
+    ['oldBrick', 1],
+    ['outsideInsulation', 0],
+  ] as const)('of the template %s have %i marks of surface mould', async (templateId, expectedCount) => {
+    await renderEditor(buildWall({ templateId }));
+    expect(screen.queryAllByText('Mould can grow on this surface')).toHaveLength(expectedCount);
+  });
+
+  test('of a full wall all appear', async () => {
+    await renderEditor(FULL_WALL);
+    expect(await findRow(MAX_LAYER_COUNT)).toBeOnTheScreen();
   });
 
   test('mark a layer with water inside it', async () => {
@@ -33,17 +53,17 @@ describe('rows', () => {
         room: { ...WALL.room, measuredRh: 0.7 },
       }),
     );
-    expect(within(getRow(1)).getByText('Water collects inside')).toBeOnTheScreen();
+    expect(within(await findRow(1)).getByText('Water collects inside')).toBeOnTheScreen();
   });
 
   test('mark a layer that a fix added', async () => {
     await renderEditor(buildWall({ layers: [['solid_brick'], ['eps', 100, { fixType: 'insulation' }]] }));
-    expect(within(getRow(2)).getByText('Added by fix')).toBeOnTheScreen();
+    expect(within(await findRow(2)).getByText('Added by fix')).toBeOnTheScreen();
   });
 
   test('mark the cladding outside a ventilated gap as not counted', async () => {
     await renderEditor(buildWall({ templateId: 'timberFrame' }));
-    expect(within(getRow(7)).getByText('Not counted')).toBeOnTheScreen();
+    expect(within(await findRow(7)).getByText('Not counted')).toBeOnTheScreen();
   });
 });
 
@@ -55,7 +75,7 @@ describe('menu', () => {
   ])('"%s" on layer 2 puts its material at layer %i', async (label, expectedNumber) => {
     await renderEditor(WALL);
     await chooseMenuItem(2, label);
-    expect(getRow(expectedNumber)).toHaveAccessibleName(/Mineral wool/);
+    expect(await findRow(expectedNumber)).toHaveAccessibleName(/Mineral wool/);
   });
 
   test('the first layer cannot move inwards', async () => {
@@ -66,16 +86,16 @@ describe('menu', () => {
 
   test('a screen reader can move a layer', async () => {
     await renderEditor(WALL);
-    fireEvent(getRow(1), 'accessibilityAction', { nativeEvent: { actionName: 'Move outwards' } });
-    expect(getRow(2)).toHaveAccessibleName(/Plasterboard/);
+    fireEvent(await findRow(1), 'accessibilityAction', { nativeEvent: { actionName: 'Move outwards' } });
+    expect(await findRow(2)).toHaveAccessibleName(/Plasterboard/);
   });
 
   test("the toast's undo restores a deleted layer", async () => {
     await renderEditor(WALL);
     await chooseMenuItem(2, 'Delete');
-    expect(getRow(2)).toHaveAccessibleName(/Lime plaster/);
+    expect(await findRow(2)).toHaveAccessibleName(/Lime plaster/);
     fireEvent.press(screen.getByText('Undo'));
-    expect(getRow(2)).toHaveAccessibleName(/Mineral wool/);
+    expect(await findRow(2)).toHaveAccessibleName(/Mineral wool/);
   });
 
   test('a later edit withdraws the offer to undo a deletion', async () => {
@@ -87,7 +107,7 @@ describe('menu', () => {
 });
 
 test('a full wall takes no further layer and says why', async () => {
-  await renderEditor(buildWall({ layers: Array(MAX_LAYER_COUNT).fill(['lime_plaster']) }));
+  await renderEditor(FULL_WALL);
   expect(screen.getByRole('button', { name: 'Add a layer' })).toBeDisabled();
   expect(screen.getByText(/up to 20 layers/)).toBeOnTheScreen();
 });

@@ -1,28 +1,29 @@
-import { type ReactElement, useMemo } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
 import { selectAssessment, selectEditedWall } from '../../api/store/editor';
 import { moveLayer } from '../../api/store/layerList';
-import { getLayerStates, type LayerState } from '../../api/wall/layerStates';
+import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { radius, spacing, useTheme } from '../theme';
 import { LayerRow } from './LayerRow';
+import { FACE_LINE_WIDTH, MIN_ROW_HEIGHT } from './LayerSection';
+import { useMountedLayerIds } from './useMountedLayerIds';
 
 /** Just longer than a tap, which opens the grip's menu. */
 const DRAG_DELAY_MS = 200;
 /** A pointer that is already moving when the delay ends still picks the layer up. */
 const DRAG_FAIL_OFFSET = 200;
 
-function renderLayer({ item, index }: SortableGridRenderItemInfo<LayerState>): ReactElement {
-  return <LayerRow {...item} layerIndex={index} />;
-}
-
-function getLayerId({ layer }: LayerState): string {
-  return layer.id;
+function renderLayer({ item, index }: SortableGridRenderItemInfo<string>): ReactElement {
+  return <LayerRow layerId={item} layerIndex={index} />;
 }
 
 /** The open wall's layers, inside first. A drag near an edge scrolls `scrollViewRef`. */
@@ -33,18 +34,26 @@ export function LayerList({
 }): ReactElement {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const layers = useAppSelector(state => selectEditedWall(state).layers);
-  const result = useAppSelector(selectAssessment)?.result;
-  const layerStates = useMemo(() => getLayerStates(layers, result), [layers, result]);
+  const layerIds = useAppSelector(state => selectEditedWall(state).layers.map(({ id }) => id), shallowEqual);
+  const mountedLayerIds = useMountedLayerIds(layerIds);
 
-  if (layers.length === 0) {
+  if (layerIds.length === 0) {
     return <NoLayers />;
   }
   return (
-    <View style={[styles.frame, { backgroundColor: colors.border, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.frame,
+        {
+          backgroundColor: colors.border,
+          borderColor: colors.border,
+          minHeight: layerIds.length * MIN_ROW_HEIGHT,
+        },
+      ]}
+    >
+      <SurfaceMouldMarker />
       <Sortable.Grid
-        data={layerStates}
-        keyExtractor={getLayerId}
+        data={mountedLayerIds}
         renderItem={renderLayer}
         rowGap={1}
         customHandle
@@ -61,6 +70,24 @@ export function LayerList({
         itemsLayoutTransitionMode="reorder"
         onDragEnd={({ key, toIndex }) => dispatch(moveLayer(key, toIndex))}
       />
+    </View>
+  );
+}
+
+/** Marks the room side of the first layer when mould can grow on it. */
+function SurfaceMouldMarker(): ReactElement | null {
+  const { colors } = useTheme();
+  const { t } = useLocalizer();
+  const hasSurfaceMould = useAppSelector(state => selectAssessment(state)?.result.mouldOk === false);
+  if (!hasSurfaceMould) {
+    return null;
+  }
+  return (
+    <View style={[styles.mould, { backgroundColor: colors.riskTint, borderColor: colors.risk }]}>
+      <Icon icon={TriangleAlert} color="risk" size={14} />
+      <Text variant="captionStrong" color="risk" style={layoutStyles.fill}>
+        {t('editor.surfaceMould')}
+      </Text>
     </View>
   );
 }
@@ -82,6 +109,14 @@ function NoLayers(): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
+  mould: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderBottomWidth: FACE_LINE_WIDTH,
+  },
   empty: {
     justifyContent: 'center',
     gap: spacing.xs,

@@ -8,11 +8,11 @@ import { useTheme } from '../theme';
 
 const WIDTH = 68;
 const NARROW_WIDTH = 44;
-const MIN_HEIGHT = 50;
-const MAX_HEIGHT = 220;
-const POINTS_PER_MM = 0.28;
+export const MIN_ROW_HEIGHT = 50;
+const MAX_ROW_HEIGHT = 220;
+const POINTS_PER_MM = 0.25;
 const SHEET_HEIGHT = 10;
-export const WET_LINE_WIDTH = 3;
+export const FACE_LINE_WIDTH = 3;
 
 type Props = { layer: WallLayer; isCounted: boolean; wetRange: WetRange | null };
 
@@ -20,7 +20,7 @@ type Props = { layer: WallLayer; isCounted: boolean; wetRange: WetRange | null }
 export function LayerSection({ layer, isCounted, wetRange }: Props): ReactElement {
   const { colors } = useTheme();
   const width = useIsNarrowLayout() ? NARROW_WIDTH : WIDTH;
-  const minHeight = Math.round(Math.min(MAX_HEIGHT, MIN_HEIGHT + layer.thicknessMm * POINTS_PER_MM));
+  const minHeight = Math.round(Math.min(MAX_ROW_HEIGHT, MIN_ROW_HEIGHT + layer.thicknessMm * POINTS_PER_MM));
   const [stretchedHeight, setStretchedHeight] = useState(0);
 
   function measureHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    borderTopWidth: WET_LINE_WIDTH / 2,
-    borderBottomWidth: WET_LINE_WIDTH / 2,
+    borderTopWidth: FACE_LINE_WIDTH / 2,
+    borderBottomWidth: FACE_LINE_WIDTH / 2,
   },
 });

@@ -5,6 +5,7 @@ import { editWall, selectEditedWall } from '../../api/store/editor';
 import { getLocationLabel } from '../../api/wall/location';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 
@@ -14,6 +15,7 @@ export function LocationPrompt(): ReactElement | null {
   const localizer = useLocalizer();
   const dispatch = useAppDispatch();
   const location = useAppSelector(state => selectEditedWall(state).location);
+  const isNarrowLayout = useIsNarrowLayout();
   const { t } = localizer;
   if (location.isConfirmed) {
     return null;
@@ -22,8 +24,10 @@ export function LocationPrompt(): ReactElement | null {
     <Banner
       tone="info"
       icon={MapPin}
-      title={t('editor.locationPrompt.title')}
-      message={t('editor.locationPrompt.message', { location: getLocationLabel(location, localizer) })}
+      title={isNarrowLayout ? undefined : t('editor.locationPrompt.title')}
+      message={t(`editor.locationPrompt.${isNarrowLayout ? 'shortMessage' : 'message'}`, {
+        location: getLocationLabel(location, localizer),
+      })}
     >
       <Button
         size="small"

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Result } from '../../api/calculation';
 import { describeSummary } from '../../api/report';
@@ -16,38 +16,39 @@ import { useAnnouncement } from '../common/useAnnouncement';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
-import { spacing, typography } from '../theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
 import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem';
-
-/** The strip is fixed, so at 200 % it would leave a small phone no room for the layers. */
-const MAX_STRIP_FONT_SCALE = 1.3;
 
 /** The open wall's live verdict, or the reason why it has none. */
 export function ResultStrip(): ReactElement {
-  const assessment = useAppSelector(selectAssessment);
+  const result = useAppSelector(selectAssessment)?.result;
+  const deferredResult = useDeferredValue(result);
+  // A sheet that covers the strip shows the verdict itself, and repaints first.
+  return <StripContent result={useIsFocused() ? result : deferredResult} />;
+}
+
+const StripContent = memo(function StripContentView({ result }: { result?: Result }): ReactElement {
   const problem = useBuildUpProblem();
   return (
     <Footer>
-      {assessment && (
+      {result && !problem && (
         <View role="status">
-          <ResultSummary result={assessment.result} />
+          <ResultSummary result={result} />
         </View>
       )}
       {problem && <ProblemMessage {...problem} />}
     </Footer>
   );
-}
+});
 
 function ResultSummary({ result }: { result: Result }): ReactElement {
   const navigation = useNavigation();
   const localizer = useLocalizer();
-  const { t, formatQuantity, formatValue, getUnit } = localizer;
+  const { t, formatValue, getUnit } = localizer;
   const summary = describeSummary(result, localizer);
-  const spokenParts = [
-    t(`verdict.name.${result.verdict}`),
-    summary,
-    `U ${formatQuantity('uValue', result.uValue)}`,
-  ];
+  const uValue = formatValue('uValue', result.uValue);
+  const uValueCaption = `${t('report.figure.uValue')}, ${getUnit('uValue')}`;
+  const spokenParts = [t(`verdict.name.${result.verdict}`), summary, `${uValue} ${uValueCaption}`];
   return (
     <Touchable
       label={t('editor.result', { value: spokenParts.join(', ') })}
@@ -55,25 +56,22 @@ function ResultSummary({ result }: { result: Result }): ReactElement {
       style={styles.strip}
     >
       <View style={styles.verdict}>
-        <VerdictBadge verdict={result.verdict} />
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+        <VerdictBadge verdict={result.verdict} maxFontScale={MAX_PINNED_FONT_SCALE} />
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {summary}
         </Text>
       </View>
       <View style={styles.uValue}>
-        <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-          <Text
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
-            style={styles.symbol}
-          >
-            {'U '}
-          </Text>
-          {formatValue('uValue', result.uValue)}
+        <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {uValue}
         </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-          {getUnit('uValue')}
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.uValueCaption}
+        >
+          {uValueCaption}
         </Text>
       </View>
       <Icon icon={ChevronRight} size={24} />
@@ -91,10 +89,10 @@ function ProblemMessage({ problem, title, message }: ProblemDescription): ReactE
         <Icon icon={TriangleAlert} color="acceptable" size={24} />
       )}
       <View style={layoutStyles.fill}>
-        <Text variant="heading" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {message}
         </Text>
       </View>
@@ -106,7 +104,6 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   problem: { gap: spacing.md },
   verdict: { flex: 1, gap: 6 },
-  // On a phone, the first span sets the height of the whole line.
-  symbol: { lineHeight: typography.figure.lineHeight },
-  uValue: { alignItems: 'flex-end' },
+  uValue: { alignItems: 'flex-end', maxWidth: '40%' },
+  uValueCaption: { textAlign: 'right' },
 });

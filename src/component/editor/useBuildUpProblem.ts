@@ -4,7 +4,7 @@ import {
   MAX_FRAMED_LAYER_COUNT,
   MAX_LAYER_COUNT,
 } from '../../api/calculation';
-import { selectEditedWall } from '../../api/store/editor';
+import { selectAssessment, selectEditedWall } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import { resolveWall } from '../../api/wall/resolveWall';
 import { useLocalizer } from '../common/useLocalizer';
@@ -18,7 +18,9 @@ export type ProblemDescription = { problem: BuildUpProblem; title: string; messa
 export function useBuildUpProblem(): ProblemDescription | null {
   const { t } = useLocalizer();
   const problem = useAppSelector(state =>
-    getBuildUpProblem(resolveWall(selectEditedWall(state), selectCatalog(state)).layers),
+    selectAssessment(state)
+      ? null
+      : getBuildUpProblem(resolveWall(selectEditedWall(state), selectCatalog(state)).layers),
   );
   return (
     problem && {

@@ -3,22 +3,36 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { AccessibilityInfo } from 'react-native';
+import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import { selectEditedWall } from '../../api/store/editor';
-import { deleteLayer, duplicateLayer, moveLayer, selectCanAddLayer } from '../../api/store/layerList';
+import {
+  deleteLayer,
+  duplicateLayer,
+  moveLayer,
+  selectCanAddLayer,
+  selectLayerState,
+} from '../../api/store/layerList';
+import { selectCatalog } from '../../api/store/materials';
 import type { MenuItem } from '../common/getAccessibilityActionProps';
 import { useLocalizer } from '../common/useLocalizer';
+import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { useUndoToast } from './useUndoToast';
 
-type LayerActions = { deleteWithUndo(): void; menuItems: MenuItem[] };
+type LayerActions = { deleteWithUndo(): void; showMenu(): void; menuItems: MenuItem[] };
 
-/** All that the editor's list can do with the layer at `layerIndex`, whose material is `materialName`. */
-export function useLayerActions(layerId: string, layerIndex: number, materialName: string): LayerActions {
-  const { t } = useLocalizer();
+/** All that the editor's list can do with the layer at `layerIndex`. */
+export function useLayerActions(layerId: string, layerIndex: number): LayerActions {
+  const { t, language } = useLocalizer();
+  const showDialog = useShowDialog();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
   const layerCount = useAppSelector(state => selectEditedWall(state).layers.length);
   const canAddLayer = useAppSelector(selectCanAddLayer);
+  const name = useAppSelector(state => {
+    const layer = selectLayerState(state, layerId)?.layer;
+    return layer ? getShortMaterialName(getMaterial(selectCatalog(state), layer.materialId), language) : '';
+  });
 
   function moveToIndex(targetIndex: number): void {
     dispatch(moveLayer(layerId, targetIndex));
@@ -29,7 +43,7 @@ export function useLayerActions(layerId: string, layerIndex: number, materialNam
 
   function deleteWithUndo(): void {
     dispatch(deleteLayer(layerId));
-    showUndoToast(t('editor.layer.deleted', { name: materialName }));
+    showUndoToast(t('editor.layer.deleted', { name }));
   }
 
   const menuItems = [
@@ -54,5 +68,9 @@ export function useLayerActions(layerId: string, layerIndex: number, materialNam
     { label: t('common.delete'), icon: Trash2, isDestructive: true, onPress: deleteWithUndo },
   ];
 
-  return { deleteWithUndo, menuItems };
+  function showMenu(): void {
+    showDialog({ title: t('editor.layer.label', { number: layerIndex + 1, name }), menuItems });
+  }
+
+  return { deleteWithUndo, showMenu, menuItems };
 }

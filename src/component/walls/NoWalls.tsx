@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 3,
   },
-  privacy: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  privacyText: { flexShrink: 1 },
+  privacy: { alignItems: 'center', gap: 6 },
+  privacyText: { textAlign: 'center' },
 });

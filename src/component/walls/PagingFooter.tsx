@@ -26,7 +26,7 @@ export function PagingFooter({ status, isSearching, onRetry }: Props): ReactElem
       return (
         <View role="status" style={styles.loading}>
           <ActivityIndicator aria-hidden color={colors.accent} />
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" style={styles.text}>
             {t(isSearching ? 'walls.searching' : 'walls.loading')}
           </Text>
         </View>
@@ -34,4 +34,7 @@ export function PagingFooter({ status, isSearching, onRetry }: Props): ReactElem
   }
 }
 
-const styles = StyleSheet.create({ loading: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  text: { textAlign: 'center' },
+  loading: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+});

@@ -65,7 +65,8 @@ type Props = {
 /** The inside of a wall's card. The caller supplies the frame and the control. */
 export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElement {
   const { colors } = useTheme();
-  const width = useIsNarrowLayout() ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
+  const isNarrowLayout = useIsNarrowLayout();
+  const width = isNarrowLayout ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
   const { name, subtitle, layers, result, status } = summary;
   return (
     <View style={styles.content}>
@@ -88,7 +89,7 @@ export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElemen
         {result ? (
           <View style={[layoutStyles.wrappingRow, styles.result]}>
             <VerdictBadge verdict={result.verdict} />
-            <UValueLabel uValue={result.uValue} />
+            <UValueLabel uValue={result.uValue} isUnitHidden={isNarrowLayout} />
           </View>
         ) : (
           <Text variant="label" color="secondaryText">

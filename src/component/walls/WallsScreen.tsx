@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
-import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { selectWalls } from '../../api/store/walls';
 import type { Wall } from '../../api/wall/types';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,7 +14,7 @@ import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { NoWalls } from './NoWalls';
 import { PagingFooter } from './PagingFooter';
 import { UnreadableDataNotice } from './UnreadableDataNotice';
@@ -30,11 +30,12 @@ function renderWall({ item }: ListRenderItemInfo<Wall>): ReactElement {
 }
 
 export function WallsScreen({ navigation }: ScreenProps<'Walls'>): ReactElement {
+  const { colors } = useTheme();
   const { t } = useLocalizer();
   const scrollContentProps = useScrollContentProps();
   const loadedCount = useAppSelector(state => selectWalls(state).length);
   const [query, setQuery] = useState('');
-  const { walls, pagingStatus, loadNextPage } = useWallList(query);
+  const { walls, isStale, pagingStatus, loadNextPage } = useWallList(query);
 
   const emptyState =
     loadedCount === 0 ? (
@@ -67,23 +68,30 @@ export function WallsScreen({ navigation }: ScreenProps<'Walls'>): ReactElement 
           <SearchField label={t('walls.search')} query={query} onChange={setQuery} />
         </View>
       )}
-      <FlatList
-        {...scrollContentProps}
-        data={walls}
-        renderItem={renderWall}
-        initialNumToRender={VISIBLE_WALL_COUNT}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        renderScrollComponent={renderKeyboardAwareScrollView}
-        onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
-        ListHeaderComponent={UnreadableDataNotice}
-        ListEmptyComponent={pagingStatus === 'complete' ? emptyState : null}
-        ListFooterComponent={
-          <PagingFooter status={pagingStatus} isSearching={query !== ''} onRetry={loadNextPage} />
-        }
-      />
+      <View aria-busy={isStale} style={[layoutStyles.fill, isStale && styles.stale]}>
+        <FlatList
+          {...scrollContentProps}
+          data={walls}
+          renderItem={renderWall}
+          initialNumToRender={VISIBLE_WALL_COUNT}
+          maxToRenderPerBatch={3}
+          windowSize={7}
+          renderScrollComponent={renderKeyboardAwareScrollView}
+          onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
+          ListHeaderComponent={UnreadableDataNotice}
+          ListEmptyComponent={pagingStatus === 'complete' ? emptyState : null}
+          ListFooterComponent={
+            <PagingFooter status={pagingStatus} isSearching={query !== ''} onRetry={loadNextPage} />
+          }
+        />
+      </View>
+      {isStale && <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm },
+  stale: { opacity: 0.4 },
+  spinner: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { createSearch } from '../../api/search';
 import { loadNextWallPage, selectWalls, WALL_PAGE_SIZE } from '../../api/store/walls';
@@ -12,13 +13,21 @@ const SEARCH_PAGE_SIZE = 100;
 
 export type PagingStatus = 'complete' | 'incomplete' | 'failed';
 
-type WallList = { walls: Wall[]; pagingStatus: PagingStatus; loadNextPage(): void };
+type WallList = {
+  walls: Wall[];
+  /** True while `walls` still matches an earlier query. */
+  isStale: boolean;
+  pagingStatus: PagingStatus;
+  loadNextPage(): void;
+};
 
 /** The loaded walls that match `query`. While there is a query, the remaining pages load one by one. */
 export function useWallList(query: string): WallList {
   const localizer = useLocalizer();
   const dispatch = useAppDispatch();
-  const loadedWalls = useAppSelector(selectWalls);
+  const isFocused = useIsFocused();
+  // Behind the editor, the list would assess and redraw the wall's card at every autosave.
+  const loadedWalls = useAppSelector(selectWalls, (previous, next) => previous === next || !isFocused);
   const nextCursor = useAppSelector(state => state.walls.nextCursor);
   const [hasFailed, setHasFailed] = useState(false);
   const isSearching = query.trim() !== '';
@@ -58,5 +67,10 @@ export function useWallList(query: string): WallList {
   );
 
   const pendingStatus = hasFailed ? 'failed' : 'incomplete';
-  return { walls, pagingStatus: nextCursor === null ? 'complete' : pendingStatus, loadNextPage };
+  return {
+    walls,
+    isStale: deferredQuery !== query,
+    pagingStatus: nextCursor === null ? 'complete' : pendingStatus,
+    loadNextPage,
+  };
 }

@@ -4,14 +4,14 @@ import type { Translation } from '../translation';
 export const catalog: Translation<typeof english> = {
   kind: { wall: 'Wand', roof: 'Dach' },
   template: {
-    oldBrick: { name: 'Alte Ziegelwand', description: 'Vollziegel, verputzt, ohne Dämmung' },
-    insideInsulation: { name: 'Innendämmung', description: 'Mineralwolle raumseitig auf Vollziegel' },
-    outsideInsulation: { name: 'Außendämmung', description: 'Verputztes Polystyrol (WDVS) auf Vollziegel' },
-    aeratedConcrete: { name: 'Porenbeton', description: 'Einschalige Wand, beidseitig verputzt' },
-    concretePanel: { name: 'Plattenbau der 1970er', description: 'Betonfertigteil mit dünner Kerndämmung' },
-    timberFrame: { name: 'Holzrahmenbau', description: 'Gedämmte Gefache, hinterlüftete Fassade' },
-    roof: { name: 'Dach', description: 'Ziegeldach mit Dämmung zwischen den Sparren' },
-    blank: { name: 'Leer', description: 'Ohne Vorlage beginnen und eigene Schichten hinzufügen' },
+    oldBrick: { name: 'Alte Ziegelwand', description: 'Massiv, ungedämmt' },
+    insideInsulation: { name: 'Innendämmung', description: 'Ziegel mit Mineralwolle' },
+    outsideInsulation: { name: 'Außendämmung', description: 'Ziegel mit WDVS' },
+    aeratedConcrete: { name: 'Porenbeton', description: 'Einschalige Wand' },
+    concretePanel: { name: 'Plattenbau der 1970er', description: 'Dreischichtplatte' },
+    timberFrame: { name: 'Holzrahmenbau', description: 'Gedämmte Gefache' },
+    roof: { name: 'Dach', description: 'Zwischen den Sparren' },
+    blank: { name: 'Leer', description: 'Eigene Schichten' },
   },
   room: {
     bedroom: 'Schlafzimmer',

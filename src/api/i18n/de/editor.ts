@@ -13,11 +13,13 @@ export const editor: Translation<typeof english> = {
   locationPrompt: {
     title: 'Wo liegt dieses Bauteil?',
     message: 'Vorerst gilt die Bewertung für {{location}}.',
+    shortMessage: 'Angenommener Ort: {{location}}',
     choose: 'Ort wählen',
     confirm: 'Stimmt so',
   },
   inside: 'Innen',
   outside: 'Außen',
+  surfaceMould: 'Auf dieser Oberfläche droht Schimmel',
   kind: 'Wand oder Dach',
   addLayer: 'Schicht hinzufügen',
   layerLimit:
@@ -42,12 +44,13 @@ export const editor: Translation<typeof english> = {
   },
   problem: {
     noLayers: {
-      title: 'Schicht hinzufügen',
-      message: 'Die Bewertung erscheint hier nach der ersten Schicht.',
+      title: 'Noch keine Bewertung',
+      message: 'Sie erscheint hier nach der ersten Schicht.',
     },
     ventilatedFirst: {
       title: 'Noch nichts zu prüfen',
-      message: 'Nur Schichten raumseitig der Hinterlüftung zählen. Verschieben Sie sie nach außen.',
+      message:
+        'Angerechnet werden nur Schichten raumseitig der Hinterlüftung. Verschieben Sie die Hinterlüftung nach außen.',
     },
     tooManyLayers: {
       title: 'Zu viele Schichten',
@@ -56,7 +59,7 @@ export const editor: Translation<typeof english> = {
     tooManyFramedLayers: {
       title: 'Zu viele Schichten mit Holzanteil',
       message:
-        'Bis zu {{maxFramedLayerCount}} Schichten können Ständer oder Sparren haben. Schalten Sie sie in den übrigen aus.',
+        'Bis zu {{maxFramedLayerCount}} Schichten können Ständer oder Sparren haben. Schalten Sie den Holzanteil in den übrigen aus.',
     },
   },
   result: 'Ergebnis: {{value}}',

@@ -1,23 +1,14 @@
 export const catalog = {
   kind: { wall: 'Wall', roof: 'Roof' },
   template: {
-    oldBrick: { name: 'Old brick wall', description: 'Solid brick, plastered, with no insulation' },
-    insideInsulation: {
-      name: 'Inside insulation',
-      description: 'Mineral wool on the room side of solid brick',
-    },
-    outsideInsulation: { name: 'Outside insulation', description: 'Rendered polystyrene on solid brick' },
-    aeratedConcrete: {
-      name: 'Aerated concrete',
-      description: 'One layer of blocks, plastered on both sides',
-    },
-    concretePanel: {
-      name: '1970s concrete panel',
-      description: 'A precast panel with a thin insulating core',
-    },
-    timberFrame: { name: 'Timber frame', description: 'Insulated studs behind ventilated cladding' },
-    roof: { name: 'Roof', description: 'A tiled roof, insulated between the rafters' },
-    blank: { name: 'Blank', description: 'Start empty and add your own layers' },
+    oldBrick: { name: 'Old brick wall', description: 'Solid, not insulated' },
+    insideInsulation: { name: 'Inside insulation', description: 'Brick, lined indoors' },
+    outsideInsulation: { name: 'Outside insulation', description: 'Brick with EPS' },
+    aeratedConcrete: { name: 'Aerated concrete', description: 'One thick block' },
+    concretePanel: { name: '1970s concrete panel', description: 'Sandwich panel' },
+    timberFrame: { name: 'Timber frame', description: 'Studs and wool' },
+    roof: { name: 'Roof', description: 'Between rafters' },
+    blank: { name: 'Blank', description: 'Add your own layers' },
   },
   room: {
     bedroom: 'Bedroom',

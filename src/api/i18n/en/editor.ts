@@ -10,11 +10,13 @@ export const editor = {
   locationPrompt: {
     title: 'Where is this wall?',
     message: 'For now, the verdict assumes {{location}}.',
+    shortMessage: 'Assumed place: {{location}}',
     choose: 'Choose place',
     confirm: 'That’s right',
   },
   inside: 'Inside',
   outside: 'Outside',
+  surfaceMould: 'Mould can grow on this surface',
   kind: 'Wall or roof',
   addLayer: 'Add a layer',
   layerLimit: 'A wall can have up to {{max}} layers. Delete one to add another.',
@@ -38,8 +40,8 @@ export const editor = {
   },
   problem: {
     noLayers: {
-      title: 'Add a layer',
-      message: 'The verdict appears here after the first one.',
+      title: 'No verdict yet',
+      message: 'It appears here after the first layer.',
     },
     ventilatedFirst: {
       title: 'Nothing to check yet',

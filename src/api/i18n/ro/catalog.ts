@@ -4,32 +4,14 @@ import type { RomanianTranslation } from '../translation';
 export const catalog: RomanianTranslation<typeof english> = {
   kind: { wall: 'Perete', roof: 'Acoperiș' },
   template: {
-    oldBrick: {
-      name: 'Perete vechi din cărămidă',
-      description: 'Cărămidă plină tencuită, fără termoizolație',
-    },
-    insideInsulation: {
-      name: 'Termoizolare la interior',
-      description: 'Vată minerală la interior, pe cărămidă plină',
-    },
-    outsideInsulation: {
-      name: 'Termoizolare la exterior',
-      description: 'Termosistem cu polistiren pe cărămidă plină',
-    },
-    aeratedConcrete: {
-      name: 'Perete din BCA',
-      description: 'Un singur strat de blocuri, tencuit pe ambele fețe',
-    },
-    concretePanel: {
-      name: 'Panou de beton din anii ’70',
-      description: 'Panou mare prefabricat, cu miez izolant subțire',
-    },
-    timberFrame: {
-      name: 'Structură din lemn',
-      description: 'Termoizolație între montanți și fațadă ventilată',
-    },
-    roof: { name: 'Acoperiș', description: 'Acoperiș cu țiglă, termoizolat între căpriori' },
-    blank: { name: 'De la zero', description: 'Fără șablon, cu straturi proprii' },
+    oldBrick: { name: 'Perete vechi din cărămidă', description: 'Plin, neizolat' },
+    insideInsulation: { name: 'Termoizolare la interior', description: 'Cărămidă cu vată' },
+    outsideInsulation: { name: 'Termoizolare la exterior', description: 'Cărămidă cu polistiren' },
+    aeratedConcrete: { name: 'Perete din BCA', description: 'Un singur strat gros' },
+    concretePanel: { name: 'Panou de beton din anii ’70', description: 'Panou tristrat' },
+    timberFrame: { name: 'Structură din lemn', description: 'Montanți și vată' },
+    roof: { name: 'Acoperiș', description: 'Izolat între căpriori' },
+    blank: { name: 'De la zero', description: 'Straturi proprii' },
   },
   room: {
     bedroom: 'Dormitor',

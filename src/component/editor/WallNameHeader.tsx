@@ -1,15 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createId } from '../../api/createId';
 import { nameSchema } from '../../api/storage/fieldSchemas';
 import { editWall, selectEditedWall } from '../../api/store/editor';
 import { MAX_NAME_LENGTH } from '../../api/wall/limits';
 import { createEscapeHandler } from '../common/createEscapeHandler';
+import { Header } from '../common/Header';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
+import { FieldError, TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme';
@@ -23,8 +25,8 @@ type Draft = {
   expectedName: string;
 };
 
-/** The header's title. Valid text renames the wall at each keystroke; invalid text restores the old name. */
-export function WallNameField(): ReactElement {
+/** A header with the wall's name. Valid text renames it at each keystroke; invalid text restores the name. */
+export function WallNameHeader({ actions }: { actions: ReactNode }): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const name = useAppSelector(state => selectEditedWall(state).name);
@@ -35,27 +37,11 @@ export function WallNameField(): ReactElement {
   }
 
   if (!draft) {
+    const startEditing = (): void =>
+      setDraft({ text: name, isValid: true, undoKey: createId(), initialName: name, expectedName: name });
     return (
-      <View role="heading" style={styles.titleRow}>
-        <View style={styles.spacer} />
-        <Touchable
-          label={t('editor.name.rename', { name })}
-          onPress={() =>
-            setDraft({
-              text: name,
-              isValid: true,
-              undoKey: createId(),
-              initialName: name,
-              expectedName: name,
-            })
-          }
-          style={styles.title}
-        >
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
-            {name}
-          </Text>
-          <Icon icon={Pencil} color="secondaryText" size={14} />
-        </Touchable>
+      <View>
+        <Header title={<NameButton name={name} onPress={startEditing} />} actions={actions} />
       </View>
     );
   }
@@ -79,7 +65,7 @@ export function WallNameField(): ReactElement {
     setDraft(null);
   };
 
-  return (
+  const field = (
     <TextField
       label={t('editor.name.label')}
       isLabelHidden
@@ -90,16 +76,48 @@ export function WallNameField(): ReactElement {
       onChangeText={changeText}
       onBlur={finishEditing}
       onKeyPress={createEscapeHandler(cancelEditing)}
-      error={draft.isValid ? undefined : t('editor.name.error', { max: MAX_NAME_LENGTH })}
+      aria-invalid={!draft.isValid}
       style={styles.field}
     />
+  );
+
+  return (
+    <View>
+      <Header title={field} actions={actions} />
+      {!draft.isValid && (
+        <View style={styles.error}>
+          <FieldError message={t('editor.name.error', { max: MAX_NAME_LENGTH })} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function NameButton({ name, onPress }: { name: string; onPress(): void }): ReactElement {
+  const { t } = useLocalizer();
+  const isNarrowLayout = useIsNarrowLayout();
+  return (
+    <View role="heading" style={styles.titleRow}>
+      <View style={styles.spacer} />
+      <Touchable label={t('editor.name.rename', { name })} onPress={onPress} style={styles.title}>
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.name, isNarrowLayout && styles.narrowName]}
+        >
+          {name}
+        </Text>
+        <Icon icon={Pencil} color="secondaryText" size={14} />
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', justifyContent: 'center', paddingRight: spacing.sm },
   /** Centres the title between one button and two, and gives way first to a long name. */
-  spacer: { width: MIN_TOUCH_SIZE, flexShrink: 10000 },
+  spacer: { width: MIN_TOUCH_SIZE + spacing.sm, flexShrink: 10000 },
   title: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -111,5 +129,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   name: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontSize: 17 },
+  narrowName: { fontSize: 15, lineHeight: 19 },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   field: { margin: spacing.xs },
 });
