@@ -4,6 +4,7 @@ import type { Quantity } from '../../api/units/types';
 import type { Range } from '../../api/wall/limits';
 import { IconButton } from '../common/IconButton';
 import { QuantityField } from '../common/QuantityField';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { FieldButtons } from '../materials/FieldButtons';
 
@@ -24,6 +25,8 @@ type Props = {
 export function OverrideField(props: Props): ReactElement {
   const { label, quantity, range, baseValue, override, overrideNote, termButton, onChange } = props;
   const { t, formatValue, formatQuantity } = useLocalizer();
+  const isNarrowLayout = useIsNarrowLayout();
+  const baseText = formatValue(quantity, baseValue);
   const hints = [t('layer.figures.overridden', { value: formatQuantity(quantity, baseValue) }), overrideNote];
   return (
     <QuantityField
@@ -33,7 +36,7 @@ export function OverrideField(props: Props): ReactElement {
       value={override}
       onChange={onChange}
       onClear={undoKey => onChange(undefined, undoKey)}
-      placeholder={t('layer.figures.placeholder', { value: formatValue(quantity, baseValue) })}
+      placeholder={isNarrowLayout ? `(${baseText})` : t('layer.figures.placeholder', { value: baseText })}
       hint={override === undefined ? undefined : hints.filter(Boolean).join(' ')}
       trailing={
         <FieldButtons>

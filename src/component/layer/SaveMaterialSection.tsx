@@ -12,7 +12,6 @@ import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
 import { IconButton } from '../common/IconButton';
-import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { FieldError } from '../common/TextField';
 import { useShowToast } from '../common/Toast';
@@ -35,7 +34,7 @@ export function SaveMaterialSection(props: Props): ReactElement {
   return isOpen ? (
     <View style={styles.form}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={layoutStyles.fill}>
+        <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -120,6 +119,7 @@ function SaveMaterialForm({ layerId, material, onSaved }: Props & { onSaved(): v
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1, paddingVertical: spacing.sm },
   submit: { marginTop: spacing.sm },
   form: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },

@@ -57,7 +57,9 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
           <ActionRow
             title={item.name}
             description={
-              t(`catalog.category.${item.category}`) + SEPARATOR + describeMaterialFigures(item, localizer)
+              t(`catalog.category.${item.category}`) +
+              (isNarrowLayout ? '\n' : SEPARATOR) +
+              describeMaterialFigures(item, localizer)
             }
             leading={<MaterialTile material={item} />}
             hasChevron={!isNarrowLayout}

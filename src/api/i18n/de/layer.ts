@@ -7,7 +7,7 @@ export const layer: Translation<typeof english> = {
   notCounted: 'Nicht angerechnet: Die Schicht liegt außerhalb der Hinterlüftung.',
   delete: 'Schicht löschen',
   choice: {
-    addTitle: 'Schicht hinzufügen',
+    addTitle: 'Neue Schicht',
     changeTitle: 'Material wählen',
     search: 'Materialien suchen',
     filter: 'Kategorie',

@@ -16,8 +16,8 @@ export const materials: RomanianTranslation<typeof english> = {
   unreadable_other: '{{count}} de materiale salvate nu pot fi citite. Rămân stocate.',
   figure: {
     metric: {
-      lambda: 'Conductivitate termică λ',
-      mu: 'Factor de rezistență la vapori μ',
+      lambda: 'Conductivitate termică\u00a0λ',
+      mu: 'Factor de rezistență la vapori\u00a0μ',
       sd: 'Valoare sd',
     },
     us: {
