@@ -11,7 +11,7 @@ import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { CardSegment } from '../materials/CardSegment';
+import { CardSegment } from '../common/CardSegment';
 import { spacing, useTheme } from '../theme';
 import { Paragraphs } from './Paragraphs';
 

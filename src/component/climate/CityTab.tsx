@@ -13,7 +13,7 @@ import { ChoiceRow } from '../common/Row';
 import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
-import { CardSegment } from '../materials/CardSegment';
+import { CardSegment } from '../common/CardSegment';
 import { spacing } from '../theme';
 import { ClimateCard } from './ClimateCard';
 import type { LocationCallbacks } from './useLocationRequest';

@@ -23,7 +23,7 @@ import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useSearch } from '../common/useSearch';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
-import { CardSegment } from '../materials/CardSegment';
+import { CardSegment } from '../common/CardSegment';
 import { spacing } from '../theme';
 import { SHEET_LIST_PROPS } from './androidSheetScrolling';
 import { MaterialRow } from './MaterialRow';

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
+import { focusFirstInvalidField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
@@ -77,6 +78,7 @@ function MaterialForm({ materialId, original, formProps }: FormProps): ReactElem
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     await form.submit();
+    focusFirstInvalidField(form);
     if (form.getState().submitSucceeded && navigation.isFocused()) {
       showToast({ message: t('materials.saved') });
       closeScreen();

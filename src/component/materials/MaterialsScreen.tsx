@@ -19,7 +19,7 @@ import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
-import { CardSegment } from './CardSegment';
+import { CardSegment } from '../common/CardSegment';
 import { MaterialTile } from './MaterialTile';
 
 const ILLUSTRATED_MATERIAL_IDS = ['solid_brick', 'stone_wool', 'eps', 'softwood'];
