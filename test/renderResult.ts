@@ -4,7 +4,7 @@ import { pressButton, renderEditor } from './renderApp';
 
 /** Waits until the fixes, the safety margin and the target insulation have been found. */
 export async function waitForSearches() {
-  await waitFor(() => expect(screen.queryByText(/^(Looking for|Checking damper)/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^(Looking for|Checking more)/)).toBeNull());
 }
 
 /** Renders the app with `wall` stored, and opens its result. */

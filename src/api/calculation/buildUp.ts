@@ -68,6 +68,14 @@ export function isInsideMasonry(countedLayers: WallLayer[], index: number): bool
   return index < countedLayers.findIndex(isMasonryOrConcrete);
 }
 
+/** True when masonry or concrete lies on both sides of layer `index`, as in a panel or a cavity wall. */
+export function isEnclosedByMasonry(countedLayers: WallLayer[], index: number): boolean {
+  return (
+    countedLayers.slice(0, index).some(isMasonryOrConcrete) &&
+    countedLayers.slice(index + 1).some(isMasonryOrConcrete)
+  );
+}
+
 function isSealing(layers: WallLayer[]): boolean {
   const barriers = layers.filter(layer => isSheetOrMembrane(layer) || layer.category === 'cladding');
   return getSum(barriers.map(getLayerSd)) > SEALING_SD_M;

@@ -201,3 +201,16 @@ describe('thickness step', () => {
     expect(verdicts).not.toContain('AtRisk');
   });
 });
+
+test('puts a retarder before a facing, not between the facing and its batt', () => {
+  const layers = [
+    ['gypsum_board'],
+    ['kraft_paper', 0.2, { sdOverride: 2 }],
+    ['glass_wool', 140, STUDS],
+    ['osb', 11],
+  ];
+
+  expect(
+    listMaterialIds(findFix({ layers, cityId: 'us-minneapolis' }, 'vapourRetarder')).slice(0, 4),
+  ).toEqual(['gypsum_board', 'vapour_retarder', 'kraft_paper', 'glass_wool']);
+});

@@ -7,6 +7,7 @@ import {
   isInsideMasonry,
 } from './buildUp';
 import {
+  hasEarlierFix,
   MAX_ADDED_INSULATION_MM,
   proposeCalciumSilicate,
   proposeInsideLining,
@@ -14,11 +15,13 @@ import {
   proposeRemoval,
   proposeRetarder,
   proposeThickness,
+  removeEarlierFix,
   THICKNESS_STEP_MM,
   type Proposal,
 } from './proposals';
 import { assessStep, runSearch } from './search';
-import type { Fix, FixType, Result, Search, ThicknessOptions, WallInput } from './types';
+import { hasSurfaceMould } from './surfaceMould';
+import type { Fix, Result, Search, ThicknessOptions, WallInput } from './types';
 import { getUValue } from './uValue';
 import { isPassing } from './verdict';
 
@@ -40,8 +43,9 @@ function* findFirstMatch(
 ): Search<Match | null> {
   for (const value of values) {
     const proposal = propose(value);
-    if (getBuildUpProblem(proposal.layers) === null) {
-      const result = yield* assessStep({ ...input, layers: proposal.layers });
+    const proposed = { ...input, layers: proposal.layers };
+    if (getBuildUpProblem(proposal.layers) === null && !hasSurfaceMould(proposed)) {
+      const result = yield* assessStep(proposed);
       if (isPassing(result.verdict) && isAccepted(result)) {
         return { ...proposal, value, result };
       }
@@ -55,12 +59,8 @@ function createFix(
   { materialId, layers, result }: Match,
   details: Omit<Fix, keyof Match | 'replacesEarlierFix'>,
 ): Fix {
-  const replacesEarlierFix = input.layers.some(layer => layer.fixType === details.type);
+  const replacesEarlierFix = hasEarlierFix(input, details.type);
   return { ...details, materialId, replacesEarlierFix, layers, result };
-}
-
-function removeEarlierFix(input: WallInput, type: FixType): WallInput {
-  return { ...input, layers: input.layers.filter(layer => layer.fixType !== type) };
 }
 
 function isUnsealed(result: Result): boolean {
@@ -198,7 +198,9 @@ export function* searchFixes(
   }
   // A retarder stops a capillary-active board from drying to the room, so it is the last resort.
   const thinner = yield* searchThinnerBoard(input, boardIndex, stepMm);
-  return [...thinner, ...removal, ...outside, ...inside, ...retarders];
+  return [...thinner, ...removal, ...outside, ...inside, ...retarders].map(fix =>
+    fix.sdRequiredM === undefined ? fix : { ...fix, blockedMaterialId: input.layers[boardIndex].materialId },
+  );
 }
 
 export function findFixes(input: WallInput, options?: ThicknessOptions): Fix[] {

@@ -6,7 +6,7 @@ export { simulateCondensation } from './glaser';
 export { getHeatLoss } from './heatLoss';
 export { AIR_CONDITIONED_RH, COOLING_LIMIT_C, getIndoorClimate } from './indoorClimate';
 export { getKeyMonth } from './keyMonth';
-export { getLayerResistance, getLayerSd } from './layers';
+export { getLayerResistance, getLayerSd, isMembraneSheet } from './layers';
 export { getMonthProfile, getProfilePointAt } from './monthProfile';
 export { CAUTION_NOTES, RUN_OFF_GM2 } from './notes';
 export { getSaturationPressure } from './psychrometrics';
@@ -14,5 +14,5 @@ export { COLDER_YEAR_K, findMaxPassingRh, searchMaxPassingRh, searchSafetyMargin
 export { runSearch } from './search';
 export { searchTargetInsulation } from './targetInsulation';
 export type * from './types';
-export { isPassing } from './verdict';
+export { isNearMiss, isPassing } from './verdict';
 export { findVerdictRanges, searchVerdictRanges } from './verdictRanges';

@@ -73,3 +73,8 @@ export function isMasonryOrConcrete(layer: WallLayer): boolean {
 export function isSheetOrMembrane(layer: WallLayer): boolean {
   return layer.kind === 'sheet' || layer.category === 'membrane';
 }
+
+/** A foil, a facing or a retarder, as opposed to a paint or a cladding. */
+export function isMembraneSheet(layer: WallLayer): boolean {
+  return layer.kind === 'sheet' && layer.category === 'membrane';
+}

@@ -2,8 +2,8 @@ import { findMainInsulationIndex, isInsideMasonry, isSealedTimber } from './buil
 import { isSheetOrMembrane } from './layers';
 import type { CondensationZone, NoteCode, WallLayer } from './types';
 
-/** Notes about a risk that the verdict does not cover. They are shown beside it. */
-export const CAUTION_NOTES: NoteCode[] = ['insideInsulation', 'sealedTimber'];
+/** Notes that qualify the verdict. They are shown beside it. */
+export const CAUTION_NOTES: NoteCode[] = ['capillaryActive', 'insideInsulation', 'sealedTimber'];
 
 /** More water than this can run off a surface that does not absorb it. */
 export const RUN_OFF_GM2 = 200;

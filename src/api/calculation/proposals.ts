@@ -1,6 +1,6 @@
 import { getBuiltInMaterial } from '../material/builtInMaterials';
 import { getCountedLayers } from './buildUp';
-import { getLayerSd, getSolidSd, isMasonryOrConcrete, MAX_ENTERED_SD_M } from './layers';
+import { getLayerSd, getSolidSd, isMasonryOrConcrete, isMembraneSheet, MAX_ENTERED_SD_M } from './layers';
 import type { FixType, WallInput, WallKind, WallLayer } from './types';
 
 export const THICKNESS_STEP_MM = 10;
@@ -46,12 +46,29 @@ function insertLayers(layers: WallLayer[], index: number, added: WallLayer[]): W
   return [...layers.slice(0, index), ...added, ...layers.slice(index)];
 }
 
+export function hasEarlierFix({ layers }: WallInput, type: FixType): boolean {
+  return layers.some(layer => layer.fixType === type);
+}
+
+export function removeEarlierFix(input: WallInput, type: FixType): WallInput {
+  return { ...input, layers: input.layers.filter(layer => layer.fixType !== type) };
+}
+
 /** A retarder never goes inside a cavity wall or a panel; on a roof it can lie on the deck. */
 function isRetarderSubstrate(layer: WallLayer, kind: WallKind): boolean {
   return (
     layer.category === 'insulation' ||
     (kind === 'wall' && (isMasonryOrConcrete(layer) || layer.category === 'cladding'))
   );
+}
+
+/** The first index of the sheets directly before layer `index`, such as a batt's facing; else `index`. */
+function findFacingIndex(layers: WallLayer[], index: number): number {
+  let facingIndex = index;
+  while (facingIndex > 0 && isMembraneSheet(layers[facingIndex - 1])) {
+    facingIndex--;
+  }
+  return facingIndex;
 }
 
 /** A retarder on the room side of its substrate, or behind a new board where plaster covers that. */
@@ -63,7 +80,7 @@ export function proposeRetarder({ kind, layers }: WallInput, sdM: number): Propo
     materialId: retarder.materialId,
     layers: needsBoard
       ? [createFixLayer('gypsum_board', 'vapourRetarder'), retarder, ...layers]
-      : insertLayers(layers, index, [retarder]),
+      : insertLayers(layers, findFacingIndex(layers, index), [retarder]),
   };
 }
 

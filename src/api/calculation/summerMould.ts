@@ -12,12 +12,17 @@ function isMouldSensitive(layer: WallLayer): boolean {
   return isTimber(layer) || layer.category === 'board';
 }
 
-/** The inner nodes that lie in or touch a mould-sensitive layer. */
-function listSensitiveNodes(mesh: Mesh, layers: WallLayer[]): number[] {
-  return mesh.nodes.slice(1, -1).filter(node => {
-    const { innerLayerIndex, outerLayerIndex } = getNodePosition(mesh, layers, node);
-    return isMouldSensitive(layers[innerLayerIndex]) || isMouldSensitive(layers[outerLayerIndex]);
-  });
+/** The inner nodes that lie in or touch a mould-sensitive layer. A node between two is listed twice. */
+function listSensitiveNodes({ nodes, outerNodes }: Mesh, layers: WallLayer[]): number[] {
+  const outerSurfaceNode = nodes.length - 1;
+  return layers.flatMap((layer, index) =>
+    isMouldSensitive(layer)
+      ? nodes.slice(
+          index === 0 ? 1 : outerNodes[index - 1],
+          Math.min(outerNodes[index] + 1, outerSurfaceNode),
+        )
+      : [],
+  );
 }
 
 /**

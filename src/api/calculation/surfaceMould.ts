@@ -1,7 +1,9 @@
-import { findMaxIndex } from './arrays';
-import type { MonthConditions } from './indoorClimate';
+import { findMaxIndex, getSum } from './arrays';
+import { createBuildUp } from './buildUp';
+import { getMonthConditions, type MonthConditions } from './indoorClimate';
+import { getLayerResistance } from './layers';
 import { getDewPoint } from './psychrometrics';
-import type { DampRoom } from './types';
+import type { DampRoom, WallInput } from './types';
 
 /** Inner surface resistance in m²·K/W for corners and behind furniture (EN ISO 13788). */
 const MOULD_SURFACE_RESISTANCE = 0.25;
@@ -21,6 +23,13 @@ export function getRequiredFactor({ indoorTempC, outdoorTempC, indoorPressurePa 
   return differenceK < MIN_TEMP_DIFFERENCE_K
     ? -Infinity
     : (getDewPoint(indoorPressurePa / CRITICAL_SURFACE_RH) - outdoorTempC) / differenceK;
+}
+
+/** The surface mould check of `assessWall` alone, at a fraction of its cost. */
+export function hasSurfaceMould(input: WallInput): boolean {
+  const { kind, layers, rse } = createBuildUp(input);
+  const fRsi = getTemperatureFactor(getSum(layers.map(layer => getLayerResistance(layer, kind))), rse);
+  return input.climate.some(month => fRsi < getRequiredFactor(getMonthConditions(input.room, month)));
 }
 
 /** Describes the months that require an fRsi of 1 or more, of which there must be one. */

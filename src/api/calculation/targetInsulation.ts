@@ -1,19 +1,87 @@
 import { listMultiples } from './arrays';
-import { createBuildUp, findMainInsulationIndex, getBuildUpProblem } from './buildUp';
+import { createBuildUp, findMainInsulationIndex, getBuildUpProblem, isEnclosedByMasonry } from './buildUp';
 import { MAX_LAYER_THICKNESS_MM } from './layers';
 import {
+  hasEarlierFix,
   MAX_ADDED_INSULATION_MM,
   proposeOutsideInsulation,
   proposeThickness,
+  removeEarlierFix,
   THICKNESS_STEP_MM,
 } from './proposals';
 import { assessStep } from './search';
-import type { Search, TargetInsulation, ThicknessOptions, WallInput } from './types';
+import type { Search, TargetInsulation, ThicknessOptions, WallInput, WallLayer } from './types';
 import { getUValue } from './uValue';
+import { isPassing } from './verdict';
+
+type FoundInsulation = Extract<TargetInsulation, { status: 'found' }>;
+type Target = { uValue: number; stepMm: number };
+
+function reachesTarget({ kind }: WallInput, layers: WallLayer[], { uValue }: Target): boolean {
+  return getBuildUpProblem(layers) === null && getUValue(createBuildUp({ kind, layers })) <= uValue;
+}
+
+/** The main insulation among the layers that masonry or concrete does not enclose; -1 when there is none. */
+function findAccessibleInsulationIndex(countedLayers: WallLayer[]): number {
+  const accessibleLayers = countedLayers.filter((_, index) => !isEnclosedByMasonry(countedLayers, index));
+  return countedLayers.indexOf(accessibleLayers[findMainInsulationIndex(accessibleLayers)]);
+}
+
+/** The least thickness of layer `index` that reaches `target`, whatever its verdict. */
+function* searchThickening(input: WallInput, index: number, target: Target): Search<FoundInsulation | null> {
+  const { thicknessMm: currentMm, framing } = input.layers[index];
+  const maxMm = Math.min(currentMm + MAX_ADDED_INSULATION_MM, MAX_LAYER_THICKNESS_MM);
+  const thicknessMm = listMultiples(target.stepMm, maxMm).find(
+    multipleMm =>
+      multipleMm > currentMm &&
+      reachesTarget(input, proposeThickness(input, index, multipleMm).layers, target),
+  );
+  if (thicknessMm === undefined) {
+    return null;
+  }
+  const proposal = proposeThickness(input, index, thicknessMm);
+  return {
+    ...proposal,
+    status: 'found',
+    change: 'thicken',
+    thicknessMm,
+    addedThicknessMm: thicknessMm - currentMm,
+    isFramed: framing !== undefined,
+    replacesEarlierFix: false,
+    result: yield* assessStep({ ...input, layers: proposal.layers }),
+  };
+}
+
+/** The least outside insulation that reaches `target` and passes; if none passes, the least that reaches it. */
+function* searchAddition(input: WallInput, target: Target): Search<FoundInsulation | null> {
+  const base = removeEarlierFix(input, 'insulation');
+  let thinnest: FoundInsulation | null = null;
+  for (const thicknessMm of listMultiples(target.stepMm, MAX_ADDED_INSULATION_MM)) {
+    const proposal = proposeOutsideInsulation(base, thicknessMm);
+    if (reachesTarget(input, proposal.layers, target)) {
+      const addition: FoundInsulation = {
+        ...proposal,
+        status: 'found',
+        change: 'add',
+        thicknessMm,
+        addedThicknessMm: thicknessMm,
+        isFramed: false,
+        replacesEarlierFix: hasEarlierFix(input, 'insulation'),
+        result: yield* assessStep({ ...input, layers: proposal.layers }),
+      };
+      if (isPassing(addition.result.verdict)) {
+        return addition;
+      }
+      thinnest ??= addition;
+    }
+  }
+  return thinnest;
+}
 
 /**
- * The smallest multiple of `stepMm` at which the main insulation layer, or new outside insulation if there
- * is none, reaches `targetUValue` with at most 400 mm added. The wall need not pass there: see `result`.
+ * The insulation that reaches `targetUValue`, in multiples of `stepMm` with at most 400 mm added. It thickens
+ * the main accessible insulation, and adds outside insulation where there is none or where only that passes.
+ * The wall need not pass: see `result`.
  */
 export function* searchTargetInsulation(
   input: WallInput,
@@ -24,22 +92,15 @@ export function* searchTargetInsulation(
   if (getUValue(buildUp) <= targetUValue) {
     return { status: 'alreadyMet' };
   }
-  const index = findMainInsulationIndex(buildUp.layers);
-  const change = index === -1 ? 'add' : 'thicken';
-  const currentMm = change === 'add' ? 0 : input.layers[index].thicknessMm;
-  const maxMm = Math.min(currentMm + MAX_ADDED_INSULATION_MM, MAX_LAYER_THICKNESS_MM);
-
-  for (const thicknessMm of listMultiples(stepMm, maxMm).filter(multipleMm => multipleMm > currentMm)) {
-    const { materialId, layers } =
-      change === 'add'
-        ? proposeOutsideInsulation(input, thicknessMm)
-        : proposeThickness(input, index, thicknessMm);
-    const changed = { ...input, layers };
-    if (getBuildUpProblem(layers) === null && getUValue(createBuildUp(changed)) <= targetUValue) {
-      const result = yield* assessStep(changed);
-      const addedThicknessMm = thicknessMm - currentMm;
-      return { status: 'found', change, materialId, thicknessMm, addedThicknessMm, layers, result };
-    }
+  const target = { uValue: targetUValue, stepMm };
+  const index = findAccessibleInsulationIndex(buildUp.layers);
+  if (index === -1) {
+    return (yield* searchAddition(input, target)) ?? { status: 'unreachable' };
   }
-  return { status: 'unreachable' };
+  const thickening = yield* searchThickening(input, index, target);
+  if (!thickening || isPassing(thickening.result.verdict)) {
+    return thickening ?? { status: 'unreachable' };
+  }
+  const addition = yield* searchAddition(input, target);
+  return addition && isPassing(addition.result.verdict) ? addition : thickening;
 }

@@ -1,5 +1,8 @@
 import type { Result, RiskCause, Verdict } from './types';
 
+const NEAR_MISS_WATER_RATIO = 1.25;
+const NEAR_MISS_FACTOR_GAP = 0.02;
+
 type Findings = Pick<
   Result,
   'mouldOk' | 'dampRoom' | 'summerMould' | 'maxAccumGm2' | 'limitGm2' | 'driesOut'
@@ -31,4 +34,16 @@ export function getVerdict(riskCauses: RiskCause[], maxAccumGm2: number): Verdic
 
 export function isPassing(verdict: Verdict): boolean {
   return verdict !== 'AtRisk';
+}
+
+/** True when the wall fails only by slightly too much water or a slightly too cold inner surface. */
+export function isNearMiss({ riskCauses, maxAccumGm2, limitGm2, fRsi, fRsiMin }: Result): boolean {
+  return (
+    riskCauses.length > 0 &&
+    riskCauses.every(
+      cause =>
+        (cause === 'waterOverLimit' && maxAccumGm2 <= NEAR_MISS_WATER_RATIO * limitGm2) ||
+        (cause === 'surfaceMould' && fRsiMin - fRsi <= NEAR_MISS_FACTOR_GAP),
+    )
+  );
 }

@@ -14,7 +14,7 @@ function describeFixes(options, localizer = english) {
 
 test('names a retarder’s strength, position and goal', () => {
   expect(describeFixes({ templateId: 'insideInsulation' }).slice(0, 2)).toEqual([
-    'Add a vapour retarder, sd 2 m | Behind the plasterboard, sealed at every joint. The weakest that passes.',
+    'Add a vapour retarder, sd 2 m | Behind the plasterboard, sealed at every joint. The least resistance that is enough.',
     'Add a vapour retarder, sd 10 m | Behind the plasterboard, sealed at every joint. Strong enough for no condensation at all.',
   ]);
 });
@@ -44,6 +44,28 @@ test('numbers a neighbouring layer whose material occurs twice', () => {
     ['osb', 18],
   ];
   expect(describeFixes({ layers })[0]).toContain('Behind the OSB (layer 1)');
+});
+
+test('gives the total strength of a retarder that adds to a facing', () => {
+  const layers = [
+    ['gypsum_board'],
+    ['kraft_paper', 0.2, { sdOverride: 1.2 }],
+    ['stone_wool', 80],
+    ['solid_brick', 380],
+  ];
+  expect(describeFixes({ layers })[0]).toMatch(
+    /^Add a second retarder, for sd 1\.7 m in total \| .* has sd 0\.5 m and adds to the kraft facing, which must stay/,
+  );
+});
+
+test('says that a retarder stops a capillary-active board from drying', () => {
+  const layers = [
+    ['calcium_silicate', 50],
+    ['solid_brick', 380],
+  ];
+  expect(describeFixes({ layers }).at(-1)).toContain(
+    'It stops the calcium silicate board from drying towards the room.',
+  );
 });
 
 test('names the barrier to remove', () => {

@@ -1,4 +1,5 @@
-import type { Fix, WallLayer } from '../calculation';
+import { type Fix, getLayerSd, isMembraneSheet, type WallLayer } from '../calculation';
+import { getSum } from '../calculation/arrays';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { formatSd } from './describeLayerFigures';
@@ -27,16 +28,35 @@ function describeStrength(sdM: number, localizer: Localizer): string {
     : figure;
 }
 
+/** The wall's own sheets that a proposed retarder adds to: those before it or directly behind it. */
+function listKeptSheets({ type, layers }: Fix): WallLayer[] {
+  if (type !== 'vapourRetarder') {
+    return [];
+  }
+  const retarderIndex = layers.findIndex(layer => isProposed(layer) && isMembraneSheet(layer));
+  const substrateIndex = layers.findIndex((layer, index) => index > retarderIndex && !isMembraneSheet(layer));
+  return layers
+    .slice(0, substrateIndex === -1 ? layers.length : substrateIndex)
+    .filter(layer => isMembraneSheet(layer) && !isProposed(layer));
+}
+
+/** A second sheet can be weaker than the first, so its title gives the strength of both together. */
+function describeRetarderTitle(fix: Fix, localizer: Localizer): string {
+  const keptSheets = listKeptSheets(fix);
+  const totalSdM = (fix.sdRequiredM ?? 0) + getSum(keptSheets.map(getLayerSd));
+  return keptSheets.length === 0
+    ? localizer.t('verdict.fix.title.vapourRetarder', { strength: describeStrength(totalSdM, localizer) })
+    : localizer.t('verdict.fix.title.secondRetarder', { strength: formatSd(totalSdM, localizer) });
+}
+
 function describeTitle(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): string {
   const { t } = localizer;
   if (fix.type === 'vapourRetarder') {
-    return t('verdict.fix.title.vapourRetarder', {
-      strength: describeStrength(fix.sdRequiredM ?? 0, localizer),
-    });
+    return describeRetarderTitle(fix, localizer);
   }
   const side = fix.position === 'outside' ? 'outside' : 'inside';
   return t(`verdict.fix.title.${fix.type === 'insulation' ? side : fix.type}`, {
-    material: formatInlineName(fix.materialId, catalog, localizer),
+    material: formatInlineName(fix.materialId, catalog, localizer, { isEmphasised: true }),
     thickness: localizer.formatQuantity('thickness', fix.thicknessRequiredMm ?? 0),
   });
 }
@@ -78,6 +98,22 @@ function describeCompanions(fix: Fix, catalog: MaterialCatalog, localizer: Local
     : [];
 }
 
+/** What a retarder does to the layers that are already there. */
+function describeRetarderEffects(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): string[] {
+  const { t } = localizer;
+  const effects: string[] = [];
+  const keptNames = listLayerNames(listKeptSheets(fix), catalog, localizer);
+  if (keptNames.length > 0) {
+    const strength = formatSd(fix.sdRequiredM ?? 0, localizer);
+    effects.push(t('verdict.fix.keepsSheets', { sheets: localizer.formatList(keptNames), strength }));
+  }
+  if (fix.blockedMaterialId !== undefined) {
+    const material = formatInlineName(fix.blockedMaterialId, catalog, localizer);
+    effects.push(t('verdict.fix.blocksDrying', { material }));
+  }
+  return effects;
+}
+
 function describeGoal(fix: Fix, { t, formatQuantity }: Localizer): string {
   switch (fix.goal) {
     case 'minimum':
@@ -97,8 +133,11 @@ function describeDetail(fix: Fix, catalog: MaterialCatalog, localizer: Localizer
   const position = describeInsertion(fix, catalog, localizer);
   const instruction = fix.type === 'vapourRetarder' ? t('verdict.fix.sealed', { position }) : position;
   const companions = describeCompanions(fix, catalog, localizer);
+  const effects = describeRetarderEffects(fix, catalog, localizer);
   const replacement = fix.replacesEarlierFix ? [t('verdict.fix.replaces')] : [];
-  return [`${instruction}.`, ...companions, ...replacement, describeGoal(fix, localizer)].join(' ');
+  return [`${instruction}.`, ...companions, ...replacement, describeGoal(fix, localizer), ...effects].join(
+    ' ',
+  );
 }
 
 export function describeFix(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): FixDescription {

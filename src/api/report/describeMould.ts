@@ -1,6 +1,5 @@
 import type { DampRoom, Result } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
-import { getDistinctDecimals } from './formatFigures';
 import { formatMonthRuns } from './formatMonthRuns';
 import { emphasiseText, fillTemplate } from './segments';
 
@@ -27,18 +26,11 @@ export function describeSurfaceMould(lead: string, result: Result, localizer: Lo
 export function describeDampRoom(lead: string, dampRoom: DampRoom, localizer: Localizer): TextSegment[] {
   const { t, formatQuantity } = localizer;
   const { month, rh, tempC, rhLimit } = dampRoom;
-  const hasExcess = Math.round((rh - rhLimit) * 1000) > 0;
-  const decimals = hasExcess ? getDistinctDecimals('percentage', rh, rhLimit, localizer) : undefined;
-  const pointCount = Number(((rh - rhLimit) * 100).toFixed(decimals));
-  const points = localizer.formatValue('count', pointCount);
   return fillTemplate(t('verdict.reason.roomTooDamp'), {
     lead,
     month: localizer.formatMonth(month),
-    humidity: emphasiseText(formatQuantity('percentage', rh, decimals)),
+    humidity: emphasiseText(formatQuantity('percentage', rh)),
     temperature: formatQuantity('temperature', tempC),
-    excess: hasExcess
-      ? t('verdict.reason.excess', { count: pointCount, points })
-      : t('verdict.reason.noExcess'),
     threshold: formatQuantity('percentage', rhLimit),
   });
 }

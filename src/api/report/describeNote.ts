@@ -1,5 +1,15 @@
-import { AIR_CONDITIONED_RH, COOLING_LIMIT_C, type NoteCode, RUN_OFF_GM2 } from '../calculation';
+import {
+  AIR_CONDITIONED_RH,
+  CAUTION_NOTES,
+  COOLING_LIMIT_C,
+  type NoteCode,
+  RUN_OFF_GM2,
+} from '../calculation';
+import { findMaxIndex } from '../calculation/arrays';
 import type { Localizer } from '../i18n/types';
+import type { MaterialCatalog } from '../material/types';
+import type { Assessment } from '../wall/assessment';
+import { formatInlineName } from './describePosition';
 import type { Section } from './types';
 
 const OMISSIONS = [
@@ -16,16 +26,46 @@ type Term = 'sd' | 'mu' | 'lambda' | 'uValue' | 'fRsi';
 
 export function describeNote(code: NoteCode, { t, formatQuantity }: Localizer): string {
   switch (code) {
+    case 'capillaryActive':
+      return t('verdict.note.capillaryActive', { subject: t('verdict.note.unnamedLayer') });
     case 'waterRunOff':
       return t('verdict.note.waterRunOff', { water: formatQuantity('water', RUN_OFF_GM2) });
     case 'airConditioned':
       return t('verdict.note.airConditioned', {
-        outdoorTemperature: formatQuantity('temperature', COOLING_LIMIT_C),
+        outdoorTemperature: formatQuantity('temperature', COOLING_LIMIT_C, 0),
         humidity: formatQuantity('percentage', AIR_CONDITIONED_RH),
       });
     default:
       return t(`verdict.note.${code}`);
   }
+}
+
+/** Names the thickest capillary-active layer. */
+function describeCapillaryNote(
+  { input, result }: Assessment,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): string {
+  const { t } = localizer;
+  const layers = input.layers.slice(0, result.countedLayerCount).filter(layer => layer.capillaryActive);
+  const { materialId } = layers[findMaxIndex(layers.map(layer => layer.thicknessMm))];
+  const subject = t('verdict.note.namedLayer', { name: formatInlineName(materialId, catalog, localizer) });
+  return t('verdict.note.capillaryActive', { subject });
+}
+
+/** The notes that stand beside the verdict. */
+export function describeCautions(
+  assessment: Assessment,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): string[] {
+  return assessment.result.notes
+    .filter(code => CAUTION_NOTES.includes(code))
+    .map(code =>
+      code === 'capillaryActive'
+        ? describeCapillaryNote(assessment, catalog, localizer)
+        : describeNote(code, localizer),
+    );
 }
 
 /** "What this check leaves out" and its list. */

@@ -4,25 +4,34 @@ import { getMaterial, getShortMaterialName } from '../material/catalog';
 import type { MaterialCatalog } from '../material/types';
 import { emphasiseText, fillTemplate, getPlainText } from './segments';
 
+type NameOptions = { isEmphasised?: boolean };
+
 /**
- * A material's name for use inside a sentence. Quotation marks spare it from declension; only a simple
- * built-in English name reads well without them.
+ * A material's name for use inside a sentence. Quotation marks spare it from declension; a simple built-in
+ * name needs none in English or where emphasis sets it off.
  */
-export function formatInlineName(materialId: string, catalog: MaterialCatalog, localizer: Localizer): string {
+export function formatInlineName(
+  materialId: string,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+  { isEmphasised = false }: NameOptions = {},
+): string {
   const material = getMaterial(catalog, materialId);
   const name = getShortMaterialName(material, localizer.language);
-  if (localizer.language === 'en' && material.builtIn && !name.includes(',')) {
+  const isSimple = material.builtIn && !name.includes(',');
+  if (isSimple && localizer.language === 'en') {
     return name.replace(/^[A-Z](?=[a-z])/, initial => initial.toLowerCase());
   }
-  return localizer.t('verdict.quoted', { name });
+  return isSimple && isEmphasised ? name : localizer.t('verdict.quoted', { name });
 }
 
 export function listLayerNames(
   layers: WallLayer[],
   catalog: MaterialCatalog,
   localizer: Localizer,
+  options?: NameOptions,
 ): string[] {
-  return layers.map(layer => formatInlineName(layer.materialId, catalog, localizer));
+  return layers.map(layer => formatInlineName(layer.materialId, catalog, localizer, options));
 }
 
 /** Adds the layer's number where another layer has the same name. */
@@ -30,6 +39,14 @@ export function formatLayerName(names: string[], layerIndex: number, { t }: Loca
   const name = names[layerIndex];
   const isUnique = names.indexOf(name) === names.lastIndexOf(name);
   return isUnique ? name : t('verdict.numbered', { name, number: layerIndex + 1 });
+}
+
+/** How many boundaries lie between two layers with these names, in either order. */
+function countBoundaries(names: string[], first: string, second: string): number {
+  return names.filter((name, index) => {
+    const nextName = names[index + 1];
+    return (name === first && nextName === second) || (name === second && nextName === first);
+  }).length;
 }
 
 /** "between the mineral wool and the lime plaster" or "inside the aerated concrete". */
@@ -42,9 +59,10 @@ export function describePosition(
   const inner = names[innerLayerIndex];
   const outer = names[outerLayerIndex];
   if (inner !== outer) {
+    const isAmbiguous = countBoundaries(names, inner, outer) > 1;
     return fillTemplate(t('verdict.position.between'), {
-      inner: emphasiseText(inner),
-      outer: emphasiseText(outer),
+      inner: emphasiseText(isAmbiguous ? formatLayerName(names, innerLayerIndex, localizer) : inner),
+      outer: emphasiseText(isAmbiguous ? formatLayerName(names, outerLayerIndex, localizer) : outer),
     });
   }
   const layer = emphasiseText(formatLayerName(names, innerLayerIndex, localizer));

@@ -4,9 +4,9 @@ import type { Assessment } from '../wall/assessment';
 import { findLocationCity, formatCoordinates } from '../wall/location';
 import type { Wall, WallLocation } from '../wall/types';
 import { describeDampRoom, describeSummerMould, describeSurfaceMould } from './describeMould';
-import { describePosition, listLayerNames } from './describePosition';
+import { describePosition, describeWetPositions, listLayerNames } from './describePosition';
 import { describeWater } from './describeWater';
-import { fillTemplate, joinSentences } from './segments';
+import { fillTemplate, getPlainText, joinSentences } from './segments';
 
 /** Gives the sentences of one finding. `lead` opens the first: the location, or "In addition". */
 type Finding = (lead: string) => TextSegment[][];
@@ -23,19 +23,22 @@ function describeLocationLead(location: WallLocation, localizer: Localizer): str
 function listFindings(assessment: Assessment, catalog: MaterialCatalog, localizer: Localizer): Finding[] {
   const { input, result } = assessment;
   const { dampRoom, summerMould } = result;
-  const layerNames = listLayerNames(input.layers, catalog, localizer);
+  const layerNames = listLayerNames(input.layers, catalog, localizer, { isEmphasised: true });
   const findings: Finding[] = [];
   if (dampRoom) {
     findings.push(lead => [describeDampRoom(lead, dampRoom, localizer)]);
   } else if (!result.mouldOk) {
     findings.push(lead => [describeSurfaceMould(lead, result, localizer)]);
   }
+  const mouldPosition = summerMould ? describePosition(summerMould, layerNames, localizer) : [];
   if (summerMould) {
-    const position = describePosition(summerMould, layerNames, localizer);
-    findings.push(lead => [describeSummerMould(lead, summerMould, position, localizer)]);
+    findings.push(lead => [describeSummerMould(lead, summerMould, mouldPosition, localizer)]);
   }
   if (result.condensationInterfaces.length > 0) {
-    findings.push(lead => describeWater(lead, result, layerNames, localizer));
+    const wetPosition = describeWetPositions(result.condensationZones, layerNames, localizer);
+    const isRepeated = getPlainText(wetPosition) === getPlainText(mouldPosition);
+    const position = isRepeated ? [{ text: localizer.t('verdict.position.same') }] : wetPosition;
+    findings.push(lead => describeWater(lead, result, position, localizer));
   }
   if (findings.length === 0) {
     findings.push(lead => [fillTemplate(localizer.t(`verdict.reason.safe.${input.kind}`), { lead })]);
@@ -43,22 +46,33 @@ function listFindings(assessment: Assessment, catalog: MaterialCatalog, localize
   return findings;
 }
 
-/** The verdict's reason in a homeowner's words, with the materials and main figures emphasised. */
+/** The verdict's reason in a homeowner's words: a paragraph for each finding, with its key terms emphasised. */
+export function describeReasonParagraphs(
+  wall: Wall,
+  assessment: Assessment,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): TextSegment[][] {
+  const { t } = localizer;
+  const paragraphs = listFindings(assessment, catalog, localizer).map((describeFinding, index) =>
+    describeFinding(index === 0 ? describeLocationLead(wall.location, localizer) : t('verdict.lead.further')),
+  );
+  const lastSentences = paragraphs[paragraphs.length - 1];
+  if (assessment.result.verdict === 'Acceptable') {
+    lastSentences.push([{ text: t('verdict.reason.surfacePasses') }]);
+  }
+  if (wall.climateOverride) {
+    lastSentences.push([{ text: t('verdict.reason.ownClimate') }]);
+  }
+  return paragraphs.map(joinSentences);
+}
+
+/** `describeReasonParagraphs` as one paragraph. */
 export function describeReason(
   wall: Wall,
   assessment: Assessment,
   catalog: MaterialCatalog,
   localizer: Localizer,
 ): TextSegment[] {
-  const { t } = localizer;
-  const sentences = listFindings(assessment, catalog, localizer).flatMap((describeFinding, index) =>
-    describeFinding(index === 0 ? describeLocationLead(wall.location, localizer) : t('verdict.lead.further')),
-  );
-  if (assessment.result.verdict === 'Acceptable') {
-    sentences.push([{ text: t('verdict.reason.surfacePasses') }]);
-  }
-  if (wall.climateOverride) {
-    sentences.push([{ text: t('verdict.reason.ownClimate') }]);
-  }
-  return joinSentences(sentences);
+  return joinSentences(describeReasonParagraphs(wall, assessment, catalog, localizer));
 }

@@ -45,6 +45,6 @@ test('names the verdict of the colder year when it differs', () => {
 
 test('converts the temperature difference to US units', () => {
   expect(describeWall('outsideInsulation', { unitSystem: 'us' }).colderYear).toMatch(
-    /holds in a year 5\.4\s°F colder/,
+    /holds in a year 5\s°F colder/,
   );
 });

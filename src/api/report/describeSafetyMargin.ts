@@ -1,6 +1,7 @@
 import { COLDER_YEAR_K, isPassing, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { Assessment } from '../wall/assessment';
+import { joinWithoutBreak } from './formatFigures';
 
 function describeHumidity(margin: SafetyMargin, { input }: Assessment, localizer: Localizer): string | null {
   const { t } = localizer;
@@ -30,7 +31,10 @@ function describeColderYear(
   localizer: Localizer,
 ): string {
   const { t } = localizer;
-  const difference = localizer.formatQuantity('temperatureDifference', COLDER_YEAR_K);
+  const difference = joinWithoutBreak(
+    localizer.formatValue('temperatureDifference', COLDER_YEAR_K, 0),
+    localizer.getUnit('temperature'),
+  );
   return colderVerdict === result.verdict
     ? t(isPassing(colderVerdict) ? 'result.margin.holds' : 'result.margin.staysAtRisk', { difference })
     : t('result.margin.changes', { difference, verdict: t(`verdict.name.${colderVerdict}`) });

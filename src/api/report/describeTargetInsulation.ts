@@ -12,14 +12,17 @@ export function describeTargetInsulation(
   localizer: Localizer,
 ): FixDescription {
   const { t, formatQuantity } = localizer;
-  const { change, materialId, thicknessMm, addedThicknessMm, layers, result } = insulation;
+  const { change, materialId, thicknessMm, addedThicknessMm, isFramed, replacesEarlierFix, layers, result } =
+    insulation;
   if (change === 'thicken') {
     return {
       title: t('result.target.thicken', {
-        material: formatInlineName(materialId, catalog, localizer),
+        material: formatInlineName(materialId, catalog, localizer, { isEmphasised: true }),
         thickness: formatQuantity('thickness', thicknessMm),
       }),
-      detail: t('result.target.addedThickness', { thickness: formatQuantity('thickness', addedThicknessMm) }),
+      detail: t(isFramed ? 'result.target.addedFramedThickness' : 'result.target.addedThickness', {
+        thickness: formatQuantity('thickness', addedThicknessMm),
+      }),
     };
   }
   return describeFix(
@@ -27,7 +30,7 @@ export function describeTargetInsulation(
       type: 'insulation',
       position: 'outside',
       goal: 'lowUValue',
-      replacesEarlierFix: false,
+      replacesEarlierFix,
       thicknessRequiredMm: thicknessMm,
       materialId,
       layers,

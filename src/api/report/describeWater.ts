@@ -1,13 +1,21 @@
 import type { Result } from '../calculation';
 import type { Localizer, TextSegment } from '../i18n/types';
 import { isWaterTrace } from '../units/createQuantityFormatter';
-import { describeWetPositions } from './describePosition';
 import { formatPeakWater, getWaterDecimals, isOverWaterLimit } from './formatFigures';
 import { addMonths, formatMonthRuns } from './formatMonthRuns';
 import { emphasiseText, fillTemplate } from './segments';
 
 /** From this multiple of the limit, the amount is "far above" it. */
 const FAR_OVER_LIMIT_RATIO = 2;
+
+/** From this amount on, a sentence gives three significant digits: more would be false precision. */
+const ROUNDED_FROM_GM2 = 10_000;
+
+function formatRoundedWater(waterGm2: number, localizer: Localizer): string {
+  const displayValue = Number(localizer.toDisplayValue('water', waterGm2).toPrecision(3));
+  const water = localizer.formatQuantity('water', localizer.fromDisplayValue('water', displayValue));
+  return localizer.t('verdict.reason.amount.rounded', { water });
+}
 
 /** The last month of the moisture year in which the stored water reaches zero. */
 function findDryMonth({ months, startMonth }: Result): number | undefined {
@@ -21,7 +29,11 @@ function describeAmount(result: Result, localizer: Localizer): TextSegment[] {
   const peakKey = result.driesOut ? 'peak' : 'firstYear';
   const key = isWaterTrace(result.maxAccumGm2) ? 'trace' : peakKey;
   return fillTemplate(localizer.t(`verdict.reason.amount.${key}`), {
-    water: emphasiseText(formatPeakWater(result, localizer)),
+    water: emphasiseText(
+      result.maxAccumGm2 >= ROUNDED_FROM_GM2
+        ? formatRoundedWater(result.maxAccumGm2, localizer)
+        : formatPeakWater(result, localizer),
+    ),
   });
 }
 
@@ -53,7 +65,12 @@ function describeDrying(result: Result, localizer: Localizer): TextSegment[] {
 
 function describeAccumulation(result: Result, localizer: Localizer): TextSegment[][] {
   const { t } = localizer;
-  const gain = emphasiseText(localizer.formatQuantity('water', result.yearlyGainGm2));
+  const { yearlyGainGm2 } = result;
+  const gain = emphasiseText(
+    yearlyGainGm2 >= ROUNDED_FROM_GM2
+      ? formatRoundedWater(yearlyGainGm2, localizer)
+      : localizer.formatQuantity('water', yearlyGainGm2),
+  );
   const growth = fillTemplate(t('verdict.reason.accumulates'), { gain });
   if (!isOverWaterLimit(result)) {
     return [growth];
@@ -66,13 +83,13 @@ function describeAccumulation(result: Result, localizer: Localizer): TextSegment
 export function describeWater(
   lead: string,
   result: Result,
-  layerNames: string[],
+  position: TextSegment[],
   localizer: Localizer,
 ): TextSegment[][] {
   const condensingMonths = result.months.filter(month => month.condensateGm2 > 0).map(({ month }) => month);
   const condensation = fillTemplate(localizer.t('verdict.reason.water'), {
     lead,
-    position: describeWetPositions(result.condensationZones, layerNames, localizer),
+    position,
     months: formatMonthRuns(condensingMonths, localizer),
     amount: describeAmount(result, localizer),
   });

@@ -1,4 +1,11 @@
-import { type Fix, isPassing, type Search, searchFixes, searchMaxPassingRh } from '../calculation';
+import {
+  type Fix,
+  isPassing,
+  type Search,
+  searchFixes,
+  searchMaxPassingRh,
+  type ThicknessOptions,
+} from '../calculation';
 import { UNITS } from '../units/quantities';
 import type { UnitSystem } from '../units/types';
 import type { Assessment } from './assessment';
@@ -10,7 +17,11 @@ const US_THICKNESS_STEP_IN = 0.5;
 
 export const NO_FIX_FINDINGS: FixFindings = { fixes: [], maxPassingRh: null };
 
-/** Proposes thicknesses that are round in `unitSystem`. */
+/** Makes a search propose thicknesses that are round in `unitSystem`. */
+export function getThicknessOptions(unitSystem: UnitSystem): ThicknessOptions {
+  return unitSystem === 'us' ? { stepMm: UNITS.thickness.us.toSi(US_THICKNESS_STEP_IN) } : {};
+}
+
 export function* searchFixFindings(
   { input, result }: Assessment,
   unitSystem: UnitSystem,
@@ -18,7 +29,6 @@ export function* searchFixFindings(
   if (isPassing(result.verdict)) {
     return NO_FIX_FINDINGS;
   }
-  const stepMm = unitSystem === 'us' ? UNITS.thickness.us.toSi(US_THICKNESS_STEP_IN) : undefined;
-  const fixes = yield* searchFixes(input, { stepMm });
+  const fixes = yield* searchFixes(input, getThicknessOptions(unitSystem));
   return { fixes, maxPassingRh: fixes.length === 0 ? yield* searchMaxPassingRh(input) : null };
 }

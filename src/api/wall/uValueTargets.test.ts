@@ -1,5 +1,6 @@
 import { buildWall } from '../../../test/builders';
-import { getTargetUValue } from './uValueTargets';
+import { createLocalizer } from '../i18n/createLocalizer';
+import { getTargetUValue, listUValueReferences } from './uValueTargets';
 
 test.each([
   ['germanyGeg', 0.24, 0.24],
@@ -8,8 +9,6 @@ test.each([
   ['romaniaRenovation', 0.33, 0.2],
   ['romaniaNew', 0.25, 0.15],
   ['englandPartL', 0.18, 0.15],
-  ['usZones4To8', 0.26, 0.14],
-  ['usZone3', 0.34, 0.15],
 ])(
   'reference %s is %d for a wall and %d for a roof',
   (referenceId, expectedWallUValue, expectedRoofUValue) => {
@@ -18,6 +17,25 @@ test.each([
     expect(getTargetUValue(buildWall({ kind: 'roof', uValueTarget }))).toBe(expectedRoofUValue);
   },
 );
+
+test.each([
+  ['usZones4To8', 'wall', '0.045'],
+  ['usZones4To8', 'roof', '0.024'],
+  ['usZone3', 'wall', '0.060'],
+  ['usZone3', 'roof', '0.026'],
+])('reference %s for a %s reads %s in US units', (referenceId, kind, expected) => {
+  const uValue = getTargetUValue(buildWall({ kind, uValueTarget: { kind: 'reference', referenceId } }));
+
+  expect(createLocalizer('en', 'us').formatValue('uValue', uValue)).toBe(expected);
+});
+
+test('lists the references of the given country first', () => {
+  expect(
+    listUValueReferences('US')
+      .map(({ id }) => id)
+      .slice(0, 3),
+  ).toEqual(['usZones4To8', 'usZone3', 'germanyGeg']);
+});
 
 test('returns a custom target', () => {
   expect(getTargetUValue(buildWall({ uValueTarget: { kind: 'custom', uValue: 0.17 } }))).toBe(0.17);

@@ -1,14 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WallLayer } from '../../api/calculation';
+import { getKeyMonth, type WallLayer } from '../../api/calculation';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import type { MaterialCatalog } from '../../api/material/types';
+import { formatMonthRuns } from '../../api/report/formatMonthRuns';
 import type { Assessment } from '../../api/wall/assessment';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { ProfileDrawing } from '../drawing/ProfileDrawing';
 import { WaterChart } from '../drawing/WaterChart';
@@ -18,6 +20,7 @@ const MONTH_COUNT = 12;
 
 function MonthStepper({ month, onChange }: { month: number; onChange(month: number): void }): ReactElement {
   const { t, formatMonth } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -26,8 +29,13 @@ function MonthStepper({ month, onChange }: { month: number; onChange(month: numb
         size={20}
         onPress={() => onChange(month === 1 ? MONTH_COUNT : month - 1)}
       />
-      <Text aria-live="polite" variant="label" color="accent" style={styles.month}>
-        {formatMonth(month)}
+      <Text
+        aria-live="polite"
+        variant="label"
+        color="accent"
+        style={[styles.month, isNarrow && styles.abbreviatedMonth]}
+      >
+        {formatMonth(month, isNarrow ? 'abbreviated' : 'wide')}
       </Text>
       <IconButton
         label={t('result.profile.nextMonth')}
@@ -56,11 +64,12 @@ function LayerNames({ layers, catalog }: { layers: WallLayer[]; catalog: Materia
 type Props = { assessment: Assessment; catalog: MaterialCatalog };
 
 /** The section drawing and the water chart, which share one selected month. */
-export const ChartCards = memo(function ChartCardsView({ assessment, catalog }: Props): ReactElement {
-  const { t } = useLocalizer();
+export function ChartCards({ assessment, catalog }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const [selectedMonth, setSelectedMonth] = useState<number | null>(null);
   const { input, result } = assessment;
-  const month = selectedMonth ?? result.coldestMonth;
+  const month = selectedMonth ?? getKeyMonth(result);
 
   return (
     <>
@@ -78,11 +87,19 @@ export const ChartCards = memo(function ChartCardsView({ assessment, catalog }: 
         <Text role="heading" variant="heading">
           {t('result.waterTitle')}
         </Text>
+        {result.summerMould && (
+          <Text variant="label" color="risk">
+            {t('result.summerMouldNote', {
+              humidity: localizer.formatQuantity('percentage', result.summerMould.maxRh),
+              months: formatMonthRuns(result.summerMould.months, localizer),
+            })}
+          </Text>
+        )}
         <WaterChart result={result} selectedMonth={month} onSelectMonth={setSelectedMonth} />
       </Card>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   profileCard: { gap: spacing.xs },
@@ -97,6 +114,7 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -11, marginHorizontal: -14 },
   // As wide as the longest month name, so that the buttons stay under the finger.
   month: { minWidth: 78, marginHorizontal: -spacing.xs, textAlign: 'center' },
+  abbreviatedMonth: { minWidth: 36 },
   layerNames: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
   layerName: { maxWidth: '100%' },
 });

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Fix, Result } from '../../api/calculation';
 import { describeFix, describeMissingFix, describeTerm } from '../../api/report';
@@ -7,19 +9,22 @@ import { selectCatalog } from '../../api/store/materials';
 import type { FixFindings } from '../../api/wall/fixFindings';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
-import { DisclosureRow } from '../common/Row';
+import { Icon } from '../common/Icon';
 import { TermButton } from '../common/TermButton';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
-import { spacing } from '../theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import { Proposal } from './Proposal';
 import { SearchArea } from './SearchArea';
 import type { ProposalActions } from './useProposalActions';
 
-const USUAL_HEIGHT = 250;
+const USUAL_HEIGHT = 170;
 
-function FixProposal({ fix, actions }: { fix: Fix; actions: ProposalActions }): ReactElement {
+type FixProposalProps = { fix: Fix; actions: ProposalActions; trailingButton?: ReactNode };
+
+function FixProposal({ fix, actions, trailingButton }: FixProposalProps): ReactElement {
   const localizer = useLocalizer();
   const catalog = useAppSelector(selectCatalog);
   return (
@@ -27,6 +32,7 @@ function FixProposal({ fix, actions }: { fix: Fix; actions: ProposalActions }): 
       description={describeFix(fix, catalog, localizer)}
       proposal={fix}
       actions={actions}
+      trailingButton={trailingButton}
       termButton={
         fix.type === 'vapourRetarder' && (
           <TermButton
@@ -41,26 +47,32 @@ function FixProposal({ fix, actions }: { fix: Fix; actions: ProposalActions }): 
 
 function FixList({ fixes, actions }: { fixes: Fix[]; actions: ProposalActions }): ReactElement {
   const { t } = useLocalizer();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [firstFix, ...otherFixes] = fixes;
+  const label = t('result.fix.more', { count: otherFixes.length });
+  const toggle = otherFixes.length > 0 && (
+    <Touchable
+      label={label}
+      aria-expanded={isExpanded}
+      style={styles.toggle}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Text variant="label" style={styles.toggleLabel}>
+        {label}
+      </Text>
+      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
+    </Touchable>
+  );
   return (
     <>
-      <Text role="heading" variant="overline" color="accent">
-        {t('result.fix.title')}
-      </Text>
-      <FixProposal fix={firstFix} actions={actions} />
-      {otherFixes.length > 0 && (
-        <View style={styles.otherFixes}>
-          <Divider />
-          <DisclosureRow title={t('result.fix.more', { count: otherFixes.length })}>
-            {otherFixes.map((fix, index) => (
-              <Fragment key={index}>
-                {index > 0 && <Divider />}
-                <FixProposal fix={fix} actions={actions} />
-              </Fragment>
-            ))}
-          </DisclosureRow>
-        </View>
-      )}
+      <FixProposal fix={firstFix} actions={actions} trailingButton={toggle} />
+      {isExpanded &&
+        otherFixes.map((fix, index) => (
+          <View key={index} style={styles.otherFix}>
+            <Divider />
+            <FixProposal fix={fix} actions={actions} />
+          </View>
+        ))}
     </>
   );
 }
@@ -98,8 +110,11 @@ type Props = { result: Result; findings: FixFindings | undefined; actions: Propo
 export function FixCard({ result, findings, actions }: Props): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Card>
-      <SearchArea searchingLabel={t('result.fix.searching')} estimatedHeight={USUAL_HEIGHT}>
+    <Card style={styles.card}>
+      <Text role="heading" variant="overline" color="accent">
+        {t('result.fix.title')}
+      </Text>
+      <SearchArea searchingLabel={t('result.fix.searching')} estimatedHeight={USUAL_HEIGHT} isProposal>
         {findings &&
           (findings.fixes.length > 0 ? (
             <FixList fixes={findings.fixes} actions={actions} />
@@ -112,7 +127,17 @@ export function FixCard({ result, findings, actions }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The disclosure row brings its own padding, in place of the card's.
-  otherFixes: { marginTop: spacing.sm, marginBottom: -spacing.lg },
+  card: { gap: spacing.sm },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+  },
+  toggleLabel: { flexShrink: 1 },
+  otherFix: { gap: spacing.lg, marginTop: spacing.sm },
   roomButton: { marginTop: spacing.xs },
 });

@@ -14,10 +14,10 @@ type Tab = (typeof TABS)[number];
 
 /** Eight columns do not fit a phone, so each tab shows four, by id and with their narrowest width. */
 const TAB_COLUMN_WIDTHS: Record<Tab, Record<string, number>> = {
-  layers: { surfaceTemp: 46, surfaceRh: 42, waterChange: 70, storedWater: 58 },
+  layers: { surfaceTemp: 46, surfaceRh: 40, waterChange: 76, storedWater: 58 },
   air: { outdoorTemp: 56, outdoorRh: 48, indoorTemp: 64, indoorRh: 48 },
 };
-const MONTH_WIDTH = 38;
+const MONTH_WIDTH = 34;
 const MIN_TABLE_WIDTH = 254;
 
 type Column = TableColumn & { cellIndex: number; width: number };
@@ -55,9 +55,9 @@ function TableHeader({ columns }: { columns: Column[] }): ReactElement {
   );
 }
 
-type MonthRowProps = { month: MonthResult; row: TableRow; columns: Column[] };
+type MonthRowProps = { month: MonthResult; row: TableRow; columns: Column[]; isPeak: boolean };
 
-function MonthRow({ month, row, columns }: MonthRowProps): ReactElement {
+function MonthRow({ month, row, columns, isPeak }: MonthRowProps): ReactElement {
   const { formatMonth } = useLocalizer();
   const { colors } = useTheme();
   const { label, cells, remarks } = row;
@@ -73,11 +73,20 @@ function MonthRow({ month, row, columns }: MonthRowProps): ReactElement {
         <Text variant="captionStrong" style={styles.monthCell}>
           {formatMonth(month.month, 'abbreviated')}
         </Text>
-        {columns.map(({ id, cellIndex, width }) => (
-          <Text key={id} variant="caption" isTabular style={[styles.cell, { flex: width }]}>
-            {cells[cellIndex]}
-          </Text>
-        ))}
+        {columns.map(({ id, cellIndex, width }) => {
+          const isMarked = isPeak && id === 'storedWater';
+          return (
+            <Text
+              key={id}
+              variant={isMarked ? 'captionStrong' : 'caption'}
+              color={isMarked ? 'water' : 'text'}
+              isTabular
+              style={[styles.cell, { flex: width }]}
+            >
+              {cells[cellIndex]}
+            </Text>
+          );
+        })}
       </View>
       {remarks.length > 0 && (
         <Text variant="caption" color={month.hasSurfaceMould ? 'risk' : 'secondaryText'}>
@@ -110,11 +119,17 @@ export function MonthTable({ result }: { result: Result }): ReactElement {
       <TableScroller minWidth={MIN_TABLE_WIDTH}>
         <TableHeader columns={columns} />
         {table.rows.map((row, index) => (
-          <MonthRow key={row.label} month={result.months[index]} row={row} columns={columns} />
+          <MonthRow
+            key={row.label}
+            month={result.months[index]}
+            row={row}
+            columns={columns}
+            isPeak={result.maxAccumGm2 > 0 && result.months[index].accumGm2 === result.maxAccumGm2}
+          />
         ))}
       </TableScroller>
       <Text variant="caption" color="secondaryText">
-        {table.footnotes.join(' ')}
+        {tab === 'air' ? t('result.airNote') : table.footnotes.join(' ')}
       </Text>
     </>
   );
@@ -122,7 +137,7 @@ export function MonthTable({ result }: { result: Result }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: 2, paddingBottom: spacing.sm },
-  groupHeading: { marginLeft: spacing.lg, paddingBottom: 2, borderBottomWidth: 1, textAlign: 'center' },
+  groupHeading: { marginLeft: spacing.sm, paddingBottom: 2, borderBottomWidth: 1, textAlign: 'center' },
   row: { paddingVertical: 7, borderTopWidth: 1 },
   cells: { flexDirection: 'row' },
   monthCell: { flex: MONTH_WIDTH },

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { isPassing, type Result, type WallLayer } from '../../api/calculation';
 import { describeSummary, type FixDescription } from '../../api/report';
 import { joinWithoutBreak } from '../../api/report/formatFigures';
+import { selectAssessment } from '../../api/store/editor';
 import { Button } from '../common/Button';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { spacing } from '../theme';
 import type { ProposalActions } from './useProposalActions';
@@ -17,17 +20,45 @@ type Props = {
   actions: ProposalActions;
   /** Shown at the end of the title. */
   termButton?: ReactNode;
+  /** Shown at the end of the last row. */
+  trailingButton?: ReactNode;
 };
 
-/** A change to the layers, with the verdict and figures that it gives. */
-export function Proposal({ description, proposal, actions, termButton }: Props): ReactElement {
+/** The verdict and water of `result`, and its U-value where that differs from the open wall's. */
+function Outcome({ result }: { result: Result }): ReactElement {
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const currentUValue = useAppSelector(state => selectAssessment(state)?.result.uValue ?? result.uValue);
+  const uValue = localizer.formatQuantity('uValue', result.uValue);
+  return (
+    <>
+      <VerdictBadge verdict={result.verdict} />
+      <Text variant="caption" color="secondaryText">
+        {describeSummary(result, localizer)}
+      </Text>
+      {uValue !== localizer.formatQuantity('uValue', currentUValue) && (
+        <Text variant="caption" color="secondaryText">
+          {joinWithoutBreak('U', uValue)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** A change to the layers, with the verdict and figures that it gives. */
+export function Proposal({
+  description,
+  proposal,
+  actions,
+  termButton,
+  trailingButton,
+}: Props): ReactElement {
+  const { t } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
   const { title, detail } = description;
   const { layers, result } = proposal;
 
   return (
-    <View style={styles.proposal}>
+    <View>
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text variant="heading" style={layoutStyles.fill}>
@@ -39,26 +70,10 @@ export function Proposal({ description, proposal, actions, termButton }: Props):
           {detail}
         </Text>
       </View>
-      <View style={styles.outcome}>
-        <View style={styles.badge}>
-          <VerdictBadge verdict={result.verdict} />
+      <View style={[styles.outcomeRow, !isNarrow && styles.row]}>
+        <View style={[styles.texts, !isNarrow && layoutStyles.fill]}>
+          <Outcome result={result} />
         </View>
-        <View style={styles.figures}>
-          <Text variant="caption">{describeSummary(result, localizer)}</Text>
-          <Text variant="caption" color="secondaryText">
-            {joinWithoutBreak('U', localizer.formatQuantity('uValue', result.uValue))}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.buttons}>
-        <Button
-          label={t('result.proposal.tryAsVariant')}
-          accessibilityLabel={`${t('result.proposal.tryAsVariant')}: ${title}`}
-          variant="plain"
-          size="small"
-          style={styles.variantButton}
-          onPress={() => actions.applyToVariant(layers)}
-        />
         <Button
           label={t('result.proposal.apply')}
           accessibilityLabel={`${t('result.proposal.apply')}: ${title}`}
@@ -68,25 +83,27 @@ export function Proposal({ description, proposal, actions, termButton }: Props):
           onPress={() => actions.apply(layers)}
         />
       </View>
+      <View style={[styles.plainButtons, !isNarrow && styles.row]}>
+        <Button
+          label={t('result.proposal.tryAsVariant')}
+          accessibilityLabel={`${t('result.proposal.tryAsVariant')}: ${title}`}
+          variant="plain"
+          size="small"
+          onPress={() => actions.applyToVariant(layers)}
+        />
+        {trailingButton}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  proposal: { gap: spacing.md },
   texts: { gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   term: { marginVertical: -11, marginRight: -spacing.md },
-  outcome: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
-  badge: { maxWidth: '100%' },
-  figures: { maxWidth: '100%' },
-  buttons: { ...layoutStyles.wrappingRow, justifyContent: 'space-between' },
-  variantButton: { maxWidth: '100%', marginLeft: -spacing.sm },
-  applyButton: { minWidth: 104, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  outcomeRow: { gap: spacing.md, marginTop: spacing.md },
+  applyButton: { minWidth: 104 },
+  // A plain button's padding is invisible, so it reaches into the surrounding space.
+  plainButtons: { marginTop: spacing.xs, marginHorizontal: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CAUTION_NOTES, isPassing, type Result } from '../../api/calculation';
+import { CAUTION_NOTES, isNearMiss, isPassing, type Result } from '../../api/calculation';
 import { createMethodSection, describeNote, describeOmissions, type KeyFigure } from '../../api/report';
 import { createClimateSection, createRoomSection } from '../../api/report/createConditions';
 import { joinWithoutBreak, SEPARATOR } from '../../api/report/formatFigures';
@@ -63,14 +63,22 @@ function Conditions({ wall, result }: { wall: Wall; result: Result }): ReactElem
   );
 }
 
+/** The target and the distance to it. Its source, which ends `detail`, shows once the row is open. */
+function summariseTarget({ value, unit, detail }: KeyFigure): string {
+  const [distance] = detail.split(SEPARATOR);
+  return joinWithoutBreak(value, unit) + SEPARATOR + distance;
+}
+
 type Props = { wall: Wall; assessment: Assessment; targetFigure?: KeyFigure; actions: ProposalActions };
 
-/** The notes, the details that open on demand, and the method. */
+/** The notes, the details that open on demand, and the disclaimer. */
 export function ResultDetails({ wall, assessment, targetFigure, actions }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { result } = assessment;
   const omissions = describeOmissions(localizer);
+  const method = createMethodSection(localizer);
+  const disclaimer = t('report.method.disclaimer');
   const conditionsSummary = [
     wall.climateOverride ? t('result.ownClimate') : getLocationLabel(wall.location, localizer),
     t(`catalog.room.${wall.room.typeId}`),
@@ -82,15 +90,11 @@ export function ResultDetails({ wall, assessment, targetFigure, actions }: Props
       <RowGroup>
         <DisclosureRow
           title={t('report.figure.target')}
-          description={
-            targetFigure
-              ? joinWithoutBreak(targetFigure.value, targetFigure.unit) + SEPARATOR + targetFigure.detail
-              : t('result.target.none')
-          }
+          description={targetFigure ? summariseTarget(targetFigure) : t('result.target.none')}
         >
           <UValueTarget wall={wall} assessment={assessment} actions={actions} />
         </DisclosureRow>
-        {!isPassing(result.verdict) && (
+        {!isPassing(result.verdict) && !isNearMiss(result) && (
           <DisclosureRow title={t('result.margin.title')}>
             <SafetyMarginDetails assessment={assessment} />
           </DisclosureRow>
@@ -108,9 +112,18 @@ export function ResultDetails({ wall, assessment, targetFigure, actions }: Props
             ))}
           </View>
         </DisclosureRow>
+        <DisclosureRow title={method.title}>
+          {method.items
+            .filter(item => item !== disclaimer)
+            .map(item => (
+              <Text key={item} variant="caption">
+                {item}
+              </Text>
+            ))}
+        </DisclosureRow>
       </RowGroup>
-      <Text variant="caption" color="secondaryText" style={styles.method}>
-        {createMethodSection(localizer).items.join(' ')}
+      <Text variant="caption" color="secondaryText" style={styles.disclaimer}>
+        {disclaimer}
       </Text>
     </>
   );
@@ -121,5 +134,5 @@ const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: spacing.md },
   factLabel: { flex: 5 },
   factValue: { flex: 6 },
-  method: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+  disclaimer: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
 });

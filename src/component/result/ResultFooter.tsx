@@ -7,6 +7,7 @@ import { saveEditedWall, selectEditedWall } from '../../api/store/editor';
 import type { FixFindings } from '../../api/wall/fixFindings';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
+import { IconButton } from '../common/IconButton';
 import { useShowToast } from '../common/Toast';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useLocalizer } from '../common/useLocalizer';
@@ -16,6 +17,8 @@ import { useCopyReport } from './useCopyReport';
 
 /** On a narrower screen the icon would push Save into a second row. */
 const MIN_WIDTH_FOR_ICON = 360;
+/** Below this width, divided by the text scale, the label would do so too. */
+const MIN_WIDTH_FOR_LABEL = 300;
 
 type Props = {
   findings: FixFindings | undefined;
@@ -26,7 +29,7 @@ type Props = {
 export function ResultFooter({ findings, hasPdfButton }: Props): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const name = useAppSelector(state => selectEditedWall(state).name);
@@ -51,14 +54,24 @@ export function ResultFooter({ findings, hasPdfButton }: Props): ReactElement {
   return (
     <Footer>
       <View style={styles.buttons}>
-        <Button
-          label={t('result.copy')}
-          icon={width >= MIN_WIDTH_FOR_ICON ? Copy : undefined}
-          variant="secondary"
-          isBusy={isWaiting}
-          style={styles.button}
-          onPress={copyReport}
-        />
+        {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+          <IconButton
+            label={t('result.copy')}
+            icon={Copy}
+            isTinted
+            isDisabled={isWaiting}
+            onPress={copyReport}
+          />
+        ) : (
+          <Button
+            label={t('result.copy')}
+            icon={width >= MIN_WIDTH_FOR_ICON ? Copy : undefined}
+            variant="secondary"
+            isBusy={isWaiting}
+            style={styles.button}
+            onPress={copyReport}
+          />
+        )}
         {hasPdfButton && (
           <Button
             label={t('result.pdf')}
@@ -76,7 +89,7 @@ export function ResultFooter({ findings, hasPdfButton }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
   saveButton: { flexGrow: 5 },
 });

@@ -1,18 +1,37 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { selectAssessment } from '../../api/store/editor';
+import { StyleSheet } from 'react-native';
+import { selectAssessment, selectEditedWall } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { LocationPrompt } from '../editor/LocationPrompt';
+import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { MissingResult } from './MissingResult';
 import { ResultContent } from './ResultContent';
 import { ResultFooter } from './ResultFooter';
 import { useFixFindings } from './useFixFindings';
+
+function ResultTitle(): ReactElement {
+  const { t } = useLocalizer();
+  const name = useAppSelector(state => selectEditedWall(state).name);
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE, style: styles.title };
+  return (
+    <>
+      <Text role="heading" variant="heading" {...lineProps}>
+        {t('result.title')}
+      </Text>
+      <Text variant="caption" color="secondaryText" {...lineProps}>
+        {name}
+      </Text>
+    </>
+  );
+}
 
 export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElement {
   const { t } = useLocalizer();
@@ -21,7 +40,7 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElemen
 
   if (!assessment) {
     return (
-      <Screen header={<Header title={t('result.title')} />}>
+      <Screen header={<Header title={<ResultTitle />} />}>
         <MissingResult>
           <Button label={t('result.editLayers')} onPress={navigation.goBack} />
         </MissingResult>
@@ -38,10 +57,12 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElemen
   );
   return (
     <Screen
-      header={<Header title={t('result.title')} actions={shareButton} />}
+      header={<Header title={<ResultTitle />} actions={shareButton} />}
       footer={<ResultFooter findings={findings} />}
     >
       <ResultContent assessment={assessment} findings={findings} prompt={<LocationPrompt />} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ title: { textAlign: 'center' } });

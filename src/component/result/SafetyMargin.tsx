@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Snowflake from 'lucide-react-native/icons/snowflake';
+import Sun from 'lucide-react-native/icons/sun';
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type SafetyMargin, searchSafetyMargin } from '../../api/calculation';
+import { isPassing, type SafetyMargin, searchSafetyMargin } from '../../api/calculation';
 import { describeSafetyMargin } from '../../api/report/describeSafetyMargin';
 import type { Assessment } from '../../api/wall/assessment';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
@@ -26,11 +29,14 @@ function useSafetyMargin({ input }: Assessment): SafetyMargin | undefined {
 }
 
 function MarginFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
-  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, useLocalizer());
+  const localizer = useLocalizer();
+  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, localizer);
+  const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
   return (
     <>
       {humidity !== null && <IconLine icon={Droplets} text={humidity} />}
       <IconLine icon={Snowflake} text={colderYear} />
+      {hasCoolingSeason && <IconLine icon={Sun} text={localizer.t('result.margin.summerUnchecked')} />}
     </>
   );
 }
@@ -50,35 +56,64 @@ function MarginalWarning(): ReactElement {
   );
 }
 
-/** For a wall that passes: it stands where a wall at risk has its fix. */
+function NearMissFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const canMeasure = margin.maxPassingRh !== null && assessment.input.room.measuredRh === undefined;
+  return (
+    <>
+      <Text role="heading" variant="heading">
+        {t('result.margin.nearMissTitle')}
+      </Text>
+      {canMeasure && <Text variant="label">{t('result.margin.nearMiss')}</Text>}
+      <MarginFindings margin={margin} assessment={assessment} />
+      {canMeasure && (
+        <Button
+          label={t('result.margin.enterHumidity')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('Room')}
+        />
+      )}
+    </>
+  );
+}
+
+function PassFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <>
+      {margin.isMarginal ? (
+        <MarginalWarning />
+      ) : (
+        <Text role="heading" variant="heading">
+          {t('result.margin.title')}
+        </Text>
+      )}
+      <MarginFindings margin={margin} assessment={assessment} />
+    </>
+  );
+}
+
+/** For a wall that passes or only just fails. */
 export const SafetyMarginCard = memo(function SafetyMarginCardView({ assessment }: Props): ReactElement {
   const { t } = useLocalizer();
   const { colors } = useTheme();
   const margin = useSafetyMargin(assessment);
+  const Findings = isPassing(assessment.result.verdict) ? PassFindings : NearMissFindings;
   return (
     <Card style={margin?.isMarginal && { borderColor: colors.acceptableFill }}>
       <SearchArea
         searchingLabel={t('result.margin.searching')}
         estimatedHeight={TITLE_HEIGHT + FINDINGS_HEIGHT}
       >
-        {margin && (
-          <>
-            {margin.isMarginal ? (
-              <MarginalWarning />
-            ) : (
-              <Text role="heading" variant="heading">
-                {t('result.margin.title')}
-              </Text>
-            )}
-            <MarginFindings margin={margin} assessment={assessment} />
-          </>
-        )}
+        {margin && <Findings margin={margin} assessment={assessment} />}
       </SearchArea>
     </Card>
   );
 });
 
-/** For a wall at risk: the content of a disclosure row. */
+/** For a wall that clearly fails: the content of a disclosure row. */
 export function SafetyMarginDetails({ assessment }: Props): ReactElement {
   const { t } = useLocalizer();
   const margin = useSafetyMargin(assessment);

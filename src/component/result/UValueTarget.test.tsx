@@ -33,16 +33,22 @@ test('proposes the thickness that reaches a typed target', async () => {
   expect(await screen.findByText('Increase the expanded polystyrene to 180 mm')).toBeOnTheScreen();
 });
 
-test('proposes whole inches in US units', async () => {
-  await openTarget(buildCustomTarget(0.2), { settings: { unitSystem: 'us' } });
+test('proposes half inches in US units', async () => {
+  await openTarget(buildCustomTarget(0.21), { settings: { unitSystem: 'us' } });
 
-  expect(await screen.findByText('Increase the expanded polystyrene to 7 in')).toBeOnTheScreen();
+  expect(await screen.findByText('Increase the expanded polystyrene to 6.5 in')).toBeOnTheScreen();
 });
 
 test('proposes outside insulation for a wall without any', async () => {
   await openTarget({ templateId: 'oldBrick', ...buildCustomTarget(0.24) });
 
   expect(await screen.findByText('Add 130 mm of mineral wool outside')).toBeOnTheScreen();
+});
+
+test('says that the studs get deeper with a framed layer', async () => {
+  await openTarget({ templateId: 'timberFrame', ...buildCustomTarget(0.15) });
+
+  expect(await screen.findByText(/The studs or rafters get that much deeper/)).toBeOnTheScreen();
 });
 
 test('reaches the target with one tap', async () => {
@@ -64,7 +70,7 @@ test('keeps the reference value when the typed text is invalid', async () => {
   await fillField(TARGET_FIELD, 'abc');
 
   expect(screen.getByText(/^This is not a number/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^U-value target.*Austria/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Austria/ })).toBeOnTheScreen();
 });
 
 test('removes the target', async () => {

@@ -2,41 +2,47 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { searchTargetInsulation } from '../../api/calculation';
 import { describeTargetInsulation } from '../../api/report/describeTargetInsulation';
 import { editWall } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
+import { getThicknessOptions } from '../../api/wall/fixFindings';
 import { LIMITS } from '../../api/wall/limits';
 import type { Wall } from '../../api/wall/types';
-import { getTargetUValue, U_VALUE_REFERENCES } from '../../api/wall/uValueTargets';
+import { getTargetUValue, listUValueReferences } from '../../api/wall/uValueTargets';
 import { Button } from '../common/Button';
 import { Divider } from '../common/Card';
 import { QuantityField } from '../common/QuantityField';
+import { ActionRow } from '../common/Row';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useSearch } from '../common/useSearch';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { spacing } from '../theme';
 import { IconLine } from './IconLine';
 import { Proposal } from './Proposal';
 import { SearchArea } from './SearchArea';
 import type { ProposalActions } from './useProposalActions';
 
-const PROPOSAL_HEIGHT = 146;
+const PROPOSAL_HEIGHT = 152;
 
 type InsulationProps = { assessment: Assessment; targetUValue: number; actions: ProposalActions };
 
 function TargetInsulation({ assessment: { input }, targetUValue, actions }: InsulationProps): ReactElement {
   const localizer = useLocalizer();
-  const { t, unitSystem, fromDisplayValue } = localizer;
+  const { t, unitSystem } = localizer;
   const catalog = useAppSelector(selectCatalog);
-  const stepMm = unitSystem === 'us' ? fromDisplayValue('thickness', 1) : undefined;
   const insulation = useSearch(
-    useCallback(() => searchTargetInsulation(input, targetUValue, { stepMm }), [input, targetUValue, stepMm]),
+    useCallback(
+      () => searchTargetInsulation(input, targetUValue, getThicknessOptions(unitSystem)),
+      [input, targetUValue, unitSystem],
+    ),
   );
   return (
-    <SearchArea searchingLabel={t('result.target.searching')} estimatedHeight={PROPOSAL_HEIGHT}>
+    <SearchArea searchingLabel={t('result.target.searching')} estimatedHeight={PROPOSAL_HEIGHT} isProposal>
       {insulation &&
         (insulation.status === 'found' ? (
           <Proposal
@@ -60,14 +66,15 @@ export function UValueTarget({ wall, assessment, actions }: Props): ReactElement
   const showDialog = useShowDialog();
   const { kind, uValueTarget } = wall;
   const targetUValue = getTargetUValue(wall);
-  const reference = U_VALUE_REFERENCES.find(
+  const references = listUValueReferences(useAppSelector(state => state.settings.deviceLocale.countryCode));
+  const reference = references.find(
     ({ id }) => uValueTarget?.kind === 'reference' && id === uValueTarget.referenceId,
   );
 
   function showReferences(): void {
     showDialog({
       title: t('result.target.references'),
-      menuItems: U_VALUE_REFERENCES.map(({ id, uValues }) => ({
+      menuItems: references.map(({ id, uValues }) => ({
         label: t(`catalog.uValueReference.${id}`),
         description: formatQuantity('uValue', uValues[kind]),
         icon: id === reference?.id ? CircleDot : Circle,
@@ -86,13 +93,24 @@ export function UValueTarget({ wall, assessment, actions }: Props): ReactElement
 
   return (
     <>
-      <Button
-        label={t('result.target.chooseReference')}
-        variant="secondary"
-        size="small"
-        onPress={showReferences}
-      />
-      {reference && <IconLine icon={Info} text={t(`catalog.uValueReferenceNote.${reference.id}`)} />}
+      <View>
+        <Divider />
+        <ActionRow
+          title={
+            reference ? t(`catalog.uValueReference.${reference.id}`) : t('result.target.chooseReference')
+          }
+          titleColor="accent"
+          onPress={showReferences}
+        />
+        {reference && <IconLine icon={Info} text={t(`catalog.uValueReferenceNote.${reference.id}`)} />}
+      </View>
+      {targetUValue !== null && assessment.result.uValue > targetUValue && (
+        <>
+          <Divider />
+          <TargetInsulation assessment={assessment} targetUValue={targetUValue} actions={actions} />
+        </>
+      )}
+      <Divider />
       <QuantityField
         label={t('result.target.custom')}
         hint={t(targetUValue === null ? 'result.target.intro' : 'result.target.disclaimer')}
@@ -102,20 +120,17 @@ export function UValueTarget({ wall, assessment, actions }: Props): ReactElement
         onChange={setCustomTarget}
         onClear={undoKey => setCustomTarget(undefined, undoKey)}
       />
-      {targetUValue !== null && assessment.result.uValue > targetUValue && (
-        <>
-          <Divider />
-          <TargetInsulation assessment={assessment} targetUValue={targetUValue} actions={actions} />
-        </>
-      )}
       {targetUValue !== null && (
         <Button
           label={t('result.target.remove')}
           variant="plain"
           size="small"
+          style={styles.removeButton}
           onPress={() => dispatch(editWall({ uValueTarget: undefined }))}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { alignSelf: 'flex-start', marginLeft: -spacing.sm } });

@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CAUTION_NOTES } from '../../api/calculation';
-import { describeNote, describeReason } from '../../api/report';
+import { describeCautions } from '../../api/report/describeNote';
+import { describeReasonParagraphs } from '../../api/report/describeReason';
 import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
 import type { Wall } from '../../api/wall/types';
@@ -21,7 +21,7 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
   const localizer = useLocalizer();
   const { colors } = useTheme();
   const catalog = useAppSelector(selectCatalog);
-  const { verdict, notes } = assessment.result;
+  const { verdict } = assessment.result;
   const { icon, color, tint } = VERDICT_APPEARANCES[verdict];
 
   return (
@@ -38,22 +38,22 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
           {localizer.t(`verdict.name.${verdict}`)}
         </Text>
       </View>
-      <Text>
-        {describeReason(wall, assessment, catalog, localizer).map(({ text, isStrong }, index) =>
-          isStrong ? (
-            <Text key={index} style={styles.strong}>
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
-      </Text>
-      {notes
-        .filter(code => CAUTION_NOTES.includes(code))
-        .map(code => (
-          <IconLine key={code} icon={Info} text={describeNote(code, localizer)} />
-        ))}
+      {describeReasonParagraphs(wall, assessment, catalog, localizer).map((segments, paragraphIndex) => (
+        <Text key={paragraphIndex}>
+          {segments.map(({ text, isStrong }, index) =>
+            isStrong ? (
+              <Text key={index} style={styles.strong}>
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
+        </Text>
+      ))}
+      {describeCautions(assessment, catalog, localizer).map(caution => (
+        <IconLine key={caution} icon={Info} text={caution} />
+      ))}
     </View>
   );
 });

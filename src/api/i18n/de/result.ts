@@ -17,38 +17,44 @@ export const result: Translation<typeof english> = {
     more_one: '{{count}} weitere Lösung',
     more_other: '{{count}} weitere Lösungen',
     adviceForLayers:
-      'Versuchen Sie andere Baustoffe oder eine andere Schichtfolge, oder holen Sie bauphysikalischen Rat ein.',
+      'Versuchen Sie andere Materialien oder eine andere Schichtfolge, oder holen Sie bauphysikalischen Rat ein.',
     adviceForRoom: 'Keine Schicht kann das lösen. Lüften, entfeuchten oder heizen Sie den Raum stärker.',
     changeRoom: 'Raum ändern',
   },
   proposal: {
     apply: 'Übernehmen',
-    tryAsVariant: 'Als Variante',
+    tryAsVariant: 'Als Variante testen',
     applied: 'Änderung übernommen',
   },
   profile: {
-    title: 'Durch die Wand',
-    roofTitle: 'Durch das Dach',
+    title: 'Temperaturverlauf',
+    roofTitle: 'Temperaturverlauf',
     previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
   },
   waterTitle: 'Tauwasser im Jahresverlauf',
+  summerMouldNote:
+    'Schimmel braucht kein Tauwasser: Im Bauteil erreicht die Luftfeuchte {{months}} bis zu {{humidity}}.',
   heatLossTerm:
     'Die Wärme, die in den Heizmonaten durch diese Fläche abfließt, aus dem U-Wert und den Monatstemperaturen. Sonne, Zugluft und Wärmebrücken fehlen darin, daher ist es eine Schätzung.',
   margin: {
     title: 'Sicherheitsreserve',
-    marginalTitle: 'Besteht nur knapp',
+    marginalTitle: 'Nur knapp eingehalten',
     searching: 'Feuchtere Luft und ein kälteres Jahr werden geprüft…',
     assumedLimit:
-      'Besteht bis {{limit}} Luftfeuchte im Winter; für diesen Raum sind {{humidity}} angenommen.',
+      'Hält die Grenzwerte im Winter bis {{limit}} Raumluftfeuchte ein; für diesen Raum sind {{humidity}} angenommen.',
     measuredLimit:
-      'Besteht bis {{limit}} Luftfeuchte im Winter; in diesem Raum wurden {{humidity}} gemessen.',
+      'Hält die Grenzwerte im Winter bis {{limit}} Raumluftfeuchte ein; in diesem Raum wurden {{humidity}} gemessen.',
     seasonalLimit:
-      'Besteht bis zu gleichbleibend {{limit}} Luftfeuchte im Winter; für diesen Raum sind je nach Heizmonat {{min}} bis {{max}} angenommen.',
-    failsAtAnyRh: 'Auch mit trockenerer Luft im Winter besteht das Bauteil nicht.',
+      'Hält die Grenzwerte im Winter bis zu gleichbleibend {{limit}} Raumluftfeuchte ein; für diesen Raum sind je nach Heizmonat {{min}} bis {{max}} angenommen.',
+    failsAtAnyRh: 'Auch mit trockenerer Luft im Winter bleibt das Bauteil gefährdet.',
     holds: 'Die Bewertung gilt auch in einem um {{difference}} kälteren Jahr.',
     staysAtRisk: 'Auch in einem um {{difference}} kälteren Jahr ist das Bauteil gefährdet.',
     changes: 'In einem um {{difference}} kälteren Jahr wäre die Bewertung „{{verdict}}“.',
+    nearMissTitle: 'Nur knapp verfehlt',
+    nearMiss: 'Der Grenzwert wird knapp verfehlt. Die tatsächliche Raumluftfeuchte kann den Ausschlag geben.',
+    enterHumidity: 'Gemessene Luftfeuchte eingeben',
+    summerUnchecked: 'Ein heißerer oder feuchterer Sommer wird nicht geprüft.',
     marginal: 'Schon kleine Änderungen von Luftfeuchte oder Klima können das Bauteil gefährden.',
   },
   target: {
@@ -63,9 +69,11 @@ export const result: Translation<typeof english> = {
     searching: 'Dicke wird gesucht…',
     thicken: '{{material}} auf {{thickness}} verstärken',
     addedThickness: '{{thickness}} mehr als jetzt.',
+    addedFramedThickness: '{{thickness}} mehr als jetzt. Ständer oder Sparren werden um ebenso viel tiefer.',
     unreachable: 'Keine praxistaugliche Dämmdicke erreicht diesen Zielwert.',
   },
   monthTabs: { label: 'Spalten', layers: 'Oberfläche und Wasser', air: 'Luft' },
+  airNote: 'Prozentwerte sind die relative Luftfeuchte.',
   conditions: 'Klima und Raum',
   ownClimate: 'Ihre eigenen Klimawerte',
 };

@@ -17,8 +17,9 @@ export const verdict: Translation<typeof english> = {
     run: 'von {{first}} bis {{last}}',
   },
   position: {
-    between: 'zwischen {{inner}} und {{outer}}',
+    between: 'zwischen den Schichten {{inner}} und {{outer}}',
     inside: 'in der Schicht {{layer}}',
+    same: 'dort',
     two: '{{first}} sowie {{second}}',
     several: 'an mehreren Stellen, vor allem {{position}},',
   },
@@ -30,12 +31,13 @@ export const verdict: Translation<typeof english> = {
     water: '{{lead}} fällt {{months}} {{position}} Tauwasser an, {{amount}}.',
     amount: {
       peak: 'bis zu {{water}}',
+      rounded: 'etwa {{water}}',
       firstYear: 'im ersten Jahr bis zu {{water}}',
       trace: 'insgesamt {{water}}',
     },
     driesOut: 'Es trocknet bis {{month}} aus',
     staysDamp: 'Es trocknet nie ganz aus, reichert sich aber nicht an',
-    withinLimit: '{{drying}}, und die Menge bleibt innerhalb von {{limit}}.',
+    withinLimit: '{{drying}}, und die Menge bleibt unter {{limit}}.',
     overLimit: '{{drying}}, doch die Menge liegt über {{limit}}.',
     farOverLimit: '{{drying}}, doch die Menge liegt weit über {{limit}}.',
     inSealedTimber:
@@ -44,18 +46,15 @@ export const verdict: Translation<typeof english> = {
     alsoOverLimit: 'Die Menge liegt zudem über {{limit}}.',
     alsoInSealedTimber: 'An beidseitig dicht eingeschlossenem Holz lässt Dewline kein Tauwasser zu.',
     limit: {
-      general: 'Dewlines Grenzwert von {{water}}',
-      timber: 'Dewlines Grenzwert von {{water}} an Holz',
+      general: 'dem Dewline-Grenzwert von {{water}}',
+      timber: 'dem Dewline-Grenzwert von {{water}} an Holz',
     },
     surfaceMould:
       '{{lead}} kann {{months}} auf der {{surface}} Schimmel wachsen. Sie kühlt auf {{temperature}} ab, und die Luftfeuchte erreicht dort {{humidity}}.',
     innerSurface: 'Innenoberfläche',
     surfacePasses: 'Die Innenoberfläche bleibt warm genug, um Schimmel zu vermeiden.',
     roomTooDamp:
-      '{{lead}} ist die Raumluft für jeden Aufbau zu feucht oder zu kalt. Im {{month}} erreicht sie {{humidity}} Luftfeuchte bei {{temperature}} und liegt damit {{excess}} den {{threshold}}, ab denen Schimmel wachsen kann. Der Raum braucht zuerst trockenere oder wärmere Luft.',
-    excess_one: '{{points}} Prozentpunkt über',
-    excess_other: '{{points}} Prozentpunkte über',
-    noExcess: 'genau bei',
+      '{{lead}} ist die Raumluft für jeden Aufbau zu feucht oder zu kalt. Im {{month}} erreicht sie {{humidity}} Luftfeuchte bei {{temperature}}. Ab {{threshold}} kann Schimmel wachsen. Der Raum braucht zuerst trockenere oder wärmere Luft.',
     summerMould:
       '{{lead}} kann {{months}} {{position}} Schimmel wachsen. Die Klimaanlage kühlt diese Stelle, und feuchte Außenluft treibt die Luftfeuchte dort auf {{humidity}}.',
     ownClimate: 'Grundlage sind selbst eingegebene Klimawerte.',
@@ -74,8 +73,9 @@ export const verdict: Translation<typeof english> = {
   fix: {
     title: {
       vapourRetarder: 'Dampfbremse einbauen, {{strength}}',
-      outside: 'Außen mit {{thickness}} {{material}} dämmen',
-      inside: 'Innen mit {{thickness}} {{material}} dämmen',
+      secondRetarder: 'Zweite Dampfbremse einbauen, zusammen {{strength}}',
+      outside: 'Außen dämmen: {{material}}, {{thickness}}',
+      inside: 'Innen dämmen: {{material}}, {{thickness}}',
       barrierRemoval: '{{material}} entfernen',
       thinnerInsulation: '{{material}} auf {{thickness}} verringern',
     },
@@ -83,27 +83,32 @@ export const verdict: Translation<typeof english> = {
     position: {
       alone: 'Anstelle der bisherigen Schichten',
       behind: 'Hinter der Schicht {{inner}}',
-      between: 'Zwischen {{inner}} und {{outer}}',
+      between: 'Zwischen den Schichten {{inner}} und {{outer}}',
       roomSide: 'Raumseitig auf der Schicht {{outer}}',
       outerSide: 'Außen auf der Schicht {{inner}}',
     },
     sealed: '{{position}}, an allen Stößen dicht verklebt',
+    keepsSheets: 'Die neue Bahn hat {{strength}} und wirkt zusammen mit {{sheets}}; nichts davon entfernen.',
+    blocksDrying: 'Die Schicht {{material}} kann dann nicht mehr zum Raum hin trocknen.',
     replaces: 'Ersetzt die zuvor übernommene Lösung.',
     alsoAdds: 'Zusätzlich: {{layers}}.',
     barrierRemoval: 'Diese Schicht staut im Sommer Feuchte auf der klimatisierten Seite.',
     thinnerInsulation: 'Die Wand dahinter bleibt wärmer und kann weiter zum Raum hin trocknen.',
     goal: {
-      weakest: 'Die schwächste, die ausreicht.',
+      weakest: 'Der geringste Widerstand, der ausreicht.',
       thinnest: 'Die geringste Dicke, die ausreicht.',
       safeVerdict: 'Stark genug, dass gar kein Tauwasser anfällt.',
       lowUValue: 'Senkt den U-Wert auf {{uValue}}.',
     },
     none: 'Keine einfache Lösung gefunden',
-    passesUpTo: 'Das Bauteil besteht, wenn die Raumluftfeuchte im Winter höchstens {{humidity}} beträgt.',
+    passesUpTo:
+      'Das Bauteil hält die Grenzwerte ein, wenn die Raumluftfeuchte im Winter höchstens {{humidity}} beträgt.',
   },
   note: {
     capillaryActive:
-      'Eine Schicht ist kapillaraktiv. Das Verfahren vernachlässigt den Flüssigtransport; das tatsächliche Risiko ist wahrscheinlich geringer.',
+      '{{subject}} ist kapillaraktiv und leitet Tauwasser ab. Das rechnet dieses Verfahren nicht mit; das Risiko ist wahrscheinlich geringer. Klarheit bringt eine hygrothermische Simulation (EN 15026), oft vom Hersteller.',
+    namedLayer: 'Die Schicht {{name}}',
+    unnamedLayer: 'Eine Schicht',
     insideInsulation:
       'Innendämmung: Schlagregen, Balkenköpfe, Laibungen und Luftundichtheiten werden nicht geprüft.',
     sealedTimber: 'Holz ist beidseitig dicht eingeschlossen: Wird es nass, kann es nicht trocknen.',
@@ -128,16 +133,16 @@ export const verdict: Translation<typeof english> = {
   },
   term: {
     sd: 'Der sd-Wert gibt in Metern ruhender Luft an, wie stark eine Schicht Dampf bremst: je höher, desto dichter.',
-    mu: 'μ gibt an, wievielmal stärker ein Baustoff Dampf bremst als ruhende Luft: je höher, desto dichter.',
-    lambda: 'λ gibt an, wie gut ein Baustoff Wärme leitet: je niedriger, desto besser dämmt er.',
+    mu: 'μ gibt an, wievielmal stärker ein Material Dampf bremst als ruhende Luft: je höher, desto dichter.',
+    lambda: 'λ gibt an, wie gut ein Material Wärme leitet: je niedriger, desto besser dämmt es.',
     uValue:
       'Der U-Wert ist der Wärmeverlust je Quadratmeter und Grad Unterschied: je niedriger, desto besser.',
     fRsi: 'fRsi gibt an, wie warm die Innenoberfläche bleibt, von 0 (so kalt wie außen) bis 1 (so warm wie der Raum).',
   },
   usTerm: {
     sd: 'Der Wert in perm gibt an, wie leicht Dampf durch eine Schicht dringt: je niedriger, desto dichter.',
-    mu: 'Der Wert in perm-in gibt an, wie leicht Dampf durch einen Zoll Baustoff dringt: je niedriger, desto dichter.',
-    lambda: 'R pro Zoll gibt an, wie gut ein Zoll Baustoff dämmt: je höher, desto besser.',
+    mu: 'Der Wert in perm-in gibt an, wie leicht Dampf durch einen Zoll Material dringt: je niedriger, desto dichter.',
+    lambda: 'R pro Zoll gibt an, wie gut ein Zoll Material dämmt: je höher, desto besser.',
     uValue:
       'Der U-Wert ist der Wärmeverlust je Quadratfuß und Grad, also 1 geteilt durch R: je niedriger, desto besser.',
   },

@@ -29,12 +29,13 @@ export const result = {
     nextMonth: 'Next month',
   },
   waterTitle: 'Water over the year',
+  summerMouldNote: 'Mould needs no liquid water: humidity inside the layers reaches {{humidity}} {{months}}.',
   heatLossTerm:
     'The heat that flows out through this area in the heating months, from the U-value and the monthly temperatures. It leaves out sun, draughts and thermal bridges, so it is an estimate.',
   margin: {
     title: 'Safety margin',
     marginalTitle: 'Only just passes',
-    searching: 'Checking damper air and a colder year…',
+    searching: 'Checking more humid air and a colder year…',
     assumedLimit: 'Passes up to {{limit}} winter humidity; this room is assumed at {{humidity}}.',
     measuredLimit: 'Passes up to {{limit}} winter humidity; this room was measured at {{humidity}}.',
     seasonalLimit:
@@ -43,6 +44,10 @@ export const result = {
     holds: 'The verdict holds in a year {{difference}} colder.',
     staysAtRisk: 'It is also at risk in a year {{difference}} colder.',
     changes: 'In a year {{difference}} colder, the verdict would be “{{verdict}}”.',
+    nearMissTitle: 'Only just fails',
+    nearMiss: 'It misses the limit narrowly, so the room’s real humidity can decide it.',
+    enterHumidity: 'Enter a measured humidity',
+    summerUnchecked: 'A hotter or more humid summer is not tested.',
     marginal: 'A small change in humidity or climate can put it at risk.',
   },
   target: {
@@ -56,9 +61,11 @@ export const result = {
     searching: 'Looking for the thickness…',
     thicken: 'Increase the {{material}} to {{thickness}}',
     addedThickness: '{{thickness}} more than now.',
+    addedFramedThickness: '{{thickness}} more than now. The studs or rafters get that much deeper too.',
     unreachable: 'No practical thickness of insulation reaches this target.',
   },
   monthTabs: { label: 'Columns', layers: 'Surface and water', air: 'Air' },
+  airNote: 'Percentages are relative humidity.',
   conditions: 'Climate and room',
   ownClimate: 'Your own climate figures',
 } as const;

@@ -16,6 +16,7 @@ export const verdict = {
   position: {
     between: 'between the {{inner}} and the {{outer}}',
     inside: 'inside the {{layer}}',
+    same: 'there',
     two: '{{first}} as well as {{second}}',
     several: 'in several places, mostly {{position}},',
   },
@@ -27,6 +28,7 @@ export const verdict = {
     water: '{{lead}}, water condenses {{position}} {{months}}, {{amount}}.',
     amount: {
       peak: 'up to {{water}}',
+      rounded: 'about {{water}}',
       firstYear: 'up to {{water}} in the first year',
       trace: '{{water}} in all',
     },
@@ -48,10 +50,7 @@ export const verdict = {
     innerSurface: 'inner surface',
     surfacePasses: 'The inner surface stays warm enough to avoid mould.',
     roomTooDamp:
-      '{{lead}}, the room’s air is too damp or too cold for any build-up. In {{month}} it reaches {{humidity}} humidity at {{temperature}}, {{excess}} the {{threshold}} at which mould can grow. The room needs drier or warmer air first.',
-    excess_one: '{{points}} percentage point above',
-    excess_other: '{{points}} percentage points above',
-    noExcess: 'right at',
+      '{{lead}}, the room’s air is too damp or too cold for any build-up. In {{month}} it reaches {{humidity}} humidity at {{temperature}}. Mould can grow from {{threshold}}. The room needs drier or warmer air first.',
     summerMould:
       '{{lead}}, mould can grow {{position}} {{months}}. Air conditioning cools that spot, and damp outdoor air raises the humidity there to {{humidity}}.',
     ownClimate: 'This is based on entered climate figures.',
@@ -70,6 +69,7 @@ export const verdict = {
   fix: {
     title: {
       vapourRetarder: 'Add a vapour retarder, {{strength}}',
+      secondRetarder: 'Add a second retarder, for {{strength}} in total',
       outside: 'Add {{thickness}} of {{material}} outside',
       inside: 'Add {{thickness}} of {{material}} inside',
       barrierRemoval: 'Remove the {{material}}',
@@ -84,13 +84,15 @@ export const verdict = {
       outerSide: 'On the outside of the {{inner}}',
     },
     sealed: '{{position}}, sealed at every joint',
+    keepsSheets: 'The new sheet has {{strength}} and adds to the {{sheets}}, which must stay.',
+    blocksDrying: 'It stops the {{material}} from drying towards the room.',
     replaces: 'Replaces what the earlier fix added.',
     alsoAdds: 'Also adds {{layers}}.',
     barrierRemoval: 'It traps summer moisture on the air-conditioned side.',
     thinnerInsulation: 'The wall behind it stays warmer and can still dry towards the room.',
     goal: {
-      weakest: 'The weakest that passes.',
-      thinnest: 'The thinnest that passes.',
+      weakest: 'The least resistance that is enough.',
+      thinnest: 'The least thickness that is enough.',
       safeVerdict: 'Strong enough for no condensation at all.',
       lowUValue: 'Brings the U-value down to {{uValue}}.',
     },
@@ -99,7 +101,9 @@ export const verdict = {
   },
   note: {
     capillaryActive:
-      'A layer is capillary-active. The method ignores liquid transport; the real risk is likely lower.',
+      '{{subject}} is capillary-active: it wicks water away. The method ignores liquid transport; the real risk is likely lower. To be sure, ask the maker or a building physicist for a hygrothermal simulation (EN 15026).',
+    namedLayer: 'The {{name}}',
+    unnamedLayer: 'A layer',
     insideInsulation:
       'Insulating from inside: driving rain, joist ends, reveals and air leaks are not checked.',
     sealedTimber: 'Timber is sealed on both sides: if it gets wet, it cannot dry.',

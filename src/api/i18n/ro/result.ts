@@ -25,7 +25,7 @@ export const result: RomanianTranslation<typeof english> = {
   },
   proposal: {
     apply: 'Aplică',
-    tryAsVariant: 'Încearcă pe o variantă',
+    tryAsVariant: 'Încearcă o variantă',
     applied: 'Modificarea a fost aplicată',
   },
   profile: {
@@ -35,22 +35,28 @@ export const result: RomanianTranslation<typeof english> = {
     nextMonth: 'Luna următoare',
   },
   waterTitle: 'Apa de-a lungul anului',
+  summerMouldNote:
+    'Mucegaiul nu are nevoie de condens: {{months}}, umiditatea din straturi ajunge la {{humidity}}.',
   heatLossTerm:
     'Căldura care se pierde prin această suprafață în lunile de încălzire, calculată din transmitanța U și temperaturile lunare. Nu include soarele, infiltrațiile de aer și punțile termice, deci este o estimare.',
   margin: {
     title: 'Marjă de siguranță',
-    marginalTitle: 'Trece la limită',
+    marginalTitle: 'Îndeplinită la limită',
     searching: 'Se verifică pentru aer mai umed și un an mai rece…',
     assumedLimit:
-      'Trece până la o umiditate de {{limit}} iarna; pentru această încăpere se presupune {{humidity}}.',
+      'Rezistă până la o umiditate de {{limit}} iarna; pentru această încăpere se presupune {{humidity}}.',
     measuredLimit:
-      'Trece până la o umiditate de {{limit}} iarna; în această încăpere s-a măsurat {{humidity}}.',
+      'Rezistă până la o umiditate de {{limit}} iarna; în această încăpere s-a măsurat {{humidity}}.',
     seasonalLimit:
-      'Trece până la o umiditate constantă de {{limit}} iarna; pentru această încăpere se presupune că variază între {{min}} și {{max}} în lunile de încălzire.',
-    failsAtAnyRh: 'Nu ar trece nici cu aer mai uscat iarna.',
+      'Rezistă până la o umiditate constantă de {{limit}} iarna; pentru această încăpere se presupune că variază între {{min}} și {{max}} în lunile de încălzire.',
+    failsAtAnyRh: 'Riscul rămâne și cu aer mai uscat iarna.',
     holds: 'Verdictul se menține și într-un an cu {{difference}} mai rece.',
     staysAtRisk: 'Riscul rămâne și într-un an cu {{difference}} mai rece.',
     changes: 'Într-un an cu {{difference}} mai rece, verdictul ar fi „{{verdict}}”.',
+    nearMissTitle: 'Neîndeplinită la limită',
+    nearMiss: 'Limita este depășită cu puțin, așa că umiditatea reală din încăpere poate decide.',
+    enterHumidity: 'Introdu umiditatea măsurată',
+    summerUnchecked: 'Nu se verifică o vară mai caldă sau mai umedă.',
     marginal: 'O mică schimbare de umiditate sau de climă poate aduce un risc.',
   },
   target: {
@@ -65,9 +71,12 @@ export const result: RomanianTranslation<typeof english> = {
     searching: 'Se caută grosimea…',
     thicken: 'Îngroșați stratul {{material}} la {{thickness}}',
     addedThickness: 'Cu {{thickness}} mai mult decât acum.',
+    addedFramedThickness:
+      'Cu {{thickness}} mai mult decât acum. Montanții sau căpriorii devin cu tot atât mai adânci.',
     unreachable: 'Nicio grosime practică de termoizolație nu atinge această țintă.',
   },
   monthTabs: { label: 'Coloane', layers: 'Suprafață și apă', air: 'Aer' },
+  airNote: 'Procentele sunt umiditatea relativă.',
   conditions: 'Climă și încăpere',
   ownClimate: 'Valori climatice proprii',
 };

@@ -17,8 +17,9 @@ export const verdict: RomanianTranslation<typeof english> = {
     run: 'din {{first}} până în {{last}}',
   },
   position: {
-    between: 'între {{inner}} și {{outer}}',
+    between: 'între straturile {{inner}} și {{outer}}',
     inside: 'în stratul {{layer}}',
+    same: 'în același loc',
     two: '{{first}}, precum și {{second}}',
     several: 'în mai multe locuri, mai ales {{position}}',
   },
@@ -30,6 +31,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     water: '{{lead}}, {{months}} se formează condens {{position}}, {{amount}}.',
     amount: {
       peak: 'până la {{water}}',
+      rounded: 'circa {{water}}',
       firstYear: 'până la {{water}} în primul an',
       trace: 'în total {{water}}',
     },
@@ -51,11 +53,7 @@ export const verdict: RomanianTranslation<typeof english> = {
     innerSurface: 'suprafața interioară',
     surfacePasses: 'Suprafața interioară rămâne destul de caldă ca să nu apară mucegai.',
     roomTooDamp:
-      '{{lead}}, aerul din încăpere este prea umed sau prea rece pentru orice alcătuire. În {{month}}, la {{temperature}}, umiditatea ajunge la {{humidity}}, {{excess}} pragul de {{threshold}} de la care poate apărea mucegai. Încăperea are nevoie mai întâi de aer mai uscat sau mai cald.',
-    excess_one: 'cu {{points}} punct procentual peste',
-    excess_few: 'cu {{points}} puncte procentuale peste',
-    excess_other: 'cu {{points}} de puncte procentuale peste',
-    noExcess: 'exact la',
+      '{{lead}}, aerul din încăpere este prea umed sau prea rece pentru orice alcătuire. În {{month}}, la {{temperature}}, umiditatea ajunge la {{humidity}}. Mucegaiul poate apărea de la {{threshold}}. Încăperea are nevoie mai întâi de aer mai uscat sau mai cald.',
     summerMould:
       '{{lead}}, {{months}} poate apărea mucegai {{position}}. Aerul condiționat răcește acel loc, iar aerul umed de afară ridică umiditatea acolo la {{humidity}}.',
     ownClimate: 'Calculul folosește date climatice introduse manual.',
@@ -74,8 +72,9 @@ export const verdict: RomanianTranslation<typeof english> = {
   fix: {
     title: {
       vapourRetarder: 'Adăugați o frână de vapori, {{strength}}',
-      outside: 'Izolați la exterior cu {{material}} de {{thickness}}',
-      inside: 'Izolați la interior cu {{material}} de {{thickness}}',
+      secondRetarder: 'Adăugați o a doua frână de vapori, în total {{strength}}',
+      outside: 'Izolați la exterior: {{material}}, {{thickness}}',
+      inside: 'Izolați la interior: {{material}}, {{thickness}}',
       barrierRemoval: 'Eliminați stratul {{material}}',
       thinnerInsulation: 'Subțiați stratul {{material}} la {{thickness}}',
     },
@@ -83,27 +82,32 @@ export const verdict: RomanianTranslation<typeof english> = {
     position: {
       alone: 'În locul straturilor actuale',
       behind: 'În spatele stratului {{inner}}',
-      between: 'Între {{inner}} și {{outer}}',
+      between: 'Între straturile {{inner}} și {{outer}}',
       roomSide: 'Pe fața interioară a stratului {{outer}}',
       outerSide: 'Pe fața exterioară a stratului {{inner}}',
     },
     sealed: '{{position}}, etanșată la toate îmbinările',
+    keepsSheets: 'Folia nouă are {{strength}} și se adaugă la {{sheets}}; păstrați ce există deja.',
+    blocksDrying: 'Stratul {{material}} nu se va mai putea usca spre încăpere.',
     replaces: 'Înlocuiește soluția aplicată anterior.',
     alsoAdds: 'Se mai adaugă {{layers}}.',
     barrierRemoval: 'Vara, acest strat reține umezeala pe partea răcită de aerul condiționat.',
     thinnerInsulation: 'Peretele din spate rămâne mai cald și se poate usca în continuare spre încăpere.',
     goal: {
-      weakest: 'Cea mai slabă care este suficientă.',
+      weakest: 'Cea mai mică rezistență suficientă.',
       thinnest: 'Cea mai mică grosime suficientă.',
       safeVerdict: 'Suficientă ca să nu mai apară deloc condens.',
       lowUValue: 'Reduce transmitanța U la {{uValue}}.',
     },
     none: 'Nu s-a găsit o soluție simplă',
-    passesUpTo: 'Trece verificarea dacă iarna umiditatea din încăpere este de cel mult {{humidity}}.',
+    passesUpTo:
+      'Verificarea este îndeplinită dacă iarna umiditatea din încăpere este de cel mult {{humidity}}.',
   },
   note: {
     capillaryActive:
-      'Un strat este activ capilar. Metoda ignoră transportul apei lichide; riscul real este probabil mai mic.',
+      '{{subject}} este activ capilar și preia condensul. Metoda nu ține cont de acest lucru; riscul real este probabil mai mic. Pentru siguranță, cereți producătorului sau unui specialist o simulare higrotermică (EN 15026).',
+    namedLayer: 'Stratul {{name}}',
+    unnamedLayer: 'Un strat',
     insideInsulation:
       'Termoizolare la interior: nu se verifică ploaia bătută de vânt, capetele de grinzi, șpaleții și neetanșeitățile la aer.',
     sealedTimber: 'Lemnul este închis etanș pe ambele părți: dacă se udă, nu se poate usca.',
