@@ -95,3 +95,20 @@ describe('sections', () => {
     ]);
   });
 });
+
+test('does not draw a custom insulation as mineral wool', () => {
+  const [customFills, woolFills] = ['custom', 'stone_wool'].map(id =>
+    getFills(drawSample({ id, category: 'insulation' })),
+  );
+
+  expect(customFills).not.toEqual(woolFills);
+});
+
+test('leaves the dashes of a sheet out of a thumbnail', () => {
+  const layers = buildLayers(['polyethylene_sheet'], ['solid_brick']);
+  const [thumbnail, section] = [60, 200].map(width =>
+    drawSection({ layers, width, height: 60 }, LIGHT_THEME),
+  );
+
+  expect(thumbnail.shapes).toHaveLength(section.shapes.length - 1);
+});

@@ -69,6 +69,11 @@ test('rates a failing figure and the best figure', () => {
   expect(getRatings(compareWalls(EXISTING, PROPOSED), 'fRsi')).toEqual(['failing', 'best']);
 });
 
+test('rates no heat loss as the best when the climates differ', () => {
+  const variant = buildWall({ templateId: 'roof', cityId: 'de-munich' });
+  expect(getRatings(compareWalls(EXISTING, PROPOSED, variant), 'heatLoss')).not.toContain('best');
+});
+
 test('rates none of equal figures as the best', () => {
   expect(getRatings(compareWalls(PROPOSED, PROPOSED), 'uValue')).toEqual([undefined, undefined]);
 });

@@ -61,6 +61,7 @@ function createSavingCell(
 export function createComparisonRows(comparedWalls: ComparedWall[], localizer: Localizer): ComparisonRow[] {
   const { t, formatValue, getUnit, toDisplayValue } = localizer;
   const [existing] = comparedWalls;
+  const isLikeForLike = comparedWalls.every(({ sharesConditions }) => sharesConditions);
   const hasSmallHeatLoss = comparedWalls.some(({ result }) => {
     const heatLoss = result ? toDisplayValue('heatLoss', getHeatLoss(result)) : 0;
     return heatLoss > 0 && heatLoss < MIN_WHOLE_HEAT_LOSS;
@@ -88,18 +89,18 @@ export function createComparisonRows(comparedWalls: ComparedWall[], localizer: L
         ? createSavingCell(existing.result, result, heatLossDecimals, localizer)
         : { value: EMPTY_CELL, detail: t('report.comparison.otherConditions') };
     }),
-    createRow('heatLoss', getHeatLossUnit(localizer), (result, { sharesConditions }) => ({
+    createRow('heatLoss', getHeatLossUnit(localizer), result => ({
       value: formatValue('heatLoss', getHeatLoss(result), heatLossDecimals),
-      score: sharesConditions ? -getHeatLoss(result) : undefined,
+      score: isLikeForLike ? -getHeatLoss(result) : undefined,
     })),
     createRow('uValue', getUnit('uValue'), ({ uValue }) => ({
       value: formatValue('uValue', uValue),
       score: -uValue,
     })),
-    createRow('water', getUnit('water'), (result, { sharesConditions }) => ({
+    createRow('water', getUnit('water'), result => ({
       value: formatPeakWaterValue(result, localizer),
       rating: rateRisk(result, ['waterOverLimit', 'waterAccumulates']),
-      score: sharesConditions ? -result.maxAccumGm2 : undefined,
+      score: isLikeForLike ? -result.maxAccumGm2 : undefined,
     })),
     createRow('fRsi', '', result => ({
       value: formatTemperatureFactors(result, localizer).actual,

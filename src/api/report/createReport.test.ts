@@ -153,6 +153,12 @@ describe('text report', () => {
     expect(buildText(wall)).toContain('Only just passes: A small change');
   });
 
+  test('says that the safety margin leaves out a hotter summer', () => {
+    expect(buildText(buildWall({ templateId: 'outsideInsulation', cityId: 'us-miami' }))).toContain(
+      'summer is not tested',
+    );
+  });
+
   test('gives a reference value with its caveat', () => {
     const uValueTarget = { kind: 'reference', referenceId: 'romaniaRenovation' };
     expect(buildText({ ...INSIDE_INSULATION, uValueTarget })).toMatch(

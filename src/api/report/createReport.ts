@@ -1,4 +1,4 @@
-import { CAUTION_NOTES, type Fix, type Result, type SafetyMargin } from '../calculation';
+import { CAUTION_NOTES, type Fix, isNearMiss, type Result, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { type Assessment, getAssessment } from '../wall/assessment';
@@ -55,9 +55,17 @@ function createMargin(margin: SafetyMargin, assessment: Assessment, localizer: L
   const { t } = localizer;
   const { isMarginal } = margin;
   const { humidity, colderYear } = describeSafetyMargin(margin, assessment, localizer);
+  const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
+  const sentences = [
+    isMarginal && t('result.margin.marginal'),
+    humidity,
+    colderYear,
+    hasCoolingSeason && t('result.margin.summerUnchecked'),
+  ];
+  const usualTitle = t(isNearMiss(assessment.result) ? 'result.margin.nearMissTitle' : 'result.margin.title');
   return {
-    title: t(isMarginal ? 'result.margin.marginalTitle' : 'result.margin.title'),
-    text: [isMarginal && t('result.margin.marginal'), humidity, colderYear].filter(Boolean).join(' '),
+    title: isMarginal ? t('result.margin.marginalTitle') : usualTitle,
+    text: sentences.filter(Boolean).join(' '),
     isMarginal,
   };
 }

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Comparison, ComparisonCell, ComparisonRow } from '../../api/report';
+import { joinWithoutBreak } from '../../api/report/formatFigures';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
@@ -70,7 +71,7 @@ export function FigureRow({ row: { label, unit, cells }, walls, isStacked }: Pro
     >
       <Text variant="caption" color="secondaryText">
         <Text variant="captionStrong">{label}</Text>
-        {unit !== '' && ` ${unit}`}
+        {unit !== '' && ` ${joinWithoutBreak(...unit.split(' '))}`}
       </Text>
       {isStacked ? figures : <Columns cells={figures} />}
     </View>

@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   toggle: {
-    maxWidth: '40%',
+    maxWidth: '50%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

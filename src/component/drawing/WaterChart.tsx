@@ -43,7 +43,7 @@ export const WaterChart = memo(function WaterChartView({
   return (
     <View style={styles.container}>
       {isDry && (
-        <Text variant="label" color="safe">
+        <Text variant="label" color={result.hasSummerMould ? 'secondaryText' : 'safe'}>
           {summary}
         </Text>
       )}

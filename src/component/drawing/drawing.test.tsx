@@ -69,8 +69,8 @@ test('selects a month from its button in the water chart', () => {
   expect(onSelectMonth).toHaveBeenCalledWith(5);
 });
 
-test('says that a dry wall stays dry', () => {
+test('says that no water condenses in a dry wall', () => {
   renderLocalised(<WaterChart result={DRY_WALL.result} selectedMonth={1} onSelectMonth={jest.fn()} />);
 
-  expect(screen.getByText('The layers stay dry in every month.')).toBeOnTheScreen();
+  expect(screen.getByText('No water condenses in the layers.')).toBeOnTheScreen();
 });

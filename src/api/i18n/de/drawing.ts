@@ -14,7 +14,7 @@ export const drawing: Translation<typeof english> = {
   drying: 'Trocknet',
   limit: 'Grenze {{amount}}',
   limitOffScale: 'Grenze {{amount}} (über der Skala)',
-  dryAllYear: 'Das Bauteilinnere bleibt in jedem Monat trocken.',
+  dryAllYear: 'Im Bauteilinneren fällt kein Tauwasser an.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, nimmt zu',

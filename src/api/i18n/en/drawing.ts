@@ -11,7 +11,7 @@ export const drawing = {
   drying: 'Drying',
   limit: 'Limit {{amount}}',
   limitOffScale: 'Limit {{amount}} (off the scale)',
-  dryAllYear: 'The layers stay dry in every month.',
+  dryAllYear: 'No water condenses in the layers.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, collecting',

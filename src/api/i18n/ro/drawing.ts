@@ -14,7 +14,7 @@ export const drawing: RomanianTranslation<typeof english> = {
   drying: 'Se usucă',
   limit: 'Limită {{amount}}',
   limitOffScale: 'Limită {{amount}} (peste scală)',
-  dryAllYear: 'Straturile rămân uscate în fiecare lună.',
+  dryAllYear: 'Nu se formează condens în straturi.',
   month: {
     amount: '{{month}}: {{amount}}',
     collecting: '{{month}}: {{amount}}, se acumulează',
