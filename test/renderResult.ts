@@ -4,7 +4,8 @@ import { pressButton, renderEditor } from './renderApp';
 
 /** Waits until the fixes, the safety margin and the target insulation have been found. */
 export async function waitForSearches() {
-  await waitFor(() => expect(screen.queryByText(/^(Looking for|Checking more)/)).toBeNull());
+  // A failed assertion on an element prints its whole fiber tree at each poll, which starves the search.
+  await waitFor(() => expect(screen.queryAllByText(/^(Looking for|Checking more)/).length).toBe(0));
 }
 
 /** Renders the app with `wall` stored, and opens its result. */
