@@ -106,7 +106,7 @@ export const verdict: Translation<typeof english> = {
   },
   note: {
     capillaryActive:
-      '{{subject}} ist kapillaraktiv und leitet Tauwasser ab. Das rechnet dieses Verfahren nicht mit; das Risiko ist wahrscheinlich geringer. Klarheit bringt eine hygrothermische Simulation (EN 15026), oft vom Hersteller.',
+      '{{subject}} ist kapillaraktiv und leitet Tauwasser ab. Das rechnet dieses Verfahren nicht mit; das Risiko durch Tauwasser ist wahrscheinlich geringer. Klarheit bringt eine hygrothermische Simulation (EN 15026), oft vom Hersteller.',
     namedLayer: 'Die Schicht {{name}}',
     unnamedLayer: 'Eine Schicht',
     insideInsulation:

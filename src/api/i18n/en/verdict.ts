@@ -101,7 +101,7 @@ export const verdict = {
   },
   note: {
     capillaryActive:
-      '{{subject}} is capillary-active: it wicks water away. The method ignores liquid transport; the real risk is likely lower. To be sure, ask the maker or a building physicist for a hygrothermal simulation (EN 15026).',
+      '{{subject}} is capillary-active: it wicks water away. The method ignores liquid transport; for condensation, the real risk is likely lower. To be sure, ask the maker or a building physicist for a hygrothermal simulation (EN 15026).',
     namedLayer: 'The {{name}}',
     unnamedLayer: 'A layer',
     insideInsulation:

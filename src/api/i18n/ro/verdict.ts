@@ -105,7 +105,7 @@ export const verdict: RomanianTranslation<typeof english> = {
   },
   note: {
     capillaryActive:
-      '{{subject}} este activ capilar și preia condensul. Metoda nu ține cont de acest lucru; riscul real este probabil mai mic. Pentru siguranță, cereți producătorului sau unui specialist o simulare higrotermică (EN 15026).',
+      '{{subject}} este activ capilar și preia condensul. Metoda nu ține cont de acest lucru; riscul real din cauza condensului este probabil mai mic. Pentru siguranță, cereți producătorului sau unui specialist o simulare higrotermică (EN 15026).',
     namedLayer: 'Stratul {{name}}',
     unnamedLayer: 'Un strat',
     insideInsulation:
