@@ -11,6 +11,12 @@ async function deleteSecondLayer(page: Page) {
   await expect(getButton(page, /^Layer 2: Lime plaster/)).toBeVisible();
 }
 
+async function getGapAfterFirstRow(page: Page) {
+  const firstBox = (await getButton(page, /^Layer 1: /).boundingBox())!;
+  const secondBox = (await getButton(page, /^Layer 2: /).boundingBox())!;
+  return secondBox.y - firstBox.y - firstBox.height;
+}
+
 test('a finger drags a layer to a new position', async ({ page }) => {
   await openEditor(page, WALL);
   await performTouch(getButton(page, 'Options for layer 2'), { deltaY: 300, holdMs: 400 });
@@ -62,11 +68,8 @@ test('Ctrl+Z restores a deleted layer', async ({ page }) => {
 
 test('the rows close up after a layer is deleted', async ({ page }) => {
   await openEditor(page, WALL);
-  const { y: expectedY } = (await getButton(page, /^Layer 2: /).boundingBox())!;
   await deleteSecondLayer(page);
-  await expect
-    .poll(async () => (await getButton(page, /^Layer 2: /).boundingBox())?.y)
-    .toBeCloseTo(expectedY, 0);
+  await expect.poll(() => getGapAfterFirstRow(page)).toBeCloseTo(1, 0);
 });
 
 test('typing replaces the name, and Enter ends the edit', async ({ page }) => {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectAssessment } from '../../api/store/editor';
 import {
   EDITOR_PANE_WIDTH,
+  MAX_PANES_WIDTH,
   MAX_PINNED_FONT_SCALE,
   radius,
   spacing,
@@ -93,6 +94,7 @@ function DrawnSheetFrame({ title, children }: { title: string; children: ReactNo
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isWideLayout = useIsWideLayout();
+  const marginLeft = Math.max(0, (useWindowDimensions().width - MAX_PANES_WIDTH) / 2);
   const panelRef = useRef<View>(null);
 
   useEffect(() => panelRef.current?.focus(), []);
@@ -108,7 +110,7 @@ function DrawnSheetFrame({ title, children }: { title: string; children: ReactNo
         style={[
           styles.panel,
           isWideLayout ? styles.sidePanel : styles.bottomPanel,
-          { backgroundColor: colors.background },
+          { backgroundColor: colors.background, marginLeft },
         ]}
       >
         {children}

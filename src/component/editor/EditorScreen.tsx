@@ -7,7 +7,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
 import { useAppDispatch } from '../common/useStore';
 import { ResultPane } from '../result/ResultPane';
-import { EDITOR_PANE_WIDTH, spacing, useIsWideLayout, useTheme } from '../theme';
+import { EDITOR_PANE_WIDTH, MAX_CONTENT_WIDTH, spacing, useIsWideLayout, useTheme } from '../theme';
 import { BuildUpEditor } from './BuildUpEditor';
 import { EditorHeader } from './EditorHeader';
 import { ResultStrip } from './ResultStrip';
@@ -30,7 +30,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
   );
 
   return (
-    <View style={styles.panes}>
+    <View style={[styles.panes, { backgroundColor: colors.background }]}>
       <VerdictAnnouncer />
       <View style={isWideLayout ? styles.editorPane : layoutStyles.fill}>
         <SafeAreaInsetsContext value={editorInsets}>
@@ -54,7 +54,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   editorPane: { width: EDITOR_PANE_WIDTH },
-  resultPane: { flex: 1, borderLeftWidth: 1 },
+  resultPane: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, borderLeftWidth: 1, borderRightWidth: 1 },
 });

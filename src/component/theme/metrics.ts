@@ -7,6 +7,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const EDITOR_PANE_WIDTH = 460;
+/** The editor and the result side by side, centred in a wider window. */
+export const MAX_PANES_WIDTH = EDITOR_PANE_WIDTH + MAX_CONTENT_WIDTH;
 export const MAX_FONT_SCALE = 2;
 /** For icons, and for bars that do not scroll and would otherwise crowd out the content. */
 export const MAX_PINNED_FONT_SCALE = 1.4;
