@@ -1,4 +1,4 @@
-import { CAUTION_NOTES, type Fix, isNearMiss, type Result, type SafetyMargin } from '../calculation';
+import { type Fix, isNearMiss, type Result, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { type Assessment, getAssessment } from '../wall/assessment';
@@ -8,7 +8,7 @@ import { createKeyFigures } from './createKeyFigures';
 import { createLayerTable } from './createLayerTable';
 import { createMonthTable } from './createMonthTable';
 import { describeFix, describeMissingFix } from './describeFix';
-import { describeCautions, describeNote, describeOmissions } from './describeNote';
+import { describeNotes, describeOmissions } from './describeNote';
 import { describeReason } from './describeReason';
 import { describeSafetyMargin } from './describeSafetyMargin';
 import { describeSummary } from './describeSummary';
@@ -83,7 +83,7 @@ export function createReport(options: ReportOptions): Report {
     throw new Error(`The layers of wall "${wall.id}" cannot be assessed`);
   }
   const { result } = assessment;
-  const noteCodes = result.notes.filter(code => !CAUTION_NOTES.includes(code));
+  const { cautions, notes } = describeNotes(assessment, catalog, localizer);
   return {
     title: wall.name,
     subtitle: t('report.subtitle') + SEPARATOR + t(`catalog.kind.${wall.kind}`),
@@ -91,7 +91,7 @@ export function createReport(options: ReportOptions): Report {
     verdict: result.verdict,
     verdictName: t(`verdict.name.${result.verdict}`),
     reason: describeReason(wall, assessment, catalog, localizer),
-    cautions: describeCautions(assessment, catalog, localizer),
+    cautions,
     margin: createMargin(options.margin, assessment, localizer),
     keyFigures: { title: t('report.figure.title'), items: createKeyFigures(wall, result, localizer) },
     layerTable: createLayerTable(wall, assessment, catalog, localizer),
@@ -99,7 +99,7 @@ export function createReport(options: ReportOptions): Report {
     room: createRoomSection(wall, result, localizer),
     monthTable: createMonthTable(result, localizer),
     fixes: createFixSection(result, options),
-    notes: { title: t('report.notes'), items: noteCodes.map(code => describeNote(code, localizer)) },
+    notes: { title: t('report.notes'), items: notes },
     omissions: describeOmissions(localizer),
     method: createMethodSection(localizer),
   };

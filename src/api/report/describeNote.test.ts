@@ -1,7 +1,7 @@
 import { BUILT_IN_CATALOG, buildWall } from '../../../test/builders';
 import { createLocalizer } from '../i18n/createLocalizer';
 import { getAssessment } from '../wall/assessment';
-import { describeCautions, describeNote, describeTerm } from './describeNote';
+import { describeNote, describeNotes, describeTerm } from './describeNote';
 
 const us = createLocalizer('en', 'us');
 
@@ -23,7 +23,7 @@ test('names the capillary-active layer and the next step in a caution', () => {
       ['solid_brick', 380],
     ],
   });
-  const [caution] = describeCautions(getAssessment(wall, BUILT_IN_CATALOG), BUILT_IN_CATALOG, us);
+  const [caution] = describeNotes(getAssessment(wall, BUILT_IN_CATALOG), BUILT_IN_CATALOG, us).cautions;
 
   expect(caution).toMatch(/^The calcium silicate board is capillary-active.*hygrothermal simulation/);
 });

@@ -5,10 +5,9 @@ import {
   type NoteCode,
   RUN_OFF_GM2,
 } from '../calculation';
-import { findMaxIndex } from '../calculation/arrays';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
-import type { Assessment } from '../wall/assessment';
+import { type Assessment, getCapillaryLayer } from '../wall/assessment';
 import { formatInlineName } from './describePosition';
 import type { Section } from './types';
 
@@ -24,10 +23,11 @@ const OMISSIONS = [
 
 type Term = 'sd' | 'mu' | 'lambda' | 'uValue' | 'fRsi';
 
-export function describeNote(code: NoteCode, { t, formatQuantity }: Localizer): string {
+export function describeNote(
+  code: Exclude<NoteCode, 'capillaryActive'>,
+  { t, formatQuantity }: Localizer,
+): string {
   switch (code) {
-    case 'capillaryActive':
-      return t('verdict.note.capillaryActive', { subject: t('verdict.note.unnamedLayer') });
     case 'waterRunOff':
       return t('verdict.note.waterRunOff', { water: formatQuantity('water', RUN_OFF_GM2) });
     case 'airConditioned':
@@ -40,32 +40,25 @@ export function describeNote(code: NoteCode, { t, formatQuantity }: Localizer): 
   }
 }
 
-/** Names the thickest capillary-active layer. */
-function describeCapillaryNote(
-  { input, result }: Assessment,
-  catalog: MaterialCatalog,
-  localizer: Localizer,
-): string {
-  const { t } = localizer;
-  const layers = input.layers.slice(0, result.countedLayerCount).filter(layer => layer.capillaryActive);
-  const { materialId } = layers[findMaxIndex(layers.map(layer => layer.thicknessMm))];
-  const subject = t('verdict.note.namedLayer', { name: formatInlineName(materialId, catalog, localizer) });
-  return t('verdict.note.capillaryActive', { subject });
-}
-
-/** The notes that stand beside the verdict. */
-export function describeCautions(
+/** The `cautions` stand beside the verdict, and the other `notes` further down. */
+export function describeNotes(
   assessment: Assessment,
   catalog: MaterialCatalog,
   localizer: Localizer,
-): string[] {
-  return assessment.result.notes
-    .filter(code => CAUTION_NOTES.includes(code))
-    .map(code =>
-      code === 'capillaryActive'
-        ? describeCapillaryNote(assessment, catalog, localizer)
-        : describeNote(code, localizer),
-    );
+): { cautions: string[]; notes: string[] } {
+  function describeCode(code: NoteCode): string {
+    if (code !== 'capillaryActive') {
+      return describeNote(code, localizer);
+    }
+    const name = formatInlineName(getCapillaryLayer(assessment).materialId, catalog, localizer);
+    return localizer.t('verdict.note.capillaryActive', { name });
+  }
+
+  const codes = assessment.result.notes;
+  return {
+    cautions: codes.filter(code => CAUTION_NOTES.includes(code)).map(describeCode),
+    notes: codes.filter(code => !CAUTION_NOTES.includes(code)).map(describeCode),
+  };
 }
 
 /** "What this check leaves out" and its list. */

@@ -4,7 +4,7 @@ export { createMonthTable } from './createMonthTable';
 export { createMethodSection, createReport } from './createReport';
 export { describeFix, describeMissingFix } from './describeFix';
 export { describeLayerFigures, describeMaterialFigures } from './describeLayerFigures';
-export { describeNote, describeOmissions, describeTerm } from './describeNote';
+export { describeNotes, describeOmissions, describeTerm } from './describeNote';
 export { describeReason } from './describeReason';
 export { describeSummary } from './describeSummary';
 export { formatTextReport } from './formatTextReport';

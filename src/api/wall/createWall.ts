@@ -1,9 +1,8 @@
 import { createId } from '../createId';
-import type { Material } from '../material/types';
 import { MAX_NAME_LENGTH } from './limits';
 import { createRoom } from './roomTypes';
 import { createTemplateLayers, getTemplateKind } from './templates';
-import type { Layer, TemplateId, Wall, WallLocation } from './types';
+import type { TemplateId, Wall, WallLocation } from './types';
 
 type NewWall = { templateId?: TemplateId; name: string; location: WallLocation };
 
@@ -36,10 +35,6 @@ export function duplicateWall(wall: Wall, name: string): Wall {
     name,
     layers: wall.layers.map(layer => ({ ...layer, id: createId() })),
   };
-}
-
-export function createLayer(material: Material): Layer {
-  return { id: createId(), materialId: material.id, thicknessMm: material.defaultThicknessMm };
 }
 
 /** Appends a space and `suffix`, such as "(copy)", and shortens `name` to MAX_NAME_LENGTH code points in all. */

@@ -2,7 +2,6 @@ import type { Result, Search } from '../calculation';
 import type { Material, MaterialCatalog } from '../material/types';
 import type { UnitSystem } from '../units/types';
 import { getAssessment } from './assessment';
-import { createLayer } from './createWall';
 import { changeLayerMaterial } from './layerEdits';
 import { getInitialThickness } from './thicknessScale';
 import type { Layer, Wall } from './types';
@@ -31,8 +30,8 @@ export function applyMaterialChoice(
     );
   }
   const newLayer = {
-    ...createLayer(material),
     id: layerId,
+    materialId: material.id,
     thicknessMm: getInitialThickness(material, unitSystem),
   };
   return [...layers.slice(0, layerIndex), newLayer, ...layers.slice(layerIndex)];

@@ -100,12 +100,13 @@ const styles = StyleSheet.create({
   drawing: { minHeight: 230, pointerEvents: 'box-only' },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginRight: -spacing.sm,
   },
   toggle: {
-    maxWidth: '50%',
+    marginLeft: 'auto',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

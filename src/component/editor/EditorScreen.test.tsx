@@ -106,7 +106,7 @@ describe('saving', () => {
     jest.spyOn(repositories, 'saveWall').mockRejectedValueOnce(new Error('disk full'));
     switchToRoof();
     await pressButton('Try again');
-    await waitFor(() => expect(screen.queryByText('Your changes are not saved yet')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryAllByText('Your changes are not saved yet').length).toBe(0));
     expect((await readStoredWalls(repositories))[0].kind).toBe('roof');
   });
 });

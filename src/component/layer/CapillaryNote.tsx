@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { findMaxIndex } from '../../api/calculation/arrays';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import type { Material } from '../../api/material/types';
 import { selectAssessment } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import type { RootState } from '../../api/store/types';
+import { getCapillaryLayer } from '../../api/wall/assessment';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -17,10 +17,7 @@ function selectCapillaryMaterial(state: RootState): Material | undefined {
   if (!assessment?.result.notes.includes('capillaryActive')) {
     return undefined;
   }
-  const { input, result } = assessment;
-  const layers = input.layers.slice(0, result.countedLayerCount).filter(layer => layer.capillaryActive);
-  const thickestLayer = layers[findMaxIndex(layers.map(layer => layer.thicknessMm))];
-  return getMaterial(selectCatalog(state), thickestLayer.materialId);
+  return getMaterial(selectCatalog(state), getCapillaryLayer(assessment).materialId);
 }
 
 /** Says below the verdict band that the method overstates the condensation of this wall. */

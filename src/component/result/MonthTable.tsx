@@ -129,7 +129,7 @@ export function MonthTable({ result }: { result: Result }): ReactElement {
         ))}
       </TableScroller>
       <Text variant="caption" color="secondaryText">
-        {tab === 'air' ? t('result.airNote') : table.footnotes.join(' ')}
+        {tab === 'air' ? t('report.months.humidityNote') : table.footnotes.join(' ')}
       </Text>
     </>
   );

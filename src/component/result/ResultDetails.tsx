@@ -2,10 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CAUTION_NOTES, isNearMiss, isPassing, type Result } from '../../api/calculation';
-import { createMethodSection, describeNote, describeOmissions, type KeyFigure } from '../../api/report';
+import { isNearMiss, isPassing, type Result } from '../../api/calculation';
+import { createMethodSection, describeNotes, describeOmissions, type KeyFigure } from '../../api/report';
 import { createClimateSection, createRoomSection } from '../../api/report/createConditions';
 import { joinWithoutBreak, SEPARATOR } from '../../api/report/formatFigures';
+import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
 import { getLocationLabel } from '../../api/wall/location';
 import type { Wall } from '../../api/wall/types';
@@ -13,6 +14,7 @@ import { Card, RowGroup } from '../common/Card';
 import { DisclosureRow } from '../common/Row';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
 import { IconLine } from './IconLine';
 import { MonthTable } from './MonthTable';
@@ -23,10 +25,11 @@ import { UValueTarget } from './UValueTarget';
 /** From this text scale on, a value stands below its label. */
 const STACKED_FONT_SCALE = 1.3;
 
-function NotesCard({ result }: { result: Result }): ReactElement | null {
+function NotesCard({ assessment }: { assessment: Assessment }): ReactElement | null {
   const localizer = useLocalizer();
-  const codes = result.notes.filter(code => !CAUTION_NOTES.includes(code));
-  if (codes.length === 0) {
+  const catalog = useAppSelector(selectCatalog);
+  const { notes } = describeNotes(assessment, catalog, localizer);
+  if (notes.length === 0) {
     return null;
   }
   return (
@@ -34,8 +37,8 @@ function NotesCard({ result }: { result: Result }): ReactElement | null {
       <Text role="heading" variant="heading">
         {localizer.t('report.notes')}
       </Text>
-      {codes.map(code => (
-        <IconLine key={code} icon={Info} text={describeNote(code, localizer)} />
+      {notes.map(note => (
+        <IconLine key={note} icon={Info} text={note} />
       ))}
     </Card>
   );
@@ -86,7 +89,7 @@ export function ResultDetails({ wall, assessment, targetFigure, actions }: Props
 
   return (
     <>
-      <NotesCard result={result} />
+      <NotesCard assessment={assessment} />
       <RowGroup>
         <DisclosureRow
           title={t('report.figure.target')}

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeCautions } from '../../api/report/describeNote';
+import { describeNotes } from '../../api/report/describeNote';
 import { describeReasonParagraphs } from '../../api/report/describeReason';
 import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
@@ -51,7 +51,7 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
           )}
         </Text>
       ))}
-      {describeCautions(assessment, catalog, localizer).map(caution => (
+      {describeNotes(assessment, catalog, localizer).cautions.map(caution => (
         <IconLine key={caution} icon={Info} text={caution} />
       ))}
     </View>

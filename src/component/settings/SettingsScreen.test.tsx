@@ -67,7 +67,7 @@ describe('when a setting cannot be written', () => {
   test('writes it on a retry', async () => {
     const keyValueStore = await failToChooseUnits();
     await pressButton('Try again');
-    await waitFor(() => expect(screen.queryByText('This setting is not saved')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('This setting is not saved').length).toBe(0));
     expect(await keyValueStore.getItem('settings.unitSystem')).toBe('"us"');
   });
 });

@@ -73,7 +73,6 @@ export const result: Translation<typeof english> = {
     unreachable: 'Keine praxistaugliche Dämmdicke erreicht diesen Zielwert.',
   },
   monthTabs: { label: 'Spalten', layers: 'Oberfläche und Wasser', air: 'Luft' },
-  airNote: 'Prozentwerte sind die relative Luftfeuchte.',
   conditions: 'Klima und Raum',
   ownClimate: 'Ihre eigenen Klimawerte',
 };

@@ -106,9 +106,7 @@ export const verdict: Translation<typeof english> = {
   },
   note: {
     capillaryActive:
-      '{{subject}} ist kapillaraktiv und leitet Tauwasser ab. Das rechnet dieses Verfahren nicht mit; das Risiko durch Tauwasser ist wahrscheinlich geringer. Klarheit bringt eine hygrothermische Simulation (EN 15026), oft vom Hersteller.',
-    namedLayer: 'Die Schicht {{name}}',
-    unnamedLayer: 'Eine Schicht',
+      'Die Schicht {{name}} ist kapillaraktiv und leitet Tauwasser ab. Das rechnet dieses Verfahren nicht mit; das Risiko durch Tauwasser ist wahrscheinlich geringer. Klarheit bringt eine hygrothermische Simulation (EN 15026), oft vom Hersteller.',
     insideInsulation:
       'Innendämmung: Schlagregen, Balkenköpfe, Laibungen und Luftundichtheiten werden nicht geprüft.',
     sealedTimber: 'Holz ist beidseitig dicht eingeschlossen: Wird es nass, kann es nicht trocknen.',

@@ -65,7 +65,6 @@ export const result = {
     unreachable: 'No practical thickness of insulation reaches this target.',
   },
   monthTabs: { label: 'Columns', layers: 'Surface and water', air: 'Air' },
-  airNote: 'Percentages are relative humidity.',
   conditions: 'Climate and room',
   ownClimate: 'Your own climate figures',
 } as const;

@@ -101,9 +101,7 @@ export const verdict = {
   },
   note: {
     capillaryActive:
-      '{{subject}} is capillary-active: it wicks water away. The method ignores liquid transport; for condensation, the real risk is likely lower. To be sure, ask the maker or a building physicist for a hygrothermal simulation (EN 15026).',
-    namedLayer: 'The {{name}}',
-    unnamedLayer: 'A layer',
+      'The {{name}} is capillary-active: it wicks water away. The method ignores liquid transport; for condensation, the real risk is likely lower. To be sure, ask the maker or a building physicist for a hygrothermal simulation (EN 15026).',
     insideInsulation:
       'Insulating from inside: driving rain, joist ends, reveals and air leaks are not checked.',
     sealedTimber: 'Timber is sealed on both sides: if it gets wet, it cannot dry.',

@@ -76,7 +76,6 @@ export const result: RomanianTranslation<typeof english> = {
     unreachable: 'Nicio grosime practică de termoizolație nu atinge această țintă.',
   },
   monthTabs: { label: 'Coloane', layers: 'Suprafață și apă', air: 'Aer' },
-  airNote: 'Procentele sunt umiditatea relativă.',
   conditions: 'Climă și încăpere',
   ownClimate: 'Valori climatice proprii',
 };

@@ -105,9 +105,7 @@ export const verdict: RomanianTranslation<typeof english> = {
   },
   note: {
     capillaryActive:
-      '{{subject}} este activ capilar și preia condensul. Metoda nu ține cont de acest lucru; riscul real din cauza condensului este probabil mai mic. Pentru siguranță, cereți producătorului sau unui specialist o simulare higrotermică (EN 15026).',
-    namedLayer: 'Stratul {{name}}',
-    unnamedLayer: 'Un strat',
+      'Stratul {{name}} este activ capilar și preia condensul. Metoda nu ține cont de acest lucru; riscul real din cauza condensului este probabil mai mic. Pentru siguranță, cereți producătorului sau unui specialist o simulare higrotermică (EN 15026).',
     insideInsulation:
       'Termoizolare la interior: nu se verifică ploaia bătută de vânt, capetele de grinzi, șpaleții și neetanșeitățile la aer.',
     sealedTimber: 'Lemnul este închis etanș pe ambele părți: dacă se udă, nu se poate usca.',
