@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import { describeLayerFigures } from '../../api/report';
@@ -11,6 +11,7 @@ import { GestureTouchable } from '../common/GestureTouchable';
 import { getAccessibilityActionProps, type MenuItem } from '../common/getAccessibilityActionProps';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -33,9 +34,9 @@ function getTagKinds({ layer, isCounted, wetRange }: LayerState): LayerTagKind[]
   return kinds.filter(kind => typeof kind === 'string');
 }
 
-/** The part of a row that shows the layer and opens its sheet. It follows an edit after the verdict has. */
+/** The part of a row that shows the layer and opens its sheet. */
 export function LayerButton({ layerId, ...rowProps }: RowProps & { layerId: string }): ReactElement | null {
-  const layerState = useDeferredValue(useAppSelector(state => selectLayerState(state, layerId), isSameState));
+  const layerState = useFocusedSelector(state => selectLayerState(state, layerId), isSameState);
   return layerState ? <LayerSummary layerState={layerState} {...rowProps} /> : null;
 }
 

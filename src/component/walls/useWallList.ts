@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { createSearch } from '../../api/search';
 import { loadNextWallPage, selectWalls, WALL_PAGE_SIZE } from '../../api/store/walls';
 import { getLocationLabel } from '../../api/wall/location';
 import type { Wall } from '../../api/wall/types';
 import { useAsyncAction } from '../common/useAsyncAction';
+import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 
@@ -25,9 +25,7 @@ type WallList = {
 export function useWallList(query: string): WallList {
   const localizer = useLocalizer();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  // Behind the editor, the list would assess and redraw the wall's card at every autosave.
-  const loadedWalls = useAppSelector(selectWalls, (previous, next) => previous === next || !isFocused);
+  const loadedWalls = useFocusedSelector(selectWalls);
   const nextCursor = useAppSelector(state => state.walls.nextCursor);
   const [hasFailed, setHasFailed] = useState(false);
   const isSearching = query.trim() !== '';
