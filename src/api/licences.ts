@@ -1,4 +1,4 @@
-export type LicensedPackage = { name: string; licence: string; paragraphIndices: number[] };
+type LicensedPackage = { name: string; licence: string; paragraphIndices: number[] };
 
 /** Licence texts repeat, so each distinct paragraph is stored once. `npm run licences` writes the list. */
 export type LicenceList = { packages: LicensedPackage[]; paragraphs: string[] };

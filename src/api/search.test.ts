@@ -1,4 +1,4 @@
-import { createSearch, matchesQuery, normaliseSearchText } from './search';
+import { createSearch, normaliseSearchText } from './search';
 
 describe('normaliseSearchText', () => {
   test.each([
@@ -16,7 +16,11 @@ describe('normaliseSearchText', () => {
   });
 });
 
-describe('matchesQuery', () => {
+describe('matching', () => {
+  function matchesQuery(query, names) {
+    return createSearch(() => ({ names, keywords: [] }))([{}], query).length === 1;
+  }
+
   test('matches words in any order across texts', () => {
     expect(matchesQuery('sibiu north', ['North wall', 'Sibiu'])).toBe(true);
   });

@@ -71,12 +71,6 @@ function getMatchScore(words: string[], { names, keywords }: SearchTexts): numbe
   return getNameScore(words, names) + (hasEveryWord ? getSum(wordScores) : 0);
 }
 
-/** True when every word of `query` occurs in `texts`, in any order. An empty query matches. */
-export function matchesQuery(query: string, texts: readonly string[]): boolean {
-  const spellings = getSpellings(texts);
-  return getQueryWords(query).every(word => getWordScore(word, spellings) > 0);
-}
-
 /**
  * Creates a search that returns the matching items, best first. Equal matches keep their order, and an empty
  * query returns every item. Items must be immutable: the texts of each are normalised once.

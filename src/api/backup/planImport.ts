@@ -11,7 +11,7 @@ export const PLAN_ACTIONS = ['add', 'copy', 'skip'] as const;
 export type PlanAction = (typeof PLAN_ACTIONS)[number];
 
 /** `record` is what will be stored, or for `skip` what already is: a copy has its own id and name. */
-export type PlanEntry<Item> = { action: PlanAction; record: Item };
+type PlanEntry<Item> = { action: PlanAction; record: Item };
 
 /** One entry for each record of the file, in the file's order. */
 export type ImportPlan = { walls: PlanEntry<Wall>[]; materials: PlanEntry<CustomMaterial>[] };

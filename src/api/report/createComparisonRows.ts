@@ -12,7 +12,7 @@ import {
 import type { ComparisonCell, ComparisonRow } from './types';
 
 /** `sharesConditions` is true when the climate and the room temperature are those of the existing wall. */
-export type ComparedWall = { wall: Wall; result: Result | null; sharesConditions: boolean };
+type ComparedWall = { wall: Wall; result: Result | null; sharesConditions: boolean };
 
 /** The highest `score` of a row is its best figure. A cell without one does not compete. */
 type ScoredCell = ComparisonCell & { score?: number };

@@ -12,7 +12,7 @@ export const SEPARATOR = ' · ';
 const MAX_DISTINCT_DECIMALS = 6;
 
 /** The fixed decimals that tell `value` from `limit`; undefined when the usual precision already does. */
-export function getDistinctDecimals(
+function getDistinctDecimals(
   quantity: Quantity,
   value: number,
   limit: number,

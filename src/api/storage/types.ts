@@ -37,7 +37,7 @@ export type WallRepository = {
 /** Oldest first. */
 export type CustomMaterialList = { materials: CustomMaterial[]; unreadableCount: number };
 
-export type MaterialRepository = {
+type MaterialRepository = {
   listCustomMaterials(): Promise<CustomMaterialList>;
   saveCustomMaterial(material: CustomMaterial): Promise<void>;
   /** Rejects while a stored layer uses the material. */

@@ -10,9 +10,9 @@ import { formatCoordinates, getLocationLabel, getWallClimate } from '../../api/w
 import { Card, Divider } from '../common/Card';
 import { ActionRow } from '../common/Row';
 import { Text } from '../common/Text';
-import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { useUndoToast } from '../editor/useUndoToast';
 import { MonthGrid } from './MonthGrid';
 
 /** The location and the monthly climate that the open wall uses. */
@@ -21,7 +21,7 @@ export function ClimateCard(): ReactElement {
   const { t } = localizer;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   const wall = useAppSelector(selectEditedWall);
   const { location, climateOverride } = wall;
   const label = getLocationLabel(location, localizer);
@@ -34,7 +34,7 @@ export function ClimateCard(): ReactElement {
 
   function resetClimate(): void {
     dispatch(editWall({ climateOverride: undefined }));
-    showToast({ message: t('climate.card.wasReset') });
+    showUndoToast(t('climate.card.wasReset'));
   }
 
   return (

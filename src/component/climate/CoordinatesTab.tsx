@@ -45,8 +45,6 @@ export function CoordinatesTab({ location, problem, onLocation, onProblem }: Pro
     <ScrollContent ref={scrollViewRef}>
       <Form<CoordinatesFormValues>
         initialValues={initialValues}
-        // The same place typed differently must also reset the fields.
-        initialValuesEqual={Object.is}
         validate={values => getFormErrors(schema, values)}
         onSubmit={values => run(() => resolveCoordinates(schema.parse(values), services))}
       >
@@ -68,10 +66,15 @@ export function CoordinatesTab({ location, problem, onLocation, onProblem }: Pro
   );
 }
 
-function CoordinatesFields({ form, dirty }: FormRenderProps<CoordinatesFormValues>): ReactElement {
+function CoordinatesFields({
+  form,
+  dirty,
+  submitSucceeded,
+  dirtySinceLastSubmit,
+}: FormRenderProps<CoordinatesFormValues>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  useDiscardConfirmation(Boolean(dirty));
+  useDiscardConfirmation(Boolean(submitSucceeded ? dirtySinceLastSubmit : dirty));
 
   function splitLatitudeText(): void {
     const pair = splitCoordinatePair(form.getState().values.lat, localizer);

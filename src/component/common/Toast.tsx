@@ -1,5 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   MAX_CONTENT_WIDTH,
@@ -18,7 +27,7 @@ const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
 
 type Toast = { message: string; action?: { label: string; onPress(): void } };
-type ShowToast = (toast: Toast | null) => void;
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
 
 const ToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<ShowToast | null>(null);

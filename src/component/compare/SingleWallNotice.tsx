@@ -1,15 +1,14 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
-import { openWall, saveEditedWall } from '../../api/store/editor';
+import { openWall } from '../../api/store/editor';
 import { selectWalls } from '../../api/store/walls';
-import { createCopyName, duplicateWall } from '../../api/wall/createWall';
 import type { Wall } from '../../api/wall/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { useOpenVariant } from '../editor/useOpenVariant';
 
 /** Says that one wall is too few, and offers to open a variant of it in the editor. */
 export function SingleWallNotice({
@@ -17,19 +16,17 @@ export function SingleWallNotice({
 }: Pick<ScreenProps<'ComparePicker'>, 'navigation'>): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const openVariant = useOpenVariant();
   const wall = useAppSelector(state => selectWalls(state).at(0));
 
-  async function duplicateAsVariant(original: Wall): Promise<void> {
+  function duplicateAsVariant(original: Wall): void {
     // A second tap, while the editor slides in, must not make a second variant.
     if (!navigation.isFocused()) {
       return;
     }
-    dispatch(openWall(duplicateWall(original, createCopyName(original.name, t('editor.variantSuffix')))));
+    dispatch(openWall(original));
+    openVariant();
     navigation.popTo('Editor');
-    if (await dispatch(saveEditedWall())) {
-      showToast({ message: t('editor.variantOpened') });
-    }
   }
 
   return (

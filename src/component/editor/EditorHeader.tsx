@@ -13,13 +13,11 @@ import {
   selectEditedWall,
   undoEdit,
 } from '../../api/store/editor';
-import { openVariant } from '../../api/store/variants';
-import { createCopyName } from '../../api/wall/createWall';
 import { IconButton } from '../common/IconButton';
-import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
+import { useOpenVariant } from './useOpenVariant';
 import { useUndoToast } from './useUndoToast';
 import { WallNameHeader } from './WallNameHeader';
 
@@ -46,17 +44,11 @@ function WallMenuButton(): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const showDialog = useShowDialog();
-  const showToast = useShowToast();
+  const openVariant = useOpenVariant();
   const showUndoToast = useUndoToast();
   const wallId = useAppSelector(state => selectEditedWall(state).id);
   const name = useAppSelector(state => selectEditedWall(state).name);
   const canRevert = useAppSelector(selectCanRevert);
-
-  async function duplicateAsVariant(): Promise<void> {
-    if (await dispatch(openVariant(createCopyName(name, t('editor.variantSuffix'))))) {
-      showToast({ message: t('editor.variantOpened') });
-    }
-  }
 
   function compareWall(): void {
     // The picker lists saved walls only.
@@ -77,7 +69,7 @@ function WallMenuButton(): ReactElement {
           label: t('editor.menu.variant'),
           description: t('editor.menu.variantDescription'),
           icon: CopyPlus,
-          onPress: duplicateAsVariant,
+          onPress: () => openVariant(),
         },
         {
           label: t('editor.menu.compare'),

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Result } from '../../api/calculation';
 import { describeSummary } from '../../api/report';
@@ -13,15 +13,21 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useAnnouncement } from '../common/useAnnouncement';
-import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
 import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem';
 
 /** The open wall's live verdict, or the reason why it has none. */
 export function ResultStrip(): ReactElement {
-  const result = useFocusedSelector(selectAssessment)?.result;
+  const result = useAppSelector(selectAssessment)?.result;
+  const deferredResult = useDeferredValue(result);
+  // A sheet that covers the strip shows the verdict itself, and repaints first.
+  return <StripContent result={useIsFocused() ? result : deferredResult} />;
+}
+
+const StripContent = memo(function StripContentView({ result }: { result?: Result }): ReactElement {
   const problem = useBuildUpProblem();
   return (
     <Footer>
@@ -33,7 +39,7 @@ export function ResultStrip(): ReactElement {
       {problem && <ProblemMessage {...problem} />}
     </Footer>
   );
-}
+});
 
 function ResultSummary({ result }: { result: Result }): ReactElement {
   const navigation = useNavigation();

@@ -14,12 +14,13 @@ export function useUndoToast(): (message: string) => void {
 
   return message => {
     const editedWall = store.getState().editor.wall;
-    showToast({ message, action: { label: t('common.undo'), onPress: () => dispatch(undoEdit()) } });
+    const toast = { message, action: { label: t('common.undo'), onPress: () => dispatch(undoEdit()) } };
+    showToast(toast);
     // After any further edit the button would undo that edit instead.
     const unsubscribe = store.subscribe(() => {
       if (store.getState().editor.wall !== editedWall) {
         unsubscribe();
-        showToast(null);
+        showToast(shownToast => (shownToast === toast ? null : shownToast));
       }
     });
   };

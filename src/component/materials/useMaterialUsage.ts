@@ -2,9 +2,7 @@ import { useEffect, useState } from 'react';
 import { listWallNamesUsingMaterial } from '../../api/store/materials';
 import { useAppDispatch } from '../common/useStore';
 
-export type MaterialUsage =
-  | { status: 'loading' | 'failed' | 'unused' }
-  | { status: 'used'; wallNames: string[] };
+type MaterialUsage = { status: 'loading' | 'failed' | 'unused' } | { status: 'used'; wallNames: string[] };
 
 /** Which walls use a stored material. A new material, with no `materialId`, is unused. */
 export function useMaterialUsage(materialId: string | undefined): MaterialUsage {

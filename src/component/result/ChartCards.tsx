@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getKeyMonth, type WallLayer } from '../../api/calculation';
+import { MONTH_COUNT } from '../../api/calculation/calendar';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import type { MaterialCatalog } from '../../api/material/types';
 import { formatMonthRuns } from '../../api/report/formatMonthRuns';
@@ -15,8 +16,6 @@ import { useLocalizer } from '../common/useLocalizer';
 import { ProfileDrawing } from '../drawing/ProfileDrawing';
 import { WaterChart } from '../drawing/WaterChart';
 import { spacing } from '../theme';
-
-const MONTH_COUNT = 12;
 
 function MonthStepper({ month, onChange }: { month: number; onChange(month: number): void }): ReactElement {
   const { t, formatMonth } = useLocalizer();

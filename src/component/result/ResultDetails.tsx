@@ -95,7 +95,7 @@ export function ResultDetails({ wall, assessment, targetFigure, actions }: Props
           title={t('report.figure.target')}
           description={targetFigure ? summariseTarget(targetFigure) : t('result.target.none')}
         >
-          <UValueTarget wall={wall} assessment={assessment} actions={actions} />
+          <UValueTarget assessment={assessment} actions={actions} />
         </DisclosureRow>
         {!isPassing(result.verdict) && !isNearMiss(result) && (
           <DisclosureRow title={t('result.margin.title')}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { fillField, pressButton } from '../../../test/renderApp';
 import { renderResult, waitForSearches } from '../../../test/renderResult';
@@ -31,6 +31,22 @@ test('proposes the thickness that reaches a typed target', async () => {
   await fillField(TARGET_FIELD, '0,2');
 
   expect(await screen.findByText('Increase the expanded polystyrene to 180 mm')).toBeOnTheScreen();
+});
+
+test('keeps the chosen reference value when typing ends in an invalid target', async () => {
+  await openTarget({ uValueTarget: { kind: 'reference', referenceId: 'germanyBeg' } });
+  fireEvent.changeText(screen.getByLabelText(TARGET_FIELD), '0.3');
+  await fillField(TARGET_FIELD, '0.3x');
+
+  expect(await screen.findByText(/Check the current funding terms/)).toBeOnTheScreen();
+});
+
+test('keeps the typed text while the result is recalculated', async () => {
+  await openTarget();
+  fireEvent.changeText(screen.getByLabelText(TARGET_FIELD), '0,2');
+  await waitForSearches();
+
+  expect(screen.getByLabelText(TARGET_FIELD)).toHaveDisplayValue('0,2');
 });
 
 test('proposes half inches in US units', async () => {

@@ -1,16 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { searchTargetInsulation } from '../../api/calculation';
 import { describeTargetInsulation } from '../../api/report/describeTargetInsulation';
-import { editWall } from '../../api/store/editor';
+import { editWall, selectEditedWall } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
 import { getThicknessOptions } from '../../api/wall/fixFindings';
 import { LIMITS } from '../../api/wall/limits';
-import type { Wall } from '../../api/wall/types';
 import { getTargetUValue, listUValueReferences } from '../../api/wall/uValueTargets';
 import { Button } from '../common/Button';
 import { Divider } from '../common/Card';
@@ -57,14 +56,17 @@ function TargetInsulation({ assessment: { input }, targetUValue, actions }: Insu
   );
 }
 
-type Props = { wall: Wall; assessment: Assessment; actions: ProposalActions };
+type Props = { assessment: Assessment; actions: ProposalActions };
 
 /** Sets the wall's U-value target, and proposes the insulation that reaches it. */
-export function UValueTarget({ wall, assessment, actions }: Props): ReactElement {
+export function UValueTarget({ assessment, actions }: Props): ReactElement {
   const { t, formatQuantity } = useLocalizer();
   const dispatch = useAppDispatch();
   const showDialog = useShowDialog();
+  // The field needs the wall of this keystroke; `assessment` is deferred.
+  const wall = useAppSelector(selectEditedWall);
   const { kind, uValueTarget } = wall;
+  const typingRef = useRef<{ undoKey: string; initialTarget: typeof uValueTarget }>(undefined);
   const targetUValue = getTargetUValue(wall);
   const references = listUValueReferences(useAppSelector(state => state.settings.deviceLocale.countryCode));
   const reference = references.find(
@@ -84,11 +86,15 @@ export function UValueTarget({ wall, assessment, actions }: Props): ReactElement
   }
 
   function setCustomTarget(uValue: number | undefined, undoKey: string): void {
-    if (uValue !== undefined) {
-      dispatch(editWall({ uValueTarget: { kind: 'custom', uValue } }, undoKey));
-    } else if (!reference) {
-      dispatch(editWall({ uValueTarget: undefined }, undoKey));
+    if (typingRef.current?.undoKey !== undoKey) {
+      typingRef.current = { undoKey, initialTarget: uValueTarget };
     }
+    // An empty or invalid field returns to the reference that was chosen before typing began.
+    const { initialTarget } = typingRef.current;
+    const fallbackTarget = initialTarget?.kind === 'reference' ? initialTarget : undefined;
+    dispatch(
+      editWall({ uValueTarget: uValue === undefined ? fallbackTarget : { kind: 'custom', uValue } }, undoKey),
+    );
   }
 
   return (

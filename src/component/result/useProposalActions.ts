@@ -4,14 +4,12 @@ import type { WallLayer } from '../../api/calculation';
 import { editWall, selectAssessment, selectEditedWall } from '../../api/store/editor';
 import { selectCatalog } from '../../api/store/materials';
 import type { RootState } from '../../api/store/types';
-import { openVariant } from '../../api/store/variants';
 import type { Assessment } from '../../api/wall/assessment';
-import { createCopyName } from '../../api/wall/createWall';
 import { applyProposedLayers } from '../../api/wall/layerEdits';
 import type { Layer } from '../../api/wall/types';
-import { useShowToast } from '../common/Toast';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch } from '../common/useStore';
+import { useOpenVariant } from '../editor/useOpenVariant';
 import { useUndoToast } from '../editor/useUndoToast';
 
 /** The toast's Undo can appear where Apply was, so it waits until a double tap is over. */
@@ -31,7 +29,7 @@ export function useProposalActions(assessment: Assessment, onApplied: () => void
   const navigation = useNavigation();
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const openVariant = useOpenVariant();
   const showUndoToast = useUndoToast();
 
   function createLayers(proposed: WallLayer[]): Layer[] | null {
@@ -55,17 +53,13 @@ export function useProposalActions(assessment: Assessment, onApplied: () => void
     }
   }
 
-  async function applyToVariant(proposed: WallLayer[]): Promise<void> {
+  function applyToVariant(proposed: WallLayer[]): void {
     const layers = createLayers(proposed);
     if (layers) {
       const original = selectEditedWall(store.getState());
-      const name = createCopyName(original.name, t('editor.variantSuffix'));
-      const write = dispatch(openVariant(name, { layers }));
+      openVariant({ layers });
       onApplied();
       navigation.navigate('Compare', { wallIds: [original.id, selectEditedWall(store.getState()).id] });
-      if (await write) {
-        showToast({ message: t('editor.variantOpened') });
-      }
     }
   }
 

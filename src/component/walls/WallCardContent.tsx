@@ -21,7 +21,7 @@ const THUMBNAIL_WIDTH = 64;
 const NARROW_THUMBNAIL_WIDTH = 40;
 const THUMBNAIL_HEIGHT = 72;
 
-export type WallSummary = {
+type WallSummary = {
   name: string;
   /** "Berlin · Today" */
   subtitle: string;

@@ -7,14 +7,19 @@ import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { spacing } from '../theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
 
 export function WallsHeader({ canCompare }: { canCompare: boolean }): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   return (
     <View style={[layoutStyles.column, styles.header]}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} style={layoutStyles.fill}>
+      <Text
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={layoutStyles.fill}
+      >
         {t('walls.title')}
       </Text>
       {canCompare && (
