@@ -14,9 +14,10 @@ function renderGestureScrollView(scrollViewProps: ScrollViewProps): ReactElement
 }
 
 // keyboard-controller types this prop as a forwardRef component, which Reanimated 4 no longer returns.
+// Comparing the two types takes the compiler minutes, so the cast goes through `unknown`.
 const AnimatedGestureScrollView = Animated.createAnimatedComponent(
   ScrollView,
-) as KeyboardAwareScrollViewProps['ScrollViewComponent'];
+) as unknown as KeyboardAwareScrollViewProps['ScrollViewComponent'];
 
 /** For a `FlatList` in the layer sheet. */
 export const SHEET_LIST_PROPS = Platform.select({
