@@ -19,6 +19,7 @@ async function findSeriousViolations(page: Page) {
 /** Runs all of axe's default rules in both colour schemes, once the heading `title` is visible. */
 async function auditScreen(page: Page, title: string | RegExp) {
   await page.getByRole('heading', { name: title, exact: true }).first().waitFor();
+  await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     // The change of the media query is reported, and then rendered, in the following frames.

@@ -21,9 +21,10 @@ export function FormField({ name, quantity, onChangeText, onBlur, ...fieldProps 
   const { input, meta } = useField<string>(name, { data, parse: text => text });
   return (
     <TextField
-      {...(quantity && { ...getNumberInputProps(quantity, unitSystem), unit: getUnit(quantity) })}
-      // Android selects all text at the first layout while focused, which a keystroke can cause.
-      selectTextOnFocus={quantity !== undefined && meta.pristine}
+      {...(quantity && {
+        ...getNumberInputProps(quantity, unitSystem, !meta.dirty),
+        unit: getUnit(quantity),
+      })}
       {...fieldProps}
       ref={data.inputRef}
       value={input.value}

@@ -92,10 +92,8 @@ export function useQuantityInput<Value extends number | undefined>({
 
   return {
     inputProps: {
-      ...getNumberInputProps(quantity, unitSystem),
+      ...getNumberInputProps(quantity, unitSystem, draft === null),
       value: draft?.text ?? formatText(value),
-      // Android selects all text at the first layout while focused, which a keystroke can cause.
-      selectTextOnFocus: draft === null,
       onChangeText: handleChangeText,
       onBlur: handleBlur,
     },

@@ -49,7 +49,11 @@ export function ResultContent({ assessment, findings, prompt }: Props): ReactEle
       {prompt}
       {!isPassing(result.verdict) && <FixCard result={result} findings={findings} actions={actions} />}
       {(isPassing(result.verdict) || isNearMiss(result)) && <SafetyMarginCard assessment={assessment} />}
-      <View collapsable={false} style={[styles.evidence, isEvidenceOutdated && styles.outdated]}>
+      <View
+        collapsable={false}
+        aria-busy={isEvidenceOutdated}
+        style={[styles.evidence, isEvidenceOutdated && styles.outdated]}
+      >
         {evidenceProps && <Evidence {...evidenceProps} onApplied={scrollToTop} />}
       </View>
     </ScrollContent>
