@@ -74,7 +74,8 @@ function CoordinatesFields({
 }: FormRenderProps<CoordinatesFormValues>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  useDiscardConfirmation(Boolean(submitSucceeded ? dirtySinceLastSubmit : dirty));
+  // Submitting the current location in another spelling changes nothing, and leaves the form dirty.
+  useDiscardConfirmation(Boolean(dirty && (!submitSucceeded || dirtySinceLastSubmit)));
 
   function splitLatitudeText(): void {
     const pair = splitCoordinatePair(form.getState().values.lat, localizer);
