@@ -12,7 +12,7 @@ import { describeNotes, describeOmissions } from './describeNote';
 import { describeReason } from './describeReason';
 import { describeSafetyMargin } from './describeSafetyMargin';
 import { describeSummary } from './describeSummary';
-import { joinWithoutBreak, SEPARATOR } from './formatFigures';
+import { formatUValueLabel, SEPARATOR } from './formatFigures';
 import type { Report, ReportFix, Section } from './types';
 
 export type ReportOptions = {
@@ -33,7 +33,7 @@ function createReportFix(fix: Fix, catalog: MaterialCatalog, localizer: Localize
   const outcome = [
     localizer.t(`verdict.name.${verdict}`),
     describeSummary(fix.result, localizer),
-    joinWithoutBreak('U', localizer.formatQuantity('uValue', uValue)),
+    formatUValueLabel(uValue, localizer),
   ].join(SEPARATOR);
   return { ...describeFix(fix, catalog, localizer), verdict, outcome };
 }
@@ -54,14 +54,8 @@ function createFixSection(result: Result, options: ReportOptions): Report['fixes
 function createMargin(margin: SafetyMargin, assessment: Assessment, localizer: Localizer): Report['margin'] {
   const { t } = localizer;
   const { isMarginal } = margin;
-  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, localizer);
-  const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
-  const sentences = [
-    isMarginal && t('result.margin.marginal'),
-    humidity,
-    colderYear,
-    hasCoolingSeason && t('result.margin.summerUnchecked'),
-  ];
+  const { humidity, colderYear, summer } = describeSafetyMargin(margin, assessment, localizer);
+  const sentences = [isMarginal && t('result.margin.marginal'), humidity, colderYear, summer];
   const usualTitle = t(isNearMiss(assessment.result) ? 'result.margin.nearMissTitle' : 'result.margin.title');
   return {
     title: isMarginal ? t('result.margin.marginalTitle') : usualTitle,

@@ -48,3 +48,11 @@ test('converts the temperature difference to US units', () => {
     /holds in a year 5\s°F colder/,
   );
 });
+
+test('says that summer is left out in a climate with a cooling season', () => {
+  expect(describeWall('outsideInsulation', { cityId: 'us-houston' }).summer).toMatch(/summer/i);
+});
+
+test('says nothing of summer in a climate without a cooling season', () => {
+  expect(describeWall('outsideInsulation').summer).toBeNull();
+});

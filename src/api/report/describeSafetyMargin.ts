@@ -40,14 +40,23 @@ function describeColderYear(
     : t('result.margin.changes', { difference, verdict: t(`verdict.name.${colderVerdict}`) });
 }
 
-/** The sentences on winter humidity and on a colder year. `humidity` is null when no limit applies. */
+type MarginDescription = {
+  /** Null when no limit on winter humidity applies. */
+  humidity: string | null;
+  colderYear: string;
+  /** Says that the margin leaves summer out; null in a climate without a cooling season. */
+  summer: string | null;
+};
+
 export function describeSafetyMargin(
   margin: SafetyMargin,
   assessment: Assessment,
   localizer: Localizer,
-): { humidity: string | null; colderYear: string } {
+): MarginDescription {
+  const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
   return {
     humidity: describeHumidity(margin, assessment, localizer),
     colderYear: describeColderYear(margin, assessment, localizer),
+    summer: hasCoolingSeason ? localizer.t('result.margin.summerUnchecked') : null,
   };
 }

@@ -64,6 +64,11 @@ export function formatPeakWaterValue(result: Result, localizer: Localizer): stri
   return formatWaterValue(result.maxAccumGm2, localizer, getWaterDecimals(result, localizer));
 }
 
+/** "U 0.33 W/m²K", which never breaks across lines. */
+export function formatUValueLabel(uValue: number, localizer: Localizer): string {
+  return joinWithoutBreak('U', localizer.formatQuantity('uValue', uValue));
+}
+
 /** fRsi and its required value, with more decimals where a failure would otherwise read as equal. */
 export function formatTemperatureFactors(
   { fRsi, fRsiMin, mouldOk }: Result,

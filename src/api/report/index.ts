@@ -7,5 +7,6 @@ export { describeLayerFigures, describeMaterialFigures } from './describeLayerFi
 export { describeNotes, describeOmissions, describeTerm } from './describeNote';
 export { describeReason } from './describeReason';
 export { describeSummary } from './describeSummary';
+export { formatUValueLabel } from './formatFigures';
 export { formatTextReport } from './formatTextReport';
 export type * from './types';

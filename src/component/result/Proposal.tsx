@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPassing, type Result, type WallLayer } from '../../api/calculation';
-import { describeSummary, type FixDescription } from '../../api/report';
-import { joinWithoutBreak } from '../../api/report/formatFigures';
+import { describeSummary, type FixDescription, formatUValueLabel } from '../../api/report';
 import { selectAssessment } from '../../api/store/editor';
 import { Button } from '../common/Button';
 import { layoutStyles } from '../common/layoutStyles';
@@ -28,16 +27,16 @@ type Props = {
 function Outcome({ result }: { result: Result }): ReactElement {
   const localizer = useLocalizer();
   const currentUValue = useAppSelector(state => selectAssessment(state)?.result.uValue ?? result.uValue);
-  const uValue = localizer.formatQuantity('uValue', result.uValue);
+  const uValueLabel = formatUValueLabel(result.uValue, localizer);
   return (
     <>
       <VerdictBadge verdict={result.verdict} />
       <Text variant="caption" color="secondaryText">
         {describeSummary(result, localizer)}
       </Text>
-      {uValue !== localizer.formatQuantity('uValue', currentUValue) && (
+      {uValueLabel !== formatUValueLabel(currentUValue, localizer) && (
         <Text variant="caption" color="secondaryText">
-          {joinWithoutBreak('U', uValue)}
+          {uValueLabel}
         </Text>
       )}
     </>

@@ -30,13 +30,12 @@ function useSafetyMargin({ input }: Assessment): SafetyMargin | undefined {
 
 function MarginFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
   const localizer = useLocalizer();
-  const { humidity, colderYear } = describeSafetyMargin(margin, assessment, localizer);
-  const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
+  const { humidity, colderYear, summer } = describeSafetyMargin(margin, assessment, localizer);
   return (
     <>
       {humidity !== null && <IconLine icon={Droplets} text={humidity} />}
       <IconLine icon={Snowflake} text={colderYear} />
-      {hasCoolingSeason && <IconLine icon={Sun} text={localizer.t('result.margin.summerUnchecked')} />}
+      {summer !== null && <IconLine icon={Sun} text={summer} />}
     </>
   );
 }
