@@ -3,9 +3,14 @@ import type { OutgoingFile, PickedFile, ShareOutcome } from '../../src/api/servi
 // The browser reads the object URL after the click, and reports no completion.
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const binary = atob(base64);
+  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
+}
+
 /** Hands `file` to the browser as a download. A browser does not report a cancelled download. */
 export async function saveFile({ name, mimeType, content, encoding }: OutgoingFile): Promise<ShareOutcome> {
-  const data = encoding === 'base64' ? Uint8Array.from(atob(content), byte => byte.charCodeAt(0)) : content;
+  const data = encoding === 'base64' ? decodeBase64(content) : content;
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
   link.download = name;

@@ -7,11 +7,20 @@ const FONT_URLS: Record<FontFileName, string> = {
   'Inter-SemiBold.ttf': semiBoldUrl,
 };
 
+function readDataUrl(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 export async function readFontBase64(fileName: FontFileName): Promise<string> {
   const response = await fetch(FONT_URLS[fileName]);
   if (!response.ok) {
     throw new Error(`Loading ${fileName} failed with HTTP status ${response.status}.`);
   }
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+  const dataUrl = await readDataUrl(await response.blob());
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
 }

@@ -3,6 +3,7 @@ import type { UnitSystem } from '../../units/types';
 import { type Block, createRule, translateShapes } from './blocks';
 import { paginateBlocks } from './paginate';
 import { createParagraph, createRightAlignedText, TEXT_STYLES } from './paragraph';
+import { createPdfWriter } from './pdfWriter';
 import type { Layout, PageSize, PdfOptions } from './types';
 
 const PAGE_SIZES: Record<UnitSystem, PageSize> = {
@@ -33,14 +34,12 @@ function createPageFooter(title: string, page: number, pageCount: number, layout
   ];
 }
 
-/** Sets the blocks on pages with a header and a footer, and resolves to the file in base64. */
-export async function writeDocument(
+/** Sets the blocks on pages with a header and a footer, and returns the file in base64. */
+export function writeDocument(
   title: string,
   { localizer, now, details, fonts, colors }: PdfOptions,
   createBlocks: (layout: Layout) => Block[],
-): Promise<string> {
-  // jsPDF is large, so it loads with the first report and not at start-up.
-  const { createPdfWriter } = await import('./pdfWriter');
+): string {
   const pageSize = PAGE_SIZES[localizer.unitSystem];
   const { measureText, writePages } = createPdfWriter(pageSize, fonts);
   const layout = { width: pageSize.width - 2 * MARGIN.side, colors, localizer, measureText };
