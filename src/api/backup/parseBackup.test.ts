@@ -73,7 +73,7 @@ test('gives the cause readFailed when the file cannot be read', async () => {
 });
 
 test('reports progress and lets timers run in between', async () => {
-  const text = editFixture({ walls: Array.from({ length: 100 }, () => buildWall()) });
+  const text = editFixture({ walls: Array.from({ length: 400 }, () => buildWall()) });
   const events: unknown[] = [];
   setTimeout(() => events.push('timer'), 0);
   await parseBackup(createPickedFile(text), fraction => events.push(fraction));

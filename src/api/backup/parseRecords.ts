@@ -3,8 +3,7 @@ import { customMaterialSchema } from '../material/schema';
 import { nameSchema } from '../storage/fieldSchemas';
 import { mapInChunks, type ProgressListener } from '../storage/mapInChunks';
 import type { Records } from '../storage/types';
-import { findLayerProblem } from '../storage/validateRecords';
-import { wallSchema } from '../wall/schema';
+import { findLayerProblem, parseImportedWall } from '../storage/validateRecords';
 import type { Wall } from '../wall/types';
 import { BackupError, type BackupProblem, type RecordReference } from './errors';
 
@@ -14,7 +13,7 @@ function createReference(kind: RecordReference['kind'], index: number, value: un
   return { kind, index, name: namedRecordSchema.safeParse(value).data?.name ?? null };
 }
 
-function toProblem(issue: z.core.$ZodIssue, record: RecordReference): BackupProblem {
+function createIssueProblem(issue: z.core.$ZodIssue, record: RecordReference): BackupProblem {
   const { path } = issue;
   if (issue.code === 'too_big' && issue.origin === 'number') {
     return { cause: 'outOfRange', record, path, limit: Number(issue.maximum) };
@@ -28,13 +27,13 @@ function toProblem(issue: z.core.$ZodIssue, record: RecordReference): BackupProb
 /** The returned function also rejects an id that it has parsed before. */
 function createRecordParser<Item extends { id: string }>(
   kind: RecordReference['kind'],
-  schema: z.ZodType<Item>,
+  parseValue: (value: unknown) => z.ZodSafeParseResult<Item>,
 ): (value: unknown, index: number) => Item {
   const parsedIds = new Set<string>();
   return (value, index) => {
-    const result = schema.safeParse(value);
+    const result = parseValue(value);
     if (!result.success) {
-      throw new BackupError(toProblem(result.error.issues[0], createReference(kind, index, value)));
+      throw new BackupError(createIssueProblem(result.error.issues[0], createReference(kind, index, value)));
     }
     if (parsedIds.has(result.data.id)) {
       throw new BackupError({ cause: 'duplicateId', record: createReference(kind, index, value) });
@@ -63,9 +62,10 @@ export async function parseRecords(
   values: { walls: unknown[]; materials: unknown[] },
   onProgress?: ProgressListener,
 ): Promise<Records> {
-  const materials = await mapInChunks(values.materials, createRecordParser('material', customMaterialSchema));
+  const parseMaterial = createRecordParser('material', value => customMaterialSchema.safeParse(value));
+  const materials = await mapInChunks(values.materials, parseMaterial);
   const materialIds = new Set(materials.map(({ id }) => id));
-  const parseWall = createRecordParser('wall', wallSchema);
+  const parseWall = createRecordParser('wall', parseImportedWall);
   const walls = await mapInChunks(
     values.walls,
     (value, index) => {

@@ -118,6 +118,19 @@ test('copies a material that has the id of a built-in one', async () => {
   });
 });
 
+test('rejects a planned wall that was changed to an invalid one', async () => {
+  const plan = await planFile({ walls: [buildWall()], materials: [] });
+  const walls = plan.walls.map(entry => ({ ...entry, record: { ...entry.record, name: '' } }));
+  await expect(applyImport({ ...plan, walls }, repositories)).rejects.toThrow('Expected a name');
+});
+
+test('rejects a planned wall whose material was deleted since', async () => {
+  await repositories.deleteWall(wall.id);
+  const plan = await planFile(storedRecords);
+  await repositories.deleteCustomMaterial(material.id);
+  await expect(applyImport(plan, repositories)).rejects.toThrow('missingMaterial');
+});
+
 test('reports rising progress that ends at 1', async () => {
   const records = { walls: Array.from({ length: 100 }, () => buildWall()), materials: [] };
   await repositories.insertRecords(records);

@@ -3,7 +3,7 @@ import type { CustomMaterial } from '../material/types';
 import { mapInChunks, type ProgressListener } from '../storage/mapInChunks';
 import type { Records, Repositories } from '../storage/types';
 import { appendNameSuffix } from '../wall/createWall';
-import type { Wall } from '../wall/types';
+import type { Layer, Wall } from '../wall/types';
 import type { RecordCounts } from './describeBackup';
 import { readAllWalls } from './readAllWalls';
 
@@ -95,12 +95,13 @@ function createPlanner<Item extends NamedRecord>(
   };
 }
 
+/** Returns `wall` itself when no id changes, which spares it a second validation. */
 function replaceMaterialIds(wall: Wall, plannedIds: ReadonlyMap<string, string>): Wall {
-  const layers = wall.layers.map(layer => ({
-    ...layer,
-    materialId: plannedIds.get(layer.materialId) ?? layer.materialId,
-  }));
-  return { ...wall, layers };
+  const getPlannedId = ({ materialId }: Layer): string => plannedIds.get(materialId) ?? materialId;
+  if (wall.layers.every(layer => getPlannedId(layer) === layer.materialId)) {
+    return wall;
+  }
+  return { ...wall, layers: wall.layers.map(layer => ({ ...layer, materialId: getPlannedId(layer) })) };
 }
 
 /** Decides what importing `backup`, the result of `parseBackup`, would add. Writes nothing. */

@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
-const CHUNK_SIZE = 50;
+/** Each chunk costs a timer and a repaint of the progress. Validating this many walls blocks for about 50 ms. */
+const CHUNK_SIZE = 200;
 
 /** Receives the completed share of the work, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

@@ -142,6 +142,12 @@ describe.each([
     });
   });
 
+  test('insert nothing when one wall is invalid', async () => {
+    const walls = [wall, buildWall({ layers: [['eps', NaN]] })];
+    await expect(repositories.insertRecords({ walls, materials: [] })).rejects.toThrow();
+    expect(await listWalls()).toEqual([]);
+  });
+
   test('accept an insert of no records', async () => {
     await expect(repositories.insertRecords({ walls: [], materials: [] })).resolves.toBeUndefined();
   });

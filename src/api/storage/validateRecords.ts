@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { createMaterialCatalog } from '../material/catalog';
 import { customMaterialSchema } from '../material/schema';
 import type { CustomMaterial } from '../material/types';
@@ -6,6 +7,9 @@ import { wallSchema } from '../wall/schema';
 import type { Wall } from '../wall/types';
 
 const BUILT_IN_CATALOG = createMaterialCatalog([]);
+
+/** The outputs of `parseImportedWall`. Walls are immutable, so a changed wall is another object. */
+const parsedWalls = new WeakSet<Wall>();
 
 type LayerProblem = { layerIndex: number } & (
   | { cause: 'missingMaterial' }
@@ -34,9 +38,18 @@ export function findLayerProblem(wall: Wall, customMaterialIds: ReadonlySet<stri
   return null;
 }
 
+/** `wallSchema.safeParse`, whose output `validateWall` does not parse a second time. */
+export function parseImportedWall(value: unknown): z.ZodSafeParseResult<Wall> {
+  const result = wallSchema.safeParse(value);
+  if (result.success) {
+    parsedWalls.add(result.data);
+  }
+  return result;
+}
+
 /** Returns `wall` as it will be read back, and throws if it would be unreadable. */
 export function validateWall(wall: Wall, customMaterialIds: ReadonlySet<string>): Wall {
-  const validWall = wallSchema.parse(wall);
+  const validWall = parsedWalls.has(wall) ? wall : wallSchema.parse(wall);
   const problem = findLayerProblem(validWall, customMaterialIds);
   if (problem) {
     throw new Error(`Layer ${problem.layerIndex} of wall "${wall.id}" is invalid: ${problem.cause}`);

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { describeLastBackup } from '../../api/backup/describeBackup';
 import { selectSettings } from '../../api/store/settings';
 import { Banner } from '../common/Banner';
@@ -15,7 +15,11 @@ import { useFullBackup } from './useFullBackup';
 const NO_BACKUP_APPEARANCE = { icon: ShieldAlert, color: 'acceptable', tint: 'acceptableTint' } as const;
 const BACKUP_APPEARANCE = { icon: ShieldCheck, color: 'safe', tint: 'safeTint' } as const;
 
-export function ExportCard({ isDisabled }: { isDisabled: boolean }): ReactElement {
+export const ExportCard = memo(function ExportCardView({
+  isDisabled,
+}: {
+  isDisabled: boolean;
+}): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { lastBackupAt } = useAppSelector(selectSettings);
@@ -41,4 +45,4 @@ export function ExportCard({ isDisabled }: { isDisabled: boolean }): ReactElemen
       </Text>
     </TaskCard>
   );
-}
+});

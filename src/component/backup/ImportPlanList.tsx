@@ -15,7 +15,8 @@ import { ImportedMaterialRow, ImportedWallRow } from './ImportRows';
 import type { PlannedImport } from './useImportFile';
 
 /** Each row assesses and draws a wall, so fewer are kept than the default of 21 screens. */
-const RENDERED_SCREEN_COUNT = 5;
+const RENDERED_SCREEN_COUNT = 3;
+const VISIBLE_ROW_COUNT = 8;
 
 type PlanSection = { key: PlanAction; data: (Wall | CustomMaterial)[] };
 
@@ -38,6 +39,8 @@ export const ImportPlanList = memo(function ImportPlanListView({
     <SectionList
       {...useScrollContentProps()}
       sections={sections.filter(({ data }) => data.length > 0)}
+      initialNumToRender={VISIBLE_ROW_COUNT}
+      maxToRenderPerBatch={3}
       windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled={false}
       keyExtractor={(_record, index) => String(index)}
