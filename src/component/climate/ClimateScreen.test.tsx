@@ -6,10 +6,14 @@ import { TAB_ROLE } from '../common/SegmentedControl';
 
 const SIBIU_POSITION = { status: 'found', lat: 45.79831, lon: 24.12558 };
 
+async function selectTab(name) {
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name }));
+}
+
 async function openClimateTab(tabName, { wall = buildWall({ templateId: 'oldBrick' }), ...options } = {}) {
   const app = await renderEditor(wall, options);
   await pressButton(/^Place: /);
-  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: tabName }));
+  await selectTab(tabName);
   return app;
 }
 
@@ -68,7 +72,7 @@ describe('Location tab', () => {
     await openClimateTab('Location', { services: { getPosition: async () => SIBIU_POSITION } });
     await pressButton('Use my location');
     await screen.findByText('near Sibiu');
-    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Coordinates' }));
+    await selectTab('Coordinates');
     expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('24.13');
   });
 
@@ -106,7 +110,7 @@ describe('Location tab', () => {
     const { getPosition, deliver } = createPendingPosition();
     await openClimateTab('Location', { services: { getPosition } });
     await pressButton('Use my location');
-    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Coordinates' }));
+    await selectTab('Coordinates');
     await deliver();
     expect(screen.getByRole('heading', { name: 'Berlin' })).toBeOnTheScreen();
   });
@@ -148,6 +152,47 @@ describe('Coordinates tab', () => {
     await fillField('Latitude', '48');
     await pressButton('Back');
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test.each(['48', ''])('keeps the typed latitude %p while another tab is shown', async text => {
+    await openClimateTab('Coordinates');
+    await fillField('Latitude', text);
+    await selectTab('City');
+    await selectTab('Coordinates');
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue(text);
+  });
+
+  test('asks about unused coordinates when the screen is closed from another tab', async () => {
+    await openClimateTab('Coordinates');
+    await fillField('Latitude', '48');
+    await selectTab('City');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test('closes without a question once a city has replaced the typed coordinates', async () => {
+    await openClimateTab('Coordinates');
+    await fillField('Latitude', '48');
+    await selectTab('City');
+    await chooseCity('oslo', /^Oslo/);
+    await pressButton('Done');
+    expect(await screen.findByRole('button', { name: /^Place: Oslo/ })).toBeOnTheScreen();
+  });
+
+  test('explains a denied permission although the typed coordinates are invalid', async () => {
+    await openClimateTab('Coordinates');
+    await fillField('Latitude', 'abc');
+    await selectTab('Location');
+    await pressButton('Use my location');
+    expect(await screen.findByText('Location access was not allowed')).toBeOnTheScreen();
+  });
+
+  test('removes an earlier problem when invalid coordinates are submitted', async () => {
+    await openClimateTab('Coordinates');
+    await submitCoordinates('45', '−30');
+    await screen.findByText('No climate data for this place');
+    await submitCoordinates('95', '13');
+    expect(screen.queryByText('No climate data for this place')).toBeNull();
   });
 
   test('closes without a question once the coordinates are used', async () => {

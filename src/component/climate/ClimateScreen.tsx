@@ -75,14 +75,14 @@ export function ClimateScreen({ navigation }: ScreenProps<'Climate'>): ReactElem
         />
       </View>
       {tab === 'location' && <LocationTab onLocation={applyLocation} onProblem={showProblem} />}
-      {tab === 'coordinates' && (
-        <CoordinatesTab
-          location={location}
-          problem={problem}
-          onLocation={applyLocation}
-          onProblem={showProblem}
-        />
-      )}
+      <CoordinatesTab
+        isSelected={tab === 'coordinates'}
+        location={location}
+        problem={problem}
+        onLocation={applyLocation}
+        onProblem={showProblem}
+        onInvalidSubmit={() => setProblem(null)}
+      />
       {tab === 'city' && (
         <CityTab
           selectedCityId={location.isConfirmed ? location.cityId : undefined}

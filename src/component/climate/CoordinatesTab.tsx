@@ -1,32 +1,53 @@
-import { type ReactElement, useMemo, useRef } from 'react';
-import { Form, type FormRenderProps } from 'react-final-form';
-import { Keyboard } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { Form, useForm } from 'react-final-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { shallowEqual } from 'react-redux';
 import {
   type CoordinatesFormValues,
   createCoordinatesSchema,
   getCoordinatesFormValues,
-  splitCoordinatePair,
 } from '../../api/climate/climateForms';
 import { type LocationProblem, resolveCoordinates } from '../../api/climate/resolveLocation';
 import type { WallLocation } from '../../api/wall/types';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { FieldRow } from '../common/FieldRow';
-import { focusFirstInvalidField, FormField } from '../common/FormField';
 import { getFormErrors } from '../common/getFormErrors';
+import { retainFormValues } from '../common/retainFormValues';
 import { ScrollContent } from '../common/ScrollContent';
-import { Text } from '../common/Text';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useLocalizer } from '../common/useLocalizer';
 import { useServices } from '../common/useServices';
 import { ClimateCard } from './ClimateCard';
+import { CoordinatesFields } from './CoordinatesFields';
 import { type LocationCallbacks, useLocationRequest } from './useLocationRequest';
 
-type Props = LocationCallbacks & { location: WallLocation; problem: LocationProblem | null };
+type Props = LocationCallbacks & {
+  isSelected: boolean;
+  location: WallLocation;
+  problem: LocationProblem | null;
+  onInvalidSubmit(): void;
+};
 
-export function CoordinatesTab({ location, problem, onLocation, onProblem }: Props): ReactElement {
+/** Keeps the form's text while its fields are unmounted, and asks before the screen closes with unused text. */
+function DraftGuard({ isSelected, hasUnusedText }: { isSelected: boolean; hasUnusedText: boolean }): null {
+  const form = useForm<CoordinatesFormValues>();
+  useDiscardConfirmation(hasUnusedText);
+  useEffect(() => {
+    if (!isSelected) {
+      retainFormValues(form);
+    }
+  }, [form, isSelected]);
+  return null;
+}
+
+/** Stays mounted while another tab is selected, so that its form keeps the text until `location` changes. */
+export function CoordinatesTab({
+  isSelected,
+  location,
+  problem,
+  onLocation,
+  onProblem,
+  onInvalidSubmit,
+}: Props): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const services = useServices();
@@ -40,95 +61,42 @@ export function CoordinatesTab({ location, problem, onLocation, onProblem }: Pro
   });
   const initialValues = useMemo(() => getCoordinatesFormValues(location, localizer), [location, localizer]);
   const schema = useMemo(() => createCoordinatesSchema(location, localizer), [location, localizer]);
+  const [submittedValues, setSubmittedValues] = useState<CoordinatesFormValues>();
 
-  return (
-    <ScrollContent ref={scrollViewRef}>
-      <Form<CoordinatesFormValues>
-        initialValues={initialValues}
-        validate={values => getFormErrors(schema, values)}
-        onSubmit={values => run(() => resolveCoordinates(schema.parse(values), services))}
-      >
-        {formProps => (
-          <>
-            {problem && formProps.valid && (
-              <Banner
-                tone="warning"
-                title={t(`climate.problem.${problem}.title`)}
-                message={t(`climate.problem.${problem}.message`)}
-              />
-            )}
-            <CoordinatesFields {...formProps} />
-          </>
-        )}
-      </Form>
-      <ClimateCard />
-    </ScrollContent>
-  );
-}
-
-function CoordinatesFields({
-  form,
-  dirty,
-  submitSucceeded,
-  dirtySinceLastSubmit,
-}: FormRenderProps<CoordinatesFormValues>): ReactElement {
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  // Submitting the current location in another spelling changes nothing, and leaves the form dirty.
-  useDiscardConfirmation(Boolean(dirty && (!submitSucceeded || dirtySinceLastSubmit)));
-
-  function splitLatitudeText(): void {
-    const pair = splitCoordinatePair(form.getState().values.lat, localizer);
-    if (pair) {
-      form.change('lat', pair.lat);
-      form.change('lon', pair.lon);
-    }
+  function submitValues(values: CoordinatesFormValues): void {
+    setSubmittedValues(values);
+    run(() => resolveCoordinates(schema.parse(values), services));
   }
 
-  function handleLatitudeText(text: string): void {
-    const isPasted = Math.abs(text.length - form.getState().values.lat.length) > 1;
-    form.change('lat', text);
-    // A pair that is being typed may be incomplete, so it is split when the field is left.
-    if (isPasted) {
-      splitLatitudeText();
-    }
-  }
-
-  function submitForm(): void {
-    Keyboard.dismiss();
-    splitLatitudeText();
-    form.submit();
-    focusFirstInvalidField(form);
+  // The form's own `dirty` ignores unmounted fields, and stays true for the same location in another spelling.
+  function hasUnusedText(values: CoordinatesFormValues): boolean {
+    return !shallowEqual(values, initialValues) && !shallowEqual(values, submittedValues);
   }
 
   return (
-    <Card>
-      <FieldRow>
-        <FormField
-          name="lat"
-          quantity="coordinate"
-          label={t('climate.coordinates.lat')}
-          onChangeText={handleLatitudeText}
-          onBlur={splitLatitudeText}
-        />
-        <FormField
-          name="lon"
-          quantity="coordinate"
-          label={t('climate.coordinates.lon')}
-          onSubmitEditing={submitForm}
-        />
-      </FieldRow>
-      <Text variant="caption" color="secondaryText">
-        {t('climate.coordinates.pairHint')}
-      </Text>
-      <FormField
-        name="elevationM"
-        quantity="elevation"
-        label={t('climate.coordinates.elevation')}
-        hint={t('climate.coordinates.elevationHint')}
-        onSubmitEditing={submitForm}
-      />
-      <Button label={t('climate.coordinates.action')} onPress={submitForm} />
-    </Card>
+    <Form<CoordinatesFormValues>
+      initialValues={initialValues}
+      validate={values => getFormErrors(schema, values)}
+      onSubmit={submitValues}
+    >
+      {({ values }) => (
+        <>
+          <DraftGuard isSelected={isSelected} hasUnusedText={hasUnusedText(values)} />
+          {isSelected && (
+            <ScrollContent ref={scrollViewRef}>
+              {problem && (
+                <Banner
+                  tone="warning"
+                  title={t(`climate.problem.${problem}.title`)}
+                  message={t(`climate.problem.${problem}.message`)}
+                />
+              )}
+              <CoordinatesFields onInvalidSubmit={onInvalidSubmit} />
+              <ClimateCard />
+            </ScrollContent>
+          )}
+        </>
+      )}
+    </Form>
   );
 }

@@ -68,3 +68,14 @@ test('resets to the bundled figures', async () => {
   await pressButton('Reset to Dewline’s figures');
   expect(await screen.findByLabelText(/^January: 1\.1\s°C/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['January, temperature', '−7'],
+  ['Paste from a spreadsheet', '1 2 3'],
+])('asks before discarding the text in "%s"', async (label, text) => {
+  await openClimate();
+  await pressButton('Enter your own figures');
+  await fillField(label, text);
+  await pressButton('Back');
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useField } from 'react-final-form';
 import type { ClimateMonth } from '../../api/calculation';
 import { parseClimateTable } from '../../api/units/parseClimateTable';
 import { TextField } from '../common/TextField';
@@ -10,12 +11,13 @@ export function PasteField({ onRead }: { onRead(monthly: ClimateMonth[]): void }
   const localizer = useLocalizer();
   const { t } = localizer;
   const showToast = useShowToast();
-  const [text, setText] = useState('');
+  // As a field of the form, the text counts as unsaved when the screen is closed.
+  const { input } = useField<string>('pastedText');
   const [error, setError] = useState<string>();
 
   function handleChangeText(newText: string): void {
     const table = parseClimateTable(newText, localizer);
-    setText(newText);
+    input.onChange(newText);
     setError(table.isValid || newText.trim() === '' ? undefined : table.message);
     if (table.isValid) {
       onRead(table.monthly);
@@ -29,7 +31,7 @@ export function PasteField({ onRead }: { onRead(monthly: ClimateMonth[]): void }
       placeholder={t('climate.own.pastePlaceholder')}
       hint={t('climate.own.pasteHint')}
       error={error}
-      value={text}
+      value={input.value}
       onChangeText={handleChangeText}
       multiline
       numberOfLines={2}

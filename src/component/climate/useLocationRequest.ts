@@ -9,7 +9,7 @@ export type LocationCallbacks = {
   onProblem(problem: LocationProblem): void;
 };
 
-/** Runs one request at a time. An outcome that arrives after the tab or screen was left is dropped. */
+/** Runs one request at a time. An outcome that arrives after an unmount or a loss of focus is dropped. */
 export function useLocationRequest({
   onLocation,
   onProblem,

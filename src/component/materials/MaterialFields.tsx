@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useField } from 'react-final-form';
+import { useField, useForm } from 'react-final-form';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_CATEGORIES, type MaterialFormValues } from '../../api/material/materialForm';
 import { Card, RowGroup, SectionTitle } from '../common/Card';
 import { FormField } from '../common/FormField';
+import { retainFormValues } from '../common/retainFormValues';
 import { SwitchRow } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
@@ -24,12 +25,14 @@ type Props = {
 /** All fields of the enclosing material form. */
 export function MaterialFields({ materialId, isKindLocked }: Props): ReactElement {
   const { t } = useLocalizer();
+  const form = useForm<MaterialFormValues>();
   const kind = useField<MaterialFormValues['kind']>('kind').input;
   const category = useField<MaterialFormValues['category']>('category').input;
   const capillaryActive = useField<boolean>('capillaryActive').input;
   const woodBased = useField<boolean>('woodBased').input;
 
   function changeKind(newKind: MaterialFormValues['kind']): void {
+    retainFormValues(form);
     if (category.value === DEFAULT_CATEGORIES[kind.value]) {
       category.onChange(DEFAULT_CATEGORIES[newKind]);
     }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useField } from 'react-final-form';
+import { useField, useForm } from 'react-final-form';
 import {
   type MaterialFormValues,
   QUANTITY_FIELDS,
@@ -7,6 +7,7 @@ import {
 } from '../../api/material/materialForm';
 import { Card } from '../common/Card';
 import { FormField } from '../common/FormField';
+import { retainFormValues } from '../common/retainFormValues';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import type { TextFieldProps } from '../common/TextField';
@@ -36,7 +37,14 @@ function FigureField({ figure }: { figure: Figure }): ReactElement {
 
 function SolidFields(): ReactElement {
   const { t, unitSystem } = useLocalizer();
+  const form = useForm<MaterialFormValues>();
   const { input } = useField<MaterialFormValues['vapourFigure']>('vapourFigure');
+
+  function changeVapourFigure(figure: MaterialFormValues['vapourFigure']): void {
+    retainFormValues(form);
+    input.onChange(figure);
+  }
+
   return (
     <>
       <FigureField figure="lambda" />
@@ -50,7 +58,7 @@ function SolidFields(): ReactElement {
           label: t(`materials.form.vapourOption.${unitSystem}.${value}`),
         }))}
         value={input.value}
-        onChange={input.onChange}
+        onChange={changeVapourFigure}
       />
       <FigureField key={input.value} figure={input.value} />
       <NumberField

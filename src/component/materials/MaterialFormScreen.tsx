@@ -65,15 +65,16 @@ type FormProps = {
 };
 
 function MaterialForm({ materialId, original, formProps }: FormProps): ReactElement {
-  const { form, values, initialValues, submitting, submitFailed, hasValidationErrors, submitError } =
-    formProps;
+  const { form, values, submitting, submitFailed, hasValidationErrors, submitError } = formProps;
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
   const showToast = useShowToast();
   const usage = useMaterialUsage(original?.id);
-  // The form's `dirty` ignores the text of fields that the chosen kind hides.
-  const closeScreen = useDiscardConfirmation(!shallowEqual(values, initialValues));
+  // The form's `dirty` ignores hidden fields, and `retainFormValues` clears it.
+  const closeScreen = useDiscardConfirmation(
+    !shallowEqual(values, getMaterialFormValues(original, localizer)),
+  );
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();

@@ -83,6 +83,23 @@ describe('a new material', () => {
     expect(await readMaterials()).toMatchObject([{ mu: 50, statedSdM: 3 }]);
   });
 
+  test.each([
+    ['kind', 'Sheet', 'Solid'],
+    ['vapour figure', 'sd', 'μ'],
+  ])('keeps the typed μ when the %s is changed and changed back', async (_, otherOption, initialOption) => {
+    await renderFilledForm();
+    fireEvent.press(screen.getByRole('radio', { name: otherOption }));
+    fireEvent.press(screen.getByRole('radio', { name: initialOption }));
+    expect(screen.getByLabelText('Vapour resistance factor μ')).toHaveDisplayValue('10');
+  });
+
+  test('asks before discarding figures that the chosen kind hides', async () => {
+    await renderFilledForm();
+    fireEvent.press(screen.getByRole('radio', { name: 'Sheet' }));
+    await pressButton('Back');
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
   test('is not stored while a field is invalid', async () => {
     const { readMaterials } = await renderFilledForm();
     await fillField('Thermal conductivity λ', '35');
