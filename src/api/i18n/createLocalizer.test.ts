@@ -54,3 +54,16 @@ test.each([
 test('writes the Romanian May without a full stop', () => {
   expect(createLocalizer('ro', 'metric').formatDate(new Date(2027, 4, 4).toISOString())).toBe('4 mai 2027');
 });
+
+test.each([
+  ['en', 'Mar 4, 2027'],
+  ['de', '4. März 2027'],
+])('formats a date in %s with US units', (language, expected) => {
+  expect(createLocalizer(language, 'us').formatDate(new Date(2027, 2, 4).toISOString())).toBe(expected);
+});
+
+test('puts the month first in a date of this year with US units', () => {
+  expect(createLocalizer('en', 'us').formatRelativeDate(new Date(2027, 0, 4).toISOString(), NOW)).toBe(
+    'Jan 4',
+  );
+});

@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { enUS } from 'date-fns/locale/en-US';
 import { ro } from 'date-fns/locale/ro';
 import { createQuantityFormatter } from '../units/createQuantityFormatter';
 import type { UnitSystem } from '../units/types';
@@ -12,22 +13,37 @@ import type { Localizer } from './types';
 
 const MAY_INDEX = 4;
 
-const DATE_FORMATS: Record<Language, { locale: Locale; getDayAndMonthPattern(date: Date): string }> = {
-  en: { locale: enGB, getDayAndMonthPattern: () => 'd MMM' },
-  de: { locale: de, getDayAndMonthPattern: () => 'd. MMM' },
+type DateFormat = { locale: Locale; getDayAndMonthPattern(date: Date): string; yearPattern: string };
+
+const DATE_FORMATS: Record<Language, DateFormat> = {
+  en: { locale: enGB, getDayAndMonthPattern: () => 'd MMM', yearPattern: ' yyyy' },
+  de: { locale: de, getDayAndMonthPattern: () => 'd. MMM', yearPattern: ' yyyy' },
   // date-fns omits the full stop of a Romanian abbreviation. "mai" is not abbreviated.
-  ro: { locale: ro, getDayAndMonthPattern: date => (date.getMonth() === MAY_INDEX ? 'd MMM' : 'd MMM.') },
+  ro: {
+    locale: ro,
+    getDayAndMonthPattern: date => (date.getMonth() === MAY_INDEX ? 'd MMM' : 'd MMM.'),
+    yearPattern: ' yyyy',
+  },
+};
+
+const US_DATE_FORMAT: DateFormat = {
+  locale: enUS,
+  getDayAndMonthPattern: () => 'MMM d',
+  yearPattern: ', yyyy',
 };
 
 const MONTH_INDICES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 
 export function createLocalizer(language: Language, unitSystem: UnitSystem): Localizer {
   const t = i18n.getFixedT(language);
-  const { locale, getDayAndMonthPattern } = DATE_FORMATS[language];
+  const isUsEnglish = language === 'en' && unitSystem === 'us';
+  const { locale, getDayAndMonthPattern, yearPattern } = isUsEnglish
+    ? US_DATE_FORMAT
+    : DATE_FORMATS[language];
 
   function formatDate(isoDate: string): string {
     const date = new Date(isoDate);
-    return format(date, `${getDayAndMonthPattern(date)} yyyy`, { locale });
+    return format(date, getDayAndMonthPattern(date) + yearPattern, { locale });
   }
 
   function formatRelativeDate(isoDate: string, now: Date): string {

@@ -9,7 +9,7 @@ export type Localizer = QuantityFormatter & {
   t: TFunction;
   /** `month` is 1 to 12: "January", "Jan" or "J". */
   formatMonth(month: number, width?: 'wide' | 'abbreviated' | 'narrow'): string;
-  /** "10 Jan 2027" */
+  /** "10 Jan 2027", or "Jan 10, 2027" in English with US units. */
   formatDate(isoDate: string): string;
   /** "Today", "Yesterday", "4 Jan", or the date with its year. */
   formatRelativeDate(isoDate: string, now: Date): string;

@@ -70,11 +70,13 @@ function createLayerRow(
   catalog: MaterialCatalog,
   localizer: Localizer,
 ): TableRow {
-  const { t, formatValue } = localizer;
+  const { t, unitSystem, formatQuantity, formatValue } = localizer;
   const resolved = input.layers[layerIndex];
   const material = getMaterial(catalog, layer.materialId);
   const isCounted = layerIndex < result.countedLayerCount;
   const figures = getFigures(resolved, input.kind, isCounted);
+  // US sheets are sold by their thickness in mil.
+  const hasMilRemark = unitSystem === 'us' && resolved.kind === 'sheet';
   const ownQuantities = findOwnQuantities(layer, resolved, !material.builtIn);
   return {
     label: `${formatValue('count', layerIndex + 1)}. ${getMaterialName(material, localizer.language)}`,
@@ -84,6 +86,7 @@ function createLayerRow(
       return value === undefined ? EMPTY_CELL : formatValue(quantity, value) + mark;
     }),
     remarks: [
+      ...(hasMilRemark ? [formatQuantity('sheetThickness', layer.thicknessMm)] : []),
       ...(resolved.framing ? describeStuds(layer, localizer) : []),
       ...(layer.fixType ? [t('report.layers.addedByFix')] : []),
       ...(isCounted ? [] : [t('report.layers.notCounted')]),

@@ -1,6 +1,7 @@
 import { BUILT_IN_CATALOG, buildWall } from '../../../test/builders';
 import { createLocalizer } from '../i18n/createLocalizer';
-import { describeLayerFigures } from './describeLayerFigures';
+import { LANGUAGES } from '../i18n/language';
+import { describeFraming, describeLayerFigures } from './describeLayerFigures';
 
 test.each([
   ['metric', ['stone_wool'], 'λ 0.035 · μ 1'],
@@ -18,4 +19,8 @@ test.each([
   const [layer] = buildWall({ layers: [layerOptions] }).layers;
   const figures = describeLayerFigures(layer, BUILT_IN_CATALOG, createLocalizer('en', unitSystem));
   expect(figures.replace(/\u00a0/g, ' ')).toBe(expected);
+});
+
+test.each(LANGUAGES)('words the timber fraction without a breaking space in %s', language => {
+  expect(describeFraming(0.15, createLocalizer(language, 'metric'))).toMatch(/^15\u00a0%\u00a0\w+$/);
 });

@@ -14,8 +14,6 @@ const MAX_DECIMALS = 10;
 /** A value with at most this many decimals, such as 7/16 in, returns to its field unrounded. */
 const EXACT_INPUT_DECIMALS = 4;
 const SIXTEENTH_DECIMALS = 4;
-/** A smaller range limit stays ungrouped, because a typed "1,000" is ambiguous. */
-const MIN_GROUPED_LIMIT = 10_000;
 
 export const NO_BREAK_SPACE = '\u00a0';
 
@@ -75,13 +73,6 @@ export function formatInputNumber(unit: Unit, displayValue: number, language: La
   const { isNegative, integer, fraction } = splitNumber(displayValue, 0, decimals);
   const text = (isNegative ? '-' : '') + joinDigits(integer, fraction, language);
   return isAmbiguousNumber(text) ? `${text}0` : text;
-}
-
-/** An end of a field's range in a message: unpadded, with a typographic minus. */
-export function formatRangeLimit(unit: Unit, displayValue: number, language: Language): string {
-  return displayValue < MIN_GROUPED_LIMIT
-    ? formatInputNumber(unit, displayValue, language).replace('-', '−')
-    : formatDisplayNumber(unit, displayValue, language);
 }
 
 export function appendUnit(number: string, unit: Unit): string {

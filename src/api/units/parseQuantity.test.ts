@@ -82,7 +82,7 @@ describe('US units', () => {
 
   test('states the range of a reciprocal quantity in ascending order', () => {
     expect(us.parseQuantity('lambda', '21', LIMITS.lambda)).toEqual(
-      matchInvalidResult('from 0.029 to 14.42\u00a0R/in'),
+      matchInvalidResult('from 0.03 to 14\u00a0R/in'),
     );
   });
 

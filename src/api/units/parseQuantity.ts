@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import { removeRoundingNoise } from '../calculation/numbers';
 import type { Language } from '../i18n/language';
 import { clampToRange, LIMITS, type Range } from '../wall/limits';
-import { appendUnit, formatInputNumber, formatRangeLimit, roundDisplayValue } from './formatNumber';
+import { appendUnit, formatInputNumber, roundDisplayValue } from './formatNumber';
+import { convertRange, formatRange } from './formatRange';
 import { readCoordinate } from './parseCoordinates';
 import { EXTRA_THICKNESS_UNITS, UNITS, type Unit } from './quantities';
 import { normaliseTypedText, readFraction, readNumber } from './readNumber';
@@ -67,12 +68,6 @@ function readTypedValue(quantity: Quantity, text: string, unitSystem: UnitSystem
   return unit ? { readings, unit } : 'unknownUnit';
 }
 
-/** A reciprocal unit swaps the ends. */
-function convertRange(range: Range, unit: Unit): Range {
-  const ends = [unit.fromSi(range.min), unit.fromSi(range.max)];
-  return { min: Math.min(...ends), max: Math.max(...ends) };
-}
-
 /** Also true for an end of the range as it is displayed, which rounding can put just outside. */
 function isInRange(displayValue: number, range: Range, unit: Unit): boolean {
   const { min, max } = convertRange(range, unit);
@@ -85,15 +80,6 @@ function isInRange(displayValue: number, range: Range, unit: Unit): boolean {
 
 function convertToSi(displayValue: number, range: Range, unit: Unit): number {
   return clampToRange(removeRoundingNoise(unit.toSi(displayValue)), range);
-}
-
-function describeProblem(problem: Problem, quantity: Quantity, range: Range, locale: NumberLocale): string {
-  const unit = UNITS[quantity][locale.unitSystem];
-  const { min, max } = convertRange(range, unit);
-  return locale.t(`units.error.${problem}`, {
-    min: formatRangeLimit(unit, min, locale.language),
-    max: appendUnit(formatRangeLimit(unit, max, locale.language), unit),
-  });
 }
 
 function describeAmbiguity({ readings, unit }: TypedValue, { language, t }: NumberLocale): string {
@@ -113,7 +99,8 @@ export function parseQuantity(
   locale: NumberLocale,
 ): ParseResult {
   function createFailure(problem: Problem): ParseResult {
-    return { isValid: false, message: describeProblem(problem, quantity, range, locale) };
+    const limits = formatRange(quantity, range, locale.unitSystem, locale.language);
+    return { isValid: false, message: locale.t(`units.error.${problem}`, limits) };
   }
 
   const text = normaliseTypedText(typedText);

@@ -46,15 +46,21 @@ function shareUnit(unit: Unit): Record<UnitSystem, Unit> {
   return { metric: unit, us: unit };
 }
 
+const MILLIMETRE = createUnit('mm', 1, { significantDigits: 3 });
+
 export const UNITS: Record<Quantity, Record<UnitSystem, Unit>> = {
   thickness: {
-    metric: createUnit('mm', 1, { significantDigits: 3 }),
+    metric: MILLIMETRE,
     us: createUnit('in', 2, {
       ...createLinearConversion(MM_PER_INCH),
       significantDigits: 2,
       hasExactSixteenths: true,
       aliases: ['"', 'inch', 'inches', 'Zoll', 'țoli'],
     }),
+  },
+  sheetThickness: {
+    metric: MILLIMETRE,
+    us: createUnit('mil', 0, createLinearConversion(MM_PER_INCH / 1000)),
   },
   temperature: {
     metric: createUnit('°C', 1, { significantDigits: 0, aliases: ['°', 'C'] }),
@@ -131,10 +137,10 @@ export const UNITS: Record<Quantity, Record<UnitSystem, Unit>> = {
   count: shareUnit(createUnit('', 0)),
 };
 
-/** Units that a thickness field reads but the app never shows. */
+/** Further units that a thickness field reads. */
 export const EXTRA_THICKNESS_UNITS: Unit[] = [
   createUnit('cm', 3, createLinearConversion(10)),
   createUnit('m', 5, createLinearConversion(1000)),
   createUnit('ft', 5, { ...createLinearConversion(12 * MM_PER_INCH), aliases: ["'"] }),
-  createUnit('mil', 2, createLinearConversion(MM_PER_INCH / 1000)),
+  UNITS.sheetThickness.us,
 ];

@@ -6,6 +6,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 /** Every kind of number that the app shows or reads, with its stored unit. */
 export type Quantity =
   | 'thickness' // mm
+  | 'sheetThickness' // mm
   | 'temperature' // °C
   | 'temperatureDifference' // K
   | 'elevation' // m

@@ -48,7 +48,7 @@ export const climate: Translation<typeof english> = {
     outsideCoverage: {
       title: 'Keine Klimadaten für diesen Ort',
       message:
-        'Dewline deckt Europa und Nordamerika ab, von 24° bis 72° N und von 170° W bis 45° O. Der Ort wurde nicht geändert.',
+        'Dewline deckt Europa und Nordamerika ab, von 24° bis 72°\u00a0N und von 170°\u00a0W bis 45°\u00a0O. Der Ort wurde nicht geändert.',
     },
     noData: {
       title: 'Keine Klimadaten für diesen Ort',

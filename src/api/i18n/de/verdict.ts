@@ -127,7 +127,7 @@ export const verdict: Translation<typeof english> = {
   figures: {
     air: 'Ruhende Luft',
     ventilatedAir: 'Zur Außenluft offen',
-    framing: '{{fraction}} Holzanteil',
+    framing: '{{fraction}}\u00a0Holzanteil',
   },
   term: {
     sd: 'Der sd-Wert gibt in Metern ruhender Luft an, wie stark eine Schicht Dampf bremst: je höher, desto dichter.',

@@ -42,7 +42,7 @@ export const climate = {
     outsideCoverage: {
       title: 'No climate data for this place',
       message:
-        'Dewline covers Europe and North America, from 24° to 72° N and from 170° W to 45° E. The place was not changed.',
+        'Dewline covers Europe and North America, from 24° to 72°\u00a0N and from 170°\u00a0W to 45°\u00a0E. The place was not changed.',
     },
     noData: {
       title: 'No climate data for this place',

@@ -122,7 +122,7 @@ export const verdict = {
   figures: {
     air: 'Still air',
     ventilatedAir: 'Open to outdoor air',
-    framing: '{{fraction}} timber',
+    framing: '{{fraction}}\u00a0timber',
   },
   term: {
     sd: 'sd is how hard a layer is for vapour to pass, as metres of still air: higher is tighter.',

@@ -46,7 +46,7 @@ export const climate: RomanianTranslation<typeof english> = {
     outsideCoverage: {
       title: 'Nu există date climatice pentru acest loc',
       message:
-        'Dewline acoperă Europa și America de Nord, de la 24° la 72° N și de la 170° V la 45° E. Locul nu a fost schimbat.',
+        'Dewline acoperă Europa și America de Nord, de la 24° la 72°\u00a0N și de la 170°\u00a0V la 45°\u00a0E. Locul nu a fost schimbat.',
     },
     noData: {
       title: 'Nu există date climatice pentru acest loc',

@@ -126,7 +126,7 @@ export const verdict: RomanianTranslation<typeof english> = {
   figures: {
     air: 'Aer staționar',
     ventilatedAir: 'Deschis spre aerul exterior',
-    framing: '{{fraction}} lemn',
+    framing: '{{fraction}}\u00a0lemn',
   },
   term: {
     sd: 'sd arată, în metri de aer staționar, cât frânează un strat vaporii: o valoare mai mare înseamnă un strat mai etanș.',
