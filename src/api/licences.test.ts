@@ -13,3 +13,12 @@ test('has a licence text for every package', async () => {
   );
   expect(packagesWithoutText).toEqual([]);
 });
+
+test.each([
+  ['Hermes', /Meta Platforms.*Permission is hereby granted/],
+  ['glog', /Google Inc\..*Redistribution and use/],
+])('gives the native library %s its copyright notice and licence text', async (libraryName, expectedText) => {
+  const { packages, paragraphs } = await loadLicenceList();
+  const library = packages.find(({ name }) => name === libraryName);
+  expect(library.paragraphIndices.map(index => paragraphs[index]).join(' ')).toMatch(expectedText);
+});
