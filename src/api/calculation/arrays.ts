@@ -8,6 +8,10 @@ export function getSum(values: number[]): number {
   return sum;
 }
 
+export function createZeros(length: number): number[] {
+  return new Array<number>(length).fill(0);
+}
+
 /** Index of the first highest value; -1 for an empty array. */
 export function findMaxIndex(values: number[]): number {
   return values.indexOf(Math.max(...values));

@@ -1,54 +1,45 @@
 import { findMaxIndex } from './arrays';
-import { createBuildUp, getBuildUpProblem } from './buildUp';
+import { type BuildUp, createBuildUp, getBuildUpProblem } from './buildUp';
 import { getColdestMonth } from './calendar';
-import {
-  findWettestInterface,
-  getLimitKind,
-  listInterfaces,
-  listZones,
-  WATER_LIMITS_GM2,
-} from './condensationInterfaces';
-import { simulateMesh } from './glaser';
-import { getMonthConditions } from './indoorClimate';
-import { applyNightSkyCooling, createBuildUpMesh } from './mesh';
+import { findWettestInterface, listZones } from './condensationInterfaces';
+import { getMonthConditions, type MonthConditions } from './indoorClimate';
+import { checkInterstitialMoisture } from './interstitialCheck';
 import { listNotes } from './notes';
 import { getSaturationPressure } from './psychrometrics';
-import { findSummerMould } from './summerMould';
-import { getDampRoom, getRequiredFactor, getTemperatureFactor } from './surfaceMould';
-import type { MonthResult, Result, WallInput } from './types';
+import { checkSurfaceMould } from './surfaceMould';
+import type { MonthResult, Result, Verdict, WallInput } from './types';
 import { getUValue } from './uValue';
 import { getVerdict, listRiskCauses } from './verdict';
 
-/** U-value, mould and condensation checks, and the verdict. Throws when `getBuildUpProblem` finds one. */
-export function assessWall(input: WallInput): Result {
+function createModel(input: WallInput): { buildUp: BuildUp; conditions: MonthConditions[] } {
   const problem = getBuildUpProblem(input.layers);
   if (problem) {
     throw new RangeError(`input.layers cannot be assessed: ${problem}`);
   }
-  const { climate, room } = input;
-  const buildUp = createBuildUp(input);
-  const { layers } = buildUp;
-  const mesh = createBuildUpMesh(buildUp);
-  const conditions = climate.map(climateMonth => getMonthConditions(room, climateMonth));
-  const coldestMonth = getColdestMonth(climate);
-  const hasAirConditioning = conditions.some(month => month.isAirConditioned);
+  return {
+    buildUp: createBuildUp(input),
+    conditions: input.climate.map(climateMonth => getMonthConditions(input.room, climateMonth)),
+  };
+}
 
-  const fRsi = getTemperatureFactor(mesh.layerResistance, buildUp.rse);
-  const requiredFactors = conditions.map(getRequiredFactor);
-  const criticalIndex = findMaxIndex(requiredFactors);
-  const fRsiMin = Math.max(0, requiredFactors[criticalIndex]);
-  const mouldOk = fRsi >= fRsiMin;
-  const dampRoom = fRsiMin >= 1 ? getDampRoom(conditions, requiredFactors) : null;
+/** `assessWall(input).verdict`, without the cost of the figures that only describe it. */
+export function getWallVerdict(input: WallInput): Verdict {
+  const { buildUp, conditions } = createModel(input);
+  const surface = checkSurfaceMould(buildUp, conditions);
+  if (!surface.mouldOk) {
+    return 'AtRisk';
+  }
+  const interstitial = checkInterstitialMoisture(buildUp, conditions);
+  return getVerdict(listRiskCauses(surface, interstitial), interstitial.maxAccumGm2);
+}
 
-  const interstitialConditions = applyNightSkyCooling(buildUp, conditions);
-  const summerMould = hasAirConditioning ? findSummerMould(mesh, layers, interstitialConditions) : null;
-  const simulation = simulateMesh(mesh, interstitialConditions);
-  const { driesOut } = simulation;
-  const interfaces = listInterfaces(mesh, layers, simulation.waterGm2);
-  const zones = listZones(interfaces);
-  const maxAccumGm2 = Math.max(...simulation.accumGm2);
-  const limitKind = getLimitKind(layers, zones);
-  const limitGm2 = WATER_LIMITS_GM2[limitKind];
+/** U-value, mould and condensation checks, and the verdict. Throws when `getBuildUpProblem` finds one. */
+export function assessWall(input: WallInput): Result {
+  const { buildUp, conditions } = createModel(input);
+  const surface = checkSurfaceMould(buildUp, conditions);
+  const interstitial = checkInterstitialMoisture(buildUp, conditions);
+  const { fRsi, requiredFactors } = surface;
+  const { simulation, summerMould, condensationInterfaces, maxAccumGm2 } = interstitial;
 
   const months = conditions.map((month, index): MonthResult => {
     const { indoorTempC, outdoorTempC } = month;
@@ -56,7 +47,7 @@ export function assessWall(input: WallInput): Result {
     return {
       month: index + 1,
       outdoorTempC,
-      outdoorRh: climate[index].rh,
+      outdoorRh: input.climate[index].rh,
       indoorTempC,
       indoorRh: month.indoorRh,
       isAirConditioned: month.isAirConditioned,
@@ -68,30 +59,34 @@ export function assessWall(input: WallInput): Result {
     };
   });
 
-  const riskCauses = listRiskCauses({ mouldOk, dampRoom, summerMould, maxAccumGm2, limitGm2, driesOut });
+  const riskCauses = listRiskCauses(surface, interstitial);
+  const coldestMonth = getColdestMonth(input.climate);
+  const criticalIndex = findMaxIndex(requiredFactors);
+  const zones = listZones(condensationInterfaces);
+  const hasAirConditioning = conditions.some(month => month.isAirConditioned);
   return {
     verdict: getVerdict(riskCauses, maxAccumGm2),
     riskCauses,
     uValue: getUValue(buildUp),
-    countedLayerCount: layers.length,
+    countedLayerCount: buildUp.layers.length,
     fRsi,
-    fRsiMin,
-    mouldOk,
+    fRsiMin: surface.fRsiMin,
+    mouldOk: surface.mouldOk,
     criticalMonth: requiredFactors[criticalIndex] === -Infinity ? coldestMonth : criticalIndex + 1,
-    dampRoom,
+    dampRoom: surface.dampRoom,
     hasSummerMould: summerMould !== null,
     summerMould,
     coldestMonth,
     months,
     startMonth: simulation.startMonth,
     maxAccumGm2,
-    limitGm2,
-    limitKind,
-    driesOut,
+    limitGm2: interstitial.limitGm2,
+    limitKind: interstitial.limitKind,
+    driesOut: simulation.driesOut,
     yearlyGainGm2: simulation.yearlyGainGm2,
-    condensationInterfaces: interfaces,
+    condensationInterfaces,
     condensationZones: zones,
-    interfaceIndex: interfaces.length > 0 ? findWettestInterface(interfaces).innerLayerIndex : null,
-    notes: listNotes(layers, zones, hasAirConditioning),
+    interfaceIndex: zones.length > 0 ? findWettestInterface(condensationInterfaces).innerLayerIndex : null,
+    notes: listNotes(buildUp.layers, zones, hasAirConditioning),
   };
 }

@@ -89,3 +89,7 @@ export function isSealedTimber(countedLayers: WallLayer[], index: number): boole
     isSealing(countedLayers.slice(index + 1))
   );
 }
+
+export function hasSealedTimber(countedLayers: WallLayer[]): boolean {
+  return countedLayers.some((_, index) => isSealedTimber(countedLayers, index));
+}

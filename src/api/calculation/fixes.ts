@@ -1,9 +1,9 @@
 import { listMultiples } from './arrays';
 import {
-  createBuildUp,
   findMainInsulationIndex,
   getBuildUpProblem,
   getCountedLayers,
+  hasSealedTimber,
   isInsideMasonry,
 } from './buildUp';
 import {
@@ -19,10 +19,9 @@ import {
   THICKNESS_STEP_MM,
   type Proposal,
 } from './proposals';
-import { assessStep, runSearch } from './search';
-import { hasSurfaceMould } from './surfaceMould';
-import type { Fix, Result, Search, ThicknessOptions, WallInput } from './types';
-import { getUValue } from './uValue';
+import { assessStep, getVerdictStep, runSearch } from './search';
+import type { Fix, Result, Search, ThicknessOptions, Verdict, WallInput } from './types';
+import { getWallUValue } from './uValue';
 import { isPassing } from './verdict';
 
 const STANDARD_RETARDER_SD_M = [0.5, 2, 5, 10, 20, 50, 100, 1500];
@@ -39,15 +38,15 @@ function* findFirstMatch(
   input: WallInput,
   values: number[],
   propose: (value: number) => Proposal,
-  isAccepted: (result: Result) => boolean = () => true,
+  isAccepted: (proposal: Proposal, verdict: Verdict) => boolean = () => true,
 ): Search<Match | null> {
   for (const value of values) {
     const proposal = propose(value);
     const proposed = { ...input, layers: proposal.layers };
-    if (getBuildUpProblem(proposal.layers) === null && !hasSurfaceMould(proposed)) {
-      const result = yield* assessStep(proposed);
-      if (isPassing(result.verdict) && isAccepted(result)) {
-        return { ...proposal, value, result };
+    if (getBuildUpProblem(proposal.layers) === null) {
+      const verdict = yield* getVerdictStep(proposed);
+      if (isPassing(verdict) && isAccepted(proposal, verdict)) {
+        return { ...proposal, value, result: yield* assessStep(proposed) };
       }
     }
   }
@@ -63,8 +62,8 @@ function createFix(
   return { ...details, materialId, replacesEarlierFix, layers, result };
 }
 
-function isUnsealed(result: Result): boolean {
-  return !result.notes.includes('sealedTimber');
+function isUnsealed({ layers }: Proposal): boolean {
+  return !hasSealedTimber(getCountedLayers(layers));
 }
 
 function* searchBarrierRemoval(input: WallInput, { summerMould }: Result): Search<Fix[]> {
@@ -98,7 +97,7 @@ function* searchRetarders(input: WallInput): Search<Fix[]> {
     base,
     strongerSdM,
     propose,
-    result => result.verdict === 'Safe' && isUnsealed(result),
+    (proposal, verdict) => verdict === 'Safe' && isUnsealed(proposal),
   );
   return [toFix(minimum, 'minimum'), ...(safe ? [toFix(safe, 'safeVerdict')] : [])];
 }
@@ -120,8 +119,7 @@ function* searchOutsideInsulation(input: WallInput, stepMm: number): Search<Fix[
     return [];
   }
   const lowUFromMm = thicknessesMm.find(
-    thicknessMm =>
-      getUValue(createBuildUp({ kind: base.kind, layers: propose(thicknessMm).layers })) <= LOW_U_VALUE,
+    thicknessMm => getWallUValue({ kind: base.kind, layers: propose(thicknessMm).layers }) <= LOW_U_VALUE,
   );
   const lowUThicknessesMm =
     lowUFromMm === undefined || lowUFromMm <= minimum.value
@@ -178,7 +176,7 @@ function* searchThinnerBoard(input: WallInput, index: number, stepMm: number): S
   return match ? [createFix(input, match, { ...details, thicknessRequiredMm: match.value })] : [];
 }
 
-/** The fixes for a wall at risk, in display order. `assessWall` has passed each one. */
+/** The fixes for a wall at risk, in display order. Each one passes. */
 export function* searchFixes(
   input: WallInput,
   { stepMm = THICKNESS_STEP_MM }: ThicknessOptions = {},

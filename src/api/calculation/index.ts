@@ -1,4 +1,4 @@
-export { assessWall } from './assessWall';
+export { assessWall, getWallVerdict } from './assessWall';
 export { getBuildUpProblem, MAX_FRAMED_LAYER_COUNT, MAX_LAYER_COUNT } from './buildUp';
 export { getColdestMonth } from './calendar';
 export { findFixes, searchFixes } from './fixes';
@@ -14,5 +14,6 @@ export { COLDER_YEAR_K, findMaxPassingRh, searchMaxPassingRh, searchSafetyMargin
 export { runSearch } from './search';
 export { searchTargetInsulation } from './targetInsulation';
 export type * from './types';
+export { getWallUValue } from './uValue';
 export { isNearMiss, isPassing } from './verdict';
 export { findVerdictRanges, searchVerdictRanges } from './verdictRanges';

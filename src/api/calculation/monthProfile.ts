@@ -4,7 +4,7 @@ import { applyNightSkyCooling, createBuildUpMesh, getNodePosition, getNodeTemp, 
 import { clampValue } from './numbers';
 import { getDewPoint, getSaturationPressure } from './psychrometrics';
 import type { MonthProfile, ProfilePoint, Result, WallInput } from './types';
-import { findHull, getCondensationRate, getPressureLimits, type Hull } from './vapourProfile';
+import { findVapourProfile, interpolatePressure, listCondensationRates, type Vertex } from './vapourProfile';
 
 /** The dew point is curved between nodes, so points are added until it changes by at most this. */
 const MAX_DEW_POINT_STEP_K = 2;
@@ -44,13 +44,12 @@ function addIntermediatePoints(nodePoints: MonthProfile['points']): MonthProfile
   return points;
 }
 
-function getHullPressure(mesh: Mesh, limitsPa: number[], hull: Hull, node: number): number {
-  const outerIndex = hull.nodes.findIndex(vertex => vertex >= node);
-  const outerNode = hull.nodes[outerIndex];
-  return outerNode === node
-    ? limitsPa[node]
-    : limitsPa[outerNode] -
-        hull.gradients[outerIndex - 1] * (mesh.cumulativeSdM[outerNode] - mesh.cumulativeSdM[node]);
+function getNodePressure(mesh: Mesh, profile: Vertex[], node: number): number {
+  const outerIndex = profile.findIndex(vertex => vertex.node >= node);
+  const outer = profile[outerIndex];
+  return outer.node === node
+    ? outer.pressurePa
+    : interpolatePressure(profile[outerIndex - 1], outer, mesh.cumulativeSdM[node]);
 }
 
 /** The state through the wall at the end of `month` (1 to 12). `result` is `assessWall(input)`. */
@@ -60,32 +59,31 @@ export function getMonthProfile(input: WallInput, result: Result, month: number)
   const [conditions] = applyNightSkyCooling(buildUp, [
     getMonthConditions(input.room, input.climate[month - 1]),
   ]);
-  const positions = mesh.nodes.map(node => getNodePosition(mesh, buildUp.layers, node));
-  const waterGm2 = positions.map(
-    ({ depthMm }) =>
-      result.condensationInterfaces.find(plane => plane.depthMm === depthMm)?.accumGm2[month - 1] ?? 0,
-  );
-  const limitsPa = getPressureLimits(mesh, conditions);
-  const hull = findHull(mesh, limitsPa, waterGm2, mesh.nodes);
+  const positions = mesh.cumulativeSdM.map((_, node) => getNodePosition(mesh, buildUp.layers, node));
+  const wetNodes = positions.flatMap(({ depthMm }, node) => {
+    const plane = result.condensationInterfaces.find(other => other.depthMm === depthMm);
+    const waterGm2 = plane?.accumGm2[month - 1] ?? 0;
+    return waterGm2 > 0 ? [{ node, waterGm2 }] : [];
+  });
+  const profile = findVapourProfile(mesh, conditions, wetNodes);
+  const rates = listCondensationRates(profile);
 
   const nodePoints = positions.map(({ depthMm, innerLayerIndex }, node) => ({
     depthMm,
     layerIndex: innerLayerIndex,
-    ...getAirState(getNodeTemp(mesh, conditions, node), getHullPressure(mesh, limitsPa, hull, node)),
+    ...getAirState(getNodeTemp(mesh, conditions, node), getNodePressure(mesh, profile, node)),
   }));
   return {
     month,
     indoorAir: getAirState(conditions.indoorTempC, conditions.indoorPressurePa),
     outdoorAir: getAirState(conditions.outdoorTempC, conditions.outdoorPressurePa),
     points: addIntermediatePoints(nodePoints),
-    wetPoints: mesh.nodes
-      .filter(node => waterGm2[node] > 0)
-      .map(node => ({
-        ...positions[node],
-        tempC: nodePoints[node].tempC,
-        accumGm2: waterGm2[node],
-        isCondensing: getCondensationRate(hull, hull.nodes.indexOf(node)) > 0,
-      })),
+    wetPoints: wetNodes.map(({ node, waterGm2 }) => ({
+      ...positions[node],
+      tempC: nodePoints[node].tempC,
+      accumGm2: waterGm2,
+      isCondensing: rates[profile.findIndex(vertex => vertex.node === node)] > 0,
+    })),
   };
 }
 

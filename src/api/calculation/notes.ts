@@ -1,4 +1,4 @@
-import { findMainInsulationIndex, isInsideMasonry, isSealedTimber } from './buildUp';
+import { findMainInsulationIndex, hasSealedTimber, isInsideMasonry } from './buildUp';
 import { isSheetOrMembrane } from './layers';
 import type { CondensationZone, NoteCode, WallLayer } from './types';
 
@@ -18,7 +18,7 @@ function canRunOff(layers: WallLayer[], zone: CondensationZone): boolean {
 export function listNotes(
   countedLayers: WallLayer[],
   zones: CondensationZone[],
-  isAirConditioned: boolean,
+  hasAirConditioning: boolean,
 ): NoteCode[] {
   const notes: NoteCode[] = [];
   if (zones.length > 0 && countedLayers.some(layer => layer.capillaryActive)) {
@@ -28,13 +28,13 @@ export function listNotes(
   if (insulationIndex !== -1 && isInsideMasonry(countedLayers, insulationIndex)) {
     notes.push('insideInsulation');
   }
-  if (countedLayers.some((_, index) => isSealedTimber(countedLayers, index))) {
+  if (hasSealedTimber(countedLayers)) {
     notes.push('sealedTimber');
   }
   if (zones.some(zone => canRunOff(countedLayers, zone))) {
     notes.push('waterRunOff');
   }
-  if (isAirConditioned) {
+  if (hasAirConditioning) {
     notes.push('airConditioned');
   }
   return notes;

@@ -6,6 +6,8 @@ import {
   findFixes,
   getMonthProfile,
   getProfilePointAt,
+  getWallUValue,
+  getWallVerdict,
   isPassing,
   runSearch,
   searchSafetyMargin,
@@ -39,6 +41,18 @@ test('every figure of the result and the profile is finite', () => {
     const numbers = listNumbers([result, getMonthProfile(input, result, month)]);
 
     expect(numbers.filter(number => !Number.isFinite(number))).toEqual([]);
+  });
+});
+
+test('the verdict alone equals that of the whole result', () => {
+  checkWalls((input, { verdict }) => {
+    expect(getWallVerdict(input)).toBe(verdict);
+  });
+});
+
+test('the U-value alone equals that of the whole result', () => {
+  checkWalls((input, { uValue }) => {
+    expect(getWallUValue(input)).toBe(uValue);
   });
 });
 

@@ -1,5 +1,5 @@
 import { HEATING_LIMIT_C } from './indoorClimate';
-import { assessStep, runSearch } from './search';
+import { assessStep, getVerdictStep, runSearch } from './search';
 import type { RhFinding, SafetyMargin, Search, WallInput } from './types';
 import { isPassing } from './verdict';
 
@@ -30,7 +30,7 @@ export function* searchMaxPassingRh(input: WallInput): Search<number | null> {
   let maxPassingRh: number | null = null;
   for (let percent = MIN_RH_PERCENT; percent <= MAX_RH_PERCENT; percent++) {
     const measuredRh = percent / 100;
-    const { verdict } = yield* assessStep({ ...input, room: { ...input.room, measuredRh } });
+    const verdict = yield* getVerdictStep({ ...input, room: { ...input.room, measuredRh } });
     if (!isPassing(verdict)) {
       break;
     }
@@ -69,7 +69,7 @@ export function* searchSafetyMargin(input: WallInput): Search<SafetyMargin> {
   const assumedRhRange = { min: Math.min(assumedRh, ...winterRhs), max: Math.max(assumedRh, ...winterRhs) };
 
   const climate = input.climate.map(month => ({ ...month, tempC: month.tempC - COLDER_YEAR_K }));
-  const { verdict: colderVerdict } = yield* assessStep({ ...input, climate });
+  const colderVerdict = yield* getVerdictStep({ ...input, climate });
 
   const maxPassingRh = yield* searchMaxPassingRh(input);
   let rhFinding: RhFinding = !passes && hasHeatingSeason(input) ? 'failsAtAnyRh' : 'notApplicable';

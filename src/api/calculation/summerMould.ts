@@ -1,28 +1,42 @@
 import { findMaxIndex } from './arrays';
 import type { MonthConditions } from './indoorClimate';
 import { isTimber } from './layers';
-import { getNodePosition, getNodeTemp, type Mesh } from './mesh';
-import { getSaturationPressure } from './psychrometrics';
+import { getNodePosition, type Mesh } from './mesh';
 import type { Result, WallLayer } from './types';
-import { getLinearPressures } from './vapourProfile';
+import { getNodeSaturation, getSurfaceVertices, interpolatePressure } from './vapourProfile';
 
 const CRITICAL_RH = 0.95;
+
+type NodeHumidity = { node: number; rh: number };
 
 function isMouldSensitive(layer: WallLayer): boolean {
   return isTimber(layer) || layer.category === 'board';
 }
 
 /** The inner nodes that lie in or touch a mould-sensitive layer. A node between two is listed twice. */
-function listSensitiveNodes({ nodes, outerNodes }: Mesh, layers: WallLayer[]): number[] {
-  const outerSurfaceNode = nodes.length - 1;
-  return layers.flatMap((layer, index) =>
-    isMouldSensitive(layer)
-      ? nodes.slice(
-          index === 0 ? 1 : outerNodes[index - 1],
-          Math.min(outerNodes[index] + 1, outerSurfaceNode),
-        )
-      : [],
+function listSensitiveNodes({ outerNodes }: Mesh, layers: WallLayer[]): number[] {
+  const lastInnerNode = outerNodes[outerNodes.length - 1] - 1;
+  const nodes: number[] = [];
+  layers.forEach((layer, index) => {
+    if (isMouldSensitive(layer)) {
+      const lastNode = Math.min(outerNodes[index], lastInnerNode);
+      for (let node = index === 0 ? 1 : outerNodes[index - 1]; node <= lastNode; node++) {
+        nodes.push(node);
+      }
+    }
+  });
+  return nodes;
+}
+
+/** The first of `nodes` with the highest humidity on the straight vapour pressure line. */
+function findDampestNode(mesh: Mesh, conditions: MonthConditions, nodes: number[]): NodeHumidity {
+  const { inner, outer } = getSurfaceVertices(mesh, conditions);
+  const rhs = nodes.map(
+    node =>
+      interpolatePressure(inner, outer, mesh.cumulativeSdM[node]) / getNodeSaturation(mesh, conditions, node),
   );
+  const index = findMaxIndex(rhs);
+  return { node: nodes[index], rh: rhs[index] };
 }
 
 /**
@@ -34,19 +48,18 @@ export function findSummerMould(
   layers: WallLayer[],
   months: MonthConditions[],
 ): Result['summerMould'] {
-  const nodes = listSensitiveNodes(mesh, layers);
-  const peaks = months.flatMap((conditions, monthIndex) => {
-    if (!conditions.isAirConditioned) {
-      return [];
+  const nodes = months.some(month => month.isAirConditioned) ? listSensitiveNodes(mesh, layers) : [];
+  if (nodes.length === 0) {
+    return null;
+  }
+  const peaks: (NodeHumidity & { month: number })[] = [];
+  months.forEach((conditions, monthIndex) => {
+    if (conditions.isAirConditioned) {
+      const { node, rh } = findDampestNode(mesh, conditions, nodes);
+      if (rh > CRITICAL_RH) {
+        peaks.push({ month: monthIndex + 1, node, rh });
+      }
     }
-    const pressuresPa = getLinearPressures(mesh, conditions);
-    const rhs = nodes.map(
-      node => pressuresPa[node] / getSaturationPressure(getNodeTemp(mesh, conditions, node)),
-    );
-    const peakIndex = findMaxIndex(rhs);
-    return peakIndex !== -1 && rhs[peakIndex] > CRITICAL_RH
-      ? [{ month: monthIndex + 1, node: nodes[peakIndex], rh: rhs[peakIndex] }]
-      : [];
   });
   if (peaks.length === 0) {
     return null;

@@ -1,9 +1,9 @@
 import { findMaxIndex, getSum } from './arrays';
-import { createBuildUp } from './buildUp';
-import { getMonthConditions, type MonthConditions } from './indoorClimate';
+import type { BuildUp } from './buildUp';
+import type { MonthConditions } from './indoorClimate';
 import { getLayerResistance } from './layers';
 import { getDewPoint } from './psychrometrics';
-import type { DampRoom, WallInput } from './types';
+import type { DampRoom, Result } from './types';
 
 /** Inner surface resistance in m²·K/W for corners and behind furniture (EN ISO 13788). */
 const MOULD_SURFACE_RESISTANCE = 0.25;
@@ -12,28 +12,27 @@ const CRITICAL_SURFACE_RH = 0.8;
 /** Below this indoor-outdoor difference the temperature factor says nothing about the build-up. */
 const MIN_TEMP_DIFFERENCE_K = 3;
 
+export type SurfaceCheck = Pick<Result, 'fRsi' | 'fRsiMin' | 'mouldOk' | 'dampRoom'> & {
+  /** By month: the lowest fRsi without mould. */
+  requiredFactors: number[];
+};
+
 /** fRsi = 1 − 0.25/(0.25 + ΣR + Rse), with resistances in m²·K/W (EN ISO 13788). */
-export function getTemperatureFactor(layerResistance: number, rse: number): number {
+function getTemperatureFactor({ kind, layers, rse }: BuildUp): number {
+  const layerResistance = getSum(layers.map(layer => getLayerResistance(layer, kind)));
   return 1 - MOULD_SURFACE_RESISTANCE / (MOULD_SURFACE_RESISTANCE + layerResistance + rse);
 }
 
 /** fRsi,min = (θsi,min − θe)/(θi − θe) (EN ISO 13788); -Infinity for a month that is not checked. */
-export function getRequiredFactor({ indoorTempC, outdoorTempC, indoorPressurePa }: MonthConditions): number {
+function getRequiredFactor({ indoorTempC, outdoorTempC, indoorPressurePa }: MonthConditions): number {
   const differenceK = indoorTempC - outdoorTempC;
   return differenceK < MIN_TEMP_DIFFERENCE_K
     ? -Infinity
     : (getDewPoint(indoorPressurePa / CRITICAL_SURFACE_RH) - outdoorTempC) / differenceK;
 }
 
-/** The surface mould check of `assessWall` alone, at a fraction of its cost. */
-export function hasSurfaceMould(input: WallInput): boolean {
-  const { kind, layers, rse } = createBuildUp(input);
-  const fRsi = getTemperatureFactor(getSum(layers.map(layer => getLayerResistance(layer, kind))), rse);
-  return input.climate.some(month => fRsi < getRequiredFactor(getMonthConditions(input.room, month)));
-}
-
 /** Describes the months that require an fRsi of 1 or more, of which there must be one. */
-export function getDampRoom(months: MonthConditions[], requiredFactors: number[]): DampRoom {
+function getDampRoom(months: MonthConditions[], requiredFactors: number[]): DampRoom {
   const dampIndices = months.map((_, index) => index).filter(index => requiredFactors[index] >= 1);
   const worstIndex = dampIndices[findMaxIndex(dampIndices.map(index => months[index].indoorRh))];
   const maxPressurePa = Math.max(...dampIndices.map(index => months[index].uncappedPressurePa));
@@ -45,4 +44,13 @@ export function getDampRoom(months: MonthConditions[], requiredFactors: number[]
     rhLimit: CRITICAL_SURFACE_RH,
     minTempC: getDewPoint(maxPressurePa / CRITICAL_SURFACE_RH),
   };
+}
+
+/** Mould on the inner surface. */
+export function checkSurfaceMould(buildUp: BuildUp, months: MonthConditions[]): SurfaceCheck {
+  const fRsi = getTemperatureFactor(buildUp);
+  const requiredFactors = months.map(getRequiredFactor);
+  const fRsiMin = Math.max(0, ...requiredFactors);
+  const dampRoom = fRsiMin >= 1 ? getDampRoom(months, requiredFactors) : null;
+  return { fRsi, fRsiMin, mouldOk: fRsi >= fRsiMin, dampRoom, requiredFactors };
 }

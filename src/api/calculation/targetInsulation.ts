@@ -1,5 +1,5 @@
 import { listMultiples } from './arrays';
-import { createBuildUp, findMainInsulationIndex, getBuildUpProblem, isEnclosedByMasonry } from './buildUp';
+import { findMainInsulationIndex, getBuildUpProblem, getCountedLayers, isEnclosedByMasonry } from './buildUp';
 import { MAX_LAYER_THICKNESS_MM } from './layers';
 import {
   hasEarlierFix,
@@ -11,14 +11,14 @@ import {
 } from './proposals';
 import { assessStep } from './search';
 import type { Search, TargetInsulation, ThicknessOptions, WallInput, WallLayer } from './types';
-import { getUValue } from './uValue';
+import { getWallUValue } from './uValue';
 import { isPassing } from './verdict';
 
 type FoundInsulation = Extract<TargetInsulation, { status: 'found' }>;
 type Target = { uValue: number; stepMm: number };
 
 function reachesTarget({ kind }: WallInput, layers: WallLayer[], { uValue }: Target): boolean {
-  return getBuildUpProblem(layers) === null && getUValue(createBuildUp({ kind, layers })) <= uValue;
+  return getBuildUpProblem(layers) === null && getWallUValue({ kind, layers }) <= uValue;
 }
 
 /** The main insulation among the layers that masonry or concrete does not enclose; -1 when there is none. */
@@ -88,12 +88,11 @@ export function* searchTargetInsulation(
   targetUValue: number,
   { stepMm = THICKNESS_STEP_MM }: ThicknessOptions = {},
 ): Search<TargetInsulation> {
-  const buildUp = createBuildUp(input);
-  if (getUValue(buildUp) <= targetUValue) {
+  if (getWallUValue(input) <= targetUValue) {
     return { status: 'alreadyMet' };
   }
   const target = { uValue: targetUValue, stepMm };
-  const index = findAccessibleInsulationIndex(buildUp.layers);
+  const index = findAccessibleInsulationIndex(getCountedLayers(input.layers));
   if (index === -1) {
     return (yield* searchAddition(input, target)) ?? { status: 'unreachable' };
   }

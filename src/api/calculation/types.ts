@@ -197,7 +197,7 @@ export type BoundaryConditions = {
   outdoorPressurePa: number;
 };
 
-/** A computation that yields after each `assessWall`, so that a caller can spread it over frames. */
+/** A computation that yields after each wall that it calculates, so that a caller can spread it over frames. */
 export type Search<T> = Generator<void, T>;
 
 /** A search proposes only multiples of `stepMm`, which defaults to 10. */

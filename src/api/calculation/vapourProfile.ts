@@ -1,5 +1,6 @@
+import { createZeros } from './arrays';
 import { getNodeTemp, type Mesh } from './mesh';
-import { getDewPoint, getSaturationPressure } from './psychrometrics';
+import { getSaturationPressure } from './psychrometrics';
 import type { BoundaryConditions } from './types';
 
 /** Vapour permeability of still air in g/(m·s·Pa): 2·10⁻¹⁰ kg/(m·s·Pa) (EN ISO 13788). */
@@ -7,98 +8,137 @@ const AIR_PERMEABILITY = 2e-7;
 /** A smaller excess over saturation is a rounding error. */
 const PRESSURE_TOLERANCE_PA = 1e-6;
 
-/** Vapour pressures in Pa at the inner and outer surface: the air's, capped at the surface's saturation. */
-function getSurfacePressures(
+/** An inner node that holds water. */
+export type WetNode = { node: number; waterGm2: number };
+
+/** A corner of the vapour pressure profile: a surface or a saturated node. Pressure is linear in sd between two. */
+export type Vertex = WetNode & { sdM: number; pressurePa: number };
+
+export function getNodeSaturation(mesh: Mesh, conditions: BoundaryConditions, node: number): number {
+  return getSaturationPressure(getNodeTemp(mesh, conditions, node));
+}
+
+/** Both surfaces, each at the vapour pressure of its air, capped at the surface's saturation. */
+export function getSurfaceVertices(
   mesh: Mesh,
   conditions: BoundaryConditions,
-): { innerPa: number; outerPa: number } {
-  const innerTempC = getNodeTemp(mesh, conditions, 0);
-  const outerTempC = getNodeTemp(mesh, conditions, mesh.cumulativeSdM.length - 1);
+): { inner: Vertex; outer: Vertex } {
+  const lastNode = mesh.cumulativeSdM.length - 1;
+  const innerPa = Math.min(conditions.indoorPressurePa, getNodeSaturation(mesh, conditions, 0));
+  const outerPa = Math.min(conditions.outdoorPressurePa, getNodeSaturation(mesh, conditions, lastNode));
   return {
-    innerPa: Math.min(conditions.indoorPressurePa, getSaturationPressure(innerTempC)),
-    outerPa: Math.min(conditions.outdoorPressurePa, getSaturationPressure(outerTempC)),
+    inner: { node: 0, waterGm2: 0, sdM: 0, pressurePa: innerPa },
+    outer: { node: lastNode, waterGm2: 0, sdM: mesh.cumulativeSdM[lastNode], pressurePa: outerPa },
   };
 }
 
-/** By node: the vapour pressure in Pa without condensation, linear in sd between the surfaces. */
-export function getLinearPressures(mesh: Mesh, conditions: BoundaryConditions): number[] {
-  const { innerPa, outerPa } = getSurfacePressures(mesh, conditions);
-  const gradient = (outerPa - innerPa) / mesh.cumulativeSdM[mesh.cumulativeSdM.length - 1];
-  return mesh.cumulativeSdM.map(sdM => innerPa + gradient * sdM);
+/** Pressure gradient in Pa per m of sd. */
+function getGradient(inner: Vertex, outer: Vertex): number {
+  return (outer.pressurePa - inner.pressurePa) / (outer.sdM - inner.sdM);
 }
 
-/** True when the linear pressure of a dry build-up exceeds saturation at an inner node. */
+/** Vapour pressure in Pa at `sdM` on the straight line from `inner` to `outer`. */
+export function interpolatePressure(inner: Vertex, outer: Vertex, sdM: number): number {
+  return inner.pressurePa + getGradient(inner, outer) * (sdM - inner.sdM);
+}
+
+/** The coldest node at which the straight line from `inner` to `outer` exceeds saturation, if there is one. */
+function findSupersaturatedVertex(
+  mesh: Mesh,
+  conditions: BoundaryConditions,
+  inner: Vertex,
+  outer: Vertex,
+): Vertex | null {
+  const { cumulativeSdM } = mesh;
+  const step = conditions.outdoorTempC < conditions.indoorTempC ? -1 : 1;
+  const cold = step === 1 ? inner : outer;
+  const { node: warmNode, pressurePa: warmPa } = step === 1 ? outer : inner;
+  const gradient = getGradient(inner, outer);
+  const interceptPa = inner.pressurePa - gradient * inner.sdM;
+  // Saturation rises towards the warm end, so its last value is a lower bound for the remaining nodes.
+  let minSaturationPa = cold.pressurePa;
+  for (let node = cold.node + step; node !== warmNode && minSaturationPa < warmPa; node += step) {
+    const linePa = interceptPa + gradient * cumulativeSdM[node];
+    if (linePa > minSaturationPa) {
+      minSaturationPa = getNodeSaturation(mesh, conditions, node);
+      if (linePa > minSaturationPa + PRESSURE_TOLERANCE_PA) {
+        return { node, waterGm2: 0, sdM: cumulativeSdM[node], pressurePa: minSaturationPa };
+      }
+    }
+  }
+  return null;
+}
+
+/** True when water condenses in a dry build-up. */
 export function hasCondensation(mesh: Mesh, conditions: BoundaryConditions): boolean {
-  const { indoorTempC, outdoorTempC } = conditions;
-  // No node warmer than this can saturate, which skips most nodes and most summer months.
-  const maxDewPointC = getDewPoint(Math.max(conditions.indoorPressurePa, conditions.outdoorPressurePa));
-  if (indoorTempC >= maxDewPointC && outdoorTempC >= maxDewPointC) {
+  const { indoorTempC, indoorPressurePa, outdoorTempC, outdoorPressurePa } = conditions;
+  const minSaturationPa = getSaturationPressure(Math.min(indoorTempC, outdoorTempC));
+  // Air that does not saturate at the lowest temperature saturates nowhere, as in most summer months.
+  if (indoorPressurePa <= minSaturationPa && outdoorPressurePa <= minSaturationPa) {
     return false;
   }
-  const { resistanceFractions, cumulativeSdM } = mesh;
-  const lastNode = cumulativeSdM.length - 1;
-  const { innerPa, outerPa } = getSurfacePressures(mesh, conditions);
-  const gradient = (outerPa - innerPa) / cumulativeSdM[lastNode];
-  const tempDifferenceK = outdoorTempC - indoorTempC;
-  for (let node = lastNode - 1; node > 0; node--) {
-    const tempC = indoorTempC + tempDifferenceK * resistanceFractions[node];
-    if (
-      tempC < maxDewPointC &&
-      innerPa + gradient * cumulativeSdM[node] > getSaturationPressure(tempC) + PRESSURE_TOLERANCE_PA
-    ) {
-      return true;
-    }
-  }
-  return false;
+  const { inner, outer } = getSurfaceVertices(mesh, conditions);
+  return findSupersaturatedVertex(mesh, conditions, inner, outer) !== null;
 }
 
-/** By node: the highest possible vapour pressure in Pa. That is saturation, except at the two surfaces. */
-export function getPressureLimits(mesh: Mesh, conditions: BoundaryConditions): number[] {
-  const { indoorTempC, outdoorTempC } = conditions;
-  const tempDifferenceK = outdoorTempC - indoorTempC;
-  const limitsPa = mesh.resistanceFractions.map(fraction =>
-    getSaturationPressure(indoorTempC + tempDifferenceK * fraction),
-  );
-  const lastNode = limitsPa.length - 1;
-  limitsPa[0] = Math.min(limitsPa[0], conditions.indoorPressurePa);
-  limitsPa[lastNode] = Math.min(limitsPa[lastNode], conditions.outdoorPressurePa);
-  return limitsPa;
+function isConvex(previous: Vertex, vertex: Vertex, next: Vertex): boolean {
+  return getGradient(vertex, next) > getGradient(previous, vertex);
 }
-
-/** The vapour pressure profile as a polyline through the nodes that are at their pressure limit. */
-export type Hull = {
-  nodes: number[];
-  /** Pressure gradient in Pa per m of sd, from `nodes[index]` to `nodes[index + 1]`. */
-  gradients: number[];
-};
 
 /**
- * The lower convex hull of the points (sd, pressure limit) of the ascending `candidateNodes`, by Andrew's
- * monotone chain. A node with stored water stays saturated, so it is kept even where the hull is concave.
+ * The lower convex hull of the ascending `vertices`, by Andrew's monotone chain. A vertex with stored water
+ * stays saturated, so it is kept even where the hull is concave.
  */
-export function findHull(mesh: Mesh, limitsPa: number[], waterGm2: number[], candidateNodes: number[]): Hull {
-  const { cumulativeSdM } = mesh;
-  // Two stacks, allocated at full size; `top` is the index of the last vertex.
-  const nodes = candidateNodes.slice();
-  const gradients = new Array<number>(nodes.length);
-  let top = 0;
-  for (let index = 1; index < candidateNodes.length; index++) {
-    const node = candidateNodes[index];
-    let previous = nodes[top];
-    let gradient = (limitsPa[node] - limitsPa[previous]) / (cumulativeSdM[node] - cumulativeSdM[previous]);
-    while (top > 0 && gradient <= gradients[top - 1] && waterGm2[previous] === 0) {
+export function findHull(vertices: Vertex[]): Vertex[] {
+  const hull: Vertex[] = [];
+  for (const next of vertices) {
+    let top = hull.length - 1;
+    while (top > 0 && hull[top].waterGm2 === 0 && !isConvex(hull[top - 1], hull[top], next)) {
+      hull.pop();
       top--;
-      previous = nodes[top];
-      gradient = (limitsPa[node] - limitsPa[previous]) / (cumulativeSdM[node] - cumulativeSdM[previous]);
     }
-    gradients[top] = gradient;
-    top++;
-    nodes[top] = node;
+    hull.push(next);
   }
-  return { nodes: nodes.slice(0, top + 1), gradients: gradients.slice(0, top) };
+  return hull;
 }
 
-/** Inflow minus outflow in g/(m²·s) at the inner vertex `hull.nodes[index]`; negative while drying. */
-export function getCondensationRate(hull: Hull, index: number): number {
-  return AIR_PERMEABILITY * (hull.gradients[index] - hull.gradients[index - 1]);
+/**
+ * The vapour pressure profile from the inner to the outer surface. The surfaces and the ascending `wetNodes`
+ * have a known pressure. The hull lies on or below the lines between them, so a node can be
+ * a vertex only where such a line exceeds its saturation.
+ */
+export function findVapourProfile(mesh: Mesh, conditions: BoundaryConditions, wetNodes: WetNode[]): Vertex[] {
+  const { inner, outer } = getSurfaceVertices(mesh, conditions);
+  const candidates = [inner];
+
+  /** Appends the nodes that can be vertices between the last candidate and `end`, and then `end`. */
+  function appendCandidates(end: Vertex): void {
+    const start = candidates[candidates.length - 1];
+    const middle = end.node > start.node + 1 ? findSupersaturatedVertex(mesh, conditions, start, end) : null;
+    if (middle) {
+      appendCandidates(middle);
+      appendCandidates(end);
+    } else {
+      candidates.push(end);
+    }
+  }
+
+  for (const { node, waterGm2 } of wetNodes) {
+    const pressurePa = getNodeSaturation(mesh, conditions, node);
+    appendCandidates({ node, waterGm2, sdM: mesh.cumulativeSdM[node], pressurePa });
+  }
+  appendCandidates(outer);
+  return findHull(candidates);
+}
+
+/** By vertex: inflow minus outflow in g/(m²·s). It is negative while drying, and 0 at the surfaces. */
+export function listCondensationRates(profile: Vertex[]): number[] {
+  const rates = createZeros(profile.length);
+  let innerGradient = getGradient(profile[0], profile[1]);
+  for (let index = 1; index < profile.length - 1; index++) {
+    const outerGradient = getGradient(profile[index], profile[index + 1]);
+    rates[index] = AIR_PERMEABILITY * (outerGradient - innerGradient);
+    innerGradient = outerGradient;
+  }
+  return rates;
 }

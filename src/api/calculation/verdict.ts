@@ -1,25 +1,22 @@
+import type { InterstitialCheck } from './interstitialCheck';
+import type { SurfaceCheck } from './surfaceMould';
 import type { Result, RiskCause, Verdict } from './types';
 
 const NEAR_MISS_WATER_RATIO = 1.25;
 const NEAR_MISS_FACTOR_GAP = 0.02;
 
-type Findings = Pick<
-  Result,
-  'mouldOk' | 'dampRoom' | 'summerMould' | 'maxAccumGm2' | 'limitGm2' | 'driesOut'
->;
-
-export function listRiskCauses(findings: Findings): RiskCause[] {
+export function listRiskCauses(surface: SurfaceCheck, interstitial: InterstitialCheck): RiskCause[] {
   const causes: RiskCause[] = [];
-  if (!findings.mouldOk) {
-    causes.push(findings.dampRoom ? 'roomTooDamp' : 'surfaceMould');
+  if (!surface.mouldOk) {
+    causes.push(surface.dampRoom ? 'roomTooDamp' : 'surfaceMould');
   }
-  if (findings.summerMould) {
+  if (interstitial.summerMould) {
     causes.push('summerMould');
   }
-  if (findings.maxAccumGm2 > findings.limitGm2) {
+  if (interstitial.maxAccumGm2 > interstitial.limitGm2) {
     causes.push('waterOverLimit');
   }
-  if (!findings.driesOut) {
+  if (!interstitial.simulation.driesOut) {
     causes.push('waterAccumulates');
   }
   return causes;

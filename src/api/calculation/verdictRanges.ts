@@ -1,4 +1,4 @@
-import { assessStep, runSearch } from './search';
+import { getVerdictStep, runSearch } from './search';
 import type { Search, VerdictRange, WallInput } from './types';
 
 type InputFactory = (thicknessMm: number) => WallInput;
@@ -10,7 +10,7 @@ export function* searchVerdictRanges(
 ): Search<VerdictRange[]> {
   const ranges: VerdictRange[] = [];
   for (const thicknessMm of thicknessesMm) {
-    const { verdict } = yield* assessStep(getInputAt(thicknessMm));
+    const verdict = yield* getVerdictStep(getInputAt(thicknessMm));
     const lastRange: VerdictRange | undefined = ranges[ranges.length - 1];
     if (lastRange?.verdict === verdict) {
       lastRange.toMm = thicknessMm;

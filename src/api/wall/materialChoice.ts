@@ -1,8 +1,8 @@
-import type { Result, Search } from '../calculation';
+import { getBuildUpProblem, getWallUValue, getWallVerdict, type Result, type Search } from '../calculation';
 import type { Material, MaterialCatalog } from '../material/types';
 import type { UnitSystem } from '../units/types';
-import { getAssessment } from './assessment';
 import { changeLayerMaterial } from './layerEdits';
+import { resolveWall } from './resolveWall';
 import { getInitialThickness } from './thicknessScale';
 import type { Layer, Wall } from './types';
 
@@ -47,10 +47,14 @@ export function* searchMaterialPreviews(
   const previews = new Map<string, MaterialPreview>();
   for (const material of catalog.values()) {
     const layers = applyMaterialChoice(wall.layers, slot, material, catalog, unitSystem);
-    const result = getAssessment({ ...wall, layers }, catalog)?.result;
-    if (result) {
+    const input = resolveWall({ ...wall, layers }, catalog);
+    if (getBuildUpProblem(input.layers) === null) {
       const { thicknessMm } = layers[slot.layerIndex];
-      previews.set(material.id, { verdict: result.verdict, uValue: result.uValue, thicknessMm });
+      previews.set(material.id, {
+        verdict: getWallVerdict(input),
+        uValue: getWallUValue(input),
+        thicknessMm,
+      });
     }
     yield;
   }

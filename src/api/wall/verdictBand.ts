@@ -1,8 +1,7 @@
 import { isPassing, type Search, searchVerdictRanges, type Verdict, type VerdictRange } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
-import { withLayerChanges } from './layerVariants';
-import { resolveWall } from './resolveWall';
+import { resolveLayer, resolveWall } from './resolveWall';
 import type { Wall } from './types';
 
 type Span = Pick<VerdictRange, 'fromMm' | 'toMm'>;
@@ -14,9 +13,13 @@ export function searchVerdictBand(
   stopsMm: number[],
   catalog: MaterialCatalog,
 ): Search<VerdictRange[]> {
-  return searchVerdictRanges(stopsMm, thicknessMm =>
-    resolveWall(withLayerChanges(wall, layerId, { thicknessMm }), catalog),
-  );
+  const input = resolveWall(wall, catalog);
+  return searchVerdictRanges(stopsMm, thicknessMm => ({
+    ...input,
+    layers: wall.layers.map((layer, index) =>
+      layer.id === layerId ? resolveLayer({ ...layer, thicknessMm }, catalog) : input.layers[index],
+    ),
+  }));
 }
 
 /** Merges neighbouring ranges whose verdict satisfies `isIncluded`. */
