@@ -63,9 +63,9 @@ function decodeRecord(records: string, offset: number): Climate {
   };
 }
 
-/** Seeded with `bandIndex`, so that the intact tile of another band fails the check too. */
+/** `records` is ASCII. The seed `bandIndex` makes the intact tile of another band fail the check too. */
 function getChecksum(records: string, bandIndex: number): number {
-  return CRC32.str(records, bandIndex);
+  return CRC32.bstr(records, bandIndex);
 }
 
 /** Packs `cells`, keyed by cell index, at a precision of 1 m, 0.1 K and 1 % RH. */
