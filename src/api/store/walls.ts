@@ -65,9 +65,16 @@ export const wallsSlice = createSlice({
 const { pageLoaded, wallChanged, wallWritten, writeFailed, wallDeleted } = wallsSlice.actions;
 
 /** The loaded walls, most recently updated first. */
-export const { selectAll: selectWalls, selectById: selectWallById } = adapter.getSelectors(
-  (state: RootState) => state.walls,
-);
+export const {
+  selectAll: selectWalls,
+  selectById: selectWallById,
+  selectTotal: selectLoadedWallCount,
+} = adapter.getSelectors((state: RootState) => state.walls);
+
+/** Returns a new array on each call, so compare its result with `shallowEqual`. */
+export function selectWallsByIds(state: RootState, wallIds: string[]): Wall[] {
+  return wallIds.map(id => selectWallById(state, id));
+}
 
 export function selectUnwrittenWalls({ walls }: RootState): Wall[] {
   return walls.unwrittenIds.map(id => walls.entities[id]);

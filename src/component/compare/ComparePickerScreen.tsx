@@ -1,28 +1,21 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { selectWallById, selectWalls } from '../../api/store/walls';
+import { StyleSheet, View } from 'react-native';
+import { selectLoadedWallCount, selectWallById } from '../../api/store/walls';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
-import { renderKeyboardAwareScrollView, ScrollContent, useScrollContentProps } from '../common/ScrollContent';
-import { SearchField } from '../common/SearchField';
+import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
-import { PagingFooter } from '../walls/PagingFooter';
-import { useWallList } from '../walls/useWallList';
+import { WallList } from '../walls/WallList';
 import { SelectableWallCard } from './SelectableWallCard';
 import { SingleWallNotice } from './SingleWallNotice';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT, useWallSelection } from './useWallSelection';
-
-/** A longer list gets a search field. */
-const VISIBLE_WALL_COUNT = 6;
 
 /** Indexed by the number of chosen walls. */
 const BUTTON_LABELS = ['chooseTwo', 'chooseAnother', 'compareTwo', 'compareThree'] as const;
@@ -42,14 +35,14 @@ function ExistingWallRow({ wallId, onClear }: { wallId: string; onClear(): void 
 
 export function ComparePickerScreen({ navigation, route }: ScreenProps<'ComparePicker'>): ReactElement {
   const { t } = useLocalizer();
-  const scrollContentProps = useScrollContentProps();
-  const loadedCount = useAppSelector(state => selectWalls(state).length);
+  const hasTooFewWalls = useAppSelector(
+    state => selectLoadedWallCount(state) < MIN_COMPARED_COUNT && state.walls.nextCursor === null,
+  );
   const [query, setQuery] = useState('');
-  const { walls, pagingStatus, loadNextPage } = useWallList(query);
   const { wallIds, toggleWall, clearSelection } = useWallSelection(route.params.selectedWallIds ?? []);
   const header = <Header title={t('compare.picker.title')} />;
 
-  if (loadedCount < MIN_COMPARED_COUNT && pagingStatus === 'complete') {
+  if (hasTooFewWalls) {
     return (
       <Screen header={header}>
         <ScrollContent>
@@ -72,10 +65,10 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
 
   return (
     <Screen header={header} footer={footer}>
-      <FlatList
-        {...scrollContentProps}
-        data={walls}
-        renderItem={({ item }) => (
+      <WallList
+        query={query}
+        onChangeQuery={setQuery}
+        renderWall={({ item }) => (
           <SelectableWallCard
             wall={item}
             isSelected={wallIds.includes(item.id)}
@@ -83,30 +76,10 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
             onToggle={toggleWall}
           />
         )}
-        initialNumToRender={VISIBLE_WALL_COUNT}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        renderScrollComponent={renderKeyboardAwareScrollView}
-        onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
-        ListHeaderComponent={
-          <View style={styles.intro}>
-            <Text color="secondaryText">{t('compare.picker.intro')}</Text>
-            {loadedCount > VISIBLE_WALL_COUNT && (
-              <SearchField label={t('walls.search')} query={query} onChange={setQuery} />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          pagingStatus === 'complete' ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('walls.noMatch.title')}
-              message={t('walls.noMatch.message', { query: query.trim() })}
-            />
-          ) : null
-        }
-        ListFooterComponent={
-          <PagingFooter status={pagingStatus} isSearching={query !== ''} onRetry={loadNextPage} />
+        header={
+          <Text color="secondaryText" style={styles.intro}>
+            {t('compare.picker.intro')}
+          </Text>
         }
       />
     </Screen>
@@ -114,7 +87,7 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, paddingBottom: spacing.md },
+  intro: { paddingBottom: spacing.md },
   existingRow: {
     ...layoutStyles.wrappingRow,
     justifyContent: 'space-between',

@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { createComparison } from '../../api/report';
 import { getTotalThicknessMm, SEPARATOR } from '../../api/report/formatFigures';
 import { selectCatalog } from '../../api/store/materials';
-import { selectWallById } from '../../api/store/walls';
+import { selectWallsByIds } from '../../api/store/walls';
 import { resolveWall } from '../../api/wall/resolveWall';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../common/Banner';
@@ -48,7 +48,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   const { wallIds } = route.params;
   const isStacked = useIsStacked(wallIds.length);
   const catalog = useAppSelector(selectCatalog);
-  const walls = useAppSelector(state => wallIds.map(id => selectWallById(state, id)), shallowEqual);
+  const walls = useAppSelector(state => selectWallsByIds(state, wallIds), shallowEqual);
   const comparison = useMemo(() => createComparison(walls, catalog, localizer), [walls, catalog, localizer]);
   const buildUps = useMemo(() => walls.map(wall => resolveWall(wall, catalog).layers), [walls, catalog]);
 

@@ -12,26 +12,25 @@ import { Columns } from './Columns';
 
 const RATING_COLORS = { best: 'safe', failing: 'risk' } as const;
 
-/** `role` names the wall where no column heading does. */
+/** `roleName` names the wall where no column heading does. */
 function FigureCell({
   cell: { value, detail, rating },
-  role,
+  roleName,
 }: {
   cell: ComparisonCell;
-  role?: string;
+  roleName?: string;
 }): ReactElement {
   const { colors } = useTheme();
   const isBest = rating === 'best';
+  const isStacked = roleName !== undefined;
   return (
-    <View
-      style={[styles.cell, role !== undefined && styles.line, isBest && { backgroundColor: colors.safeTint }]}
-    >
-      {role !== undefined && (
-        <Text variant="label" style={styles.role}>
-          {role}
+    <View style={[styles.cell, isStacked && styles.line, isBest && { backgroundColor: colors.safeTint }]}>
+      {isStacked && (
+        <Text variant="label" style={styles.roleName}>
+          {roleName}
         </Text>
       )}
-      <View style={role !== undefined && styles.lineFigure}>
+      <View style={isStacked && styles.lineFigure}>
         <View style={styles.value}>
           <Text variant="title" color={rating ? RATING_COLORS[rating] : 'text'}>
             {value}
@@ -60,7 +59,7 @@ export function FigureRow({ row: { label, unit, cells }, walls, isStacked }: Pro
       .join(' '),
   );
   const figures = cells.map((cell, index) => (
-    <FigureCell key={walls[index].id} cell={cell} role={isStacked ? walls[index].role : undefined} />
+    <FigureCell key={walls[index].id} cell={cell} roleName={isStacked ? walls[index].role : undefined} />
   ));
   return (
     <View
@@ -83,6 +82,6 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.small },
   line: { ...layoutStyles.wrappingRow, justifyContent: 'flex-end', rowGap: 0 },
   lineFigure: { maxWidth: '100%', alignItems: 'flex-end' },
-  role: { flexGrow: 1 },
+  roleName: { flexGrow: 1 },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

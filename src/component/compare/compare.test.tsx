@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
@@ -19,16 +19,17 @@ function getWallCheckbox(name) {
   return screen.getByRole('checkbox', { name: new RegExp(`^${name},`) });
 }
 
-async function chooseWalls(walls, names) {
-  await renderApp({ walls });
+async function chooseWalls(walls, names, options = {}) {
+  await renderApp({ walls, ...options });
   await pressButton('Compare walls');
   names.forEach(name => fireEvent.press(getWallCheckbox(name)));
 }
 
-async function compareWalls(walls) {
+async function compareWalls(walls, options = {}) {
   await chooseWalls(
     walls,
     walls.map(wall => wall.name),
+    options,
   );
   await pressButton(/^Compare (two|three) walls/);
 }
@@ -107,6 +108,21 @@ describe('comparison', () => {
     expect(
       screen.getByLabelText('U-value W/m²K, Brick: 1.46, EPS: 0.24, Timber: 0.19 (best)'),
     ).toBeOnTheScreen();
+  });
+
+  test('stacks three walls at a width of 320, and names the role beside each figure', async () => {
+    await compareWalls([BRICK, EPS, TIMBER], { windowWidth: 320 });
+
+    expect(screen.getByLabelText(/^U-value/)).toHaveTextContent(/Existing1.46Proposal 10.24Proposal 20.19$/);
+  });
+
+  test.each([
+    [390, [BRICK, EPS, TIMBER]],
+    [320, [BRICK, EPS]],
+  ])('keeps the columns at a width of %i when they fit', async (windowWidth, walls) => {
+    await compareWalls(walls, { windowWidth });
+
+    expect(within(screen.getByLabelText(/^U-value/)).queryByText('Existing')).toBeNull();
   });
 
   test('makes the chosen wall the existing one', async () => {

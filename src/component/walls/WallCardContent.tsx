@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Result, WallLayer } from '../../api/calculation';
-import { SEPARATOR } from '../../api/report/formatFigures';
+import { formatUValueLabel, SEPARATOR } from '../../api/report/formatFigures';
 import { selectCatalog } from '../../api/store/materials';
 import { getAssessment } from '../../api/wall/assessment';
 import { getLocationLabel } from '../../api/wall/location';
@@ -44,14 +44,14 @@ export function useWallSummary(wall: Wall): WallSummary {
     }),
     [wall, catalog],
   );
-  const { t, formatQuantity, formatRelativeDate } = localizer;
+  const { t, formatRelativeDate } = localizer;
   const details = [
     getLocationLabel(wall.location, localizer),
     formatRelativeDate(wall.updatedAt, new Date()),
   ];
   const problemKey = layers.length === 0 ? 'walls.noLayers' : 'walls.noVerdict';
   const status = t(result ? `verdict.name.${result.verdict}` : problemKey);
-  const figures = result ? [`U ${formatQuantity('uValue', result.uValue)}`] : [];
+  const figures = result ? [formatUValueLabel(result.uValue, localizer)] : [];
   const label = [wall.name, ...details, status, ...figures].join(', ');
   return { name: wall.name, subtitle: details.join(SEPARATOR), layers, result, status, label };
 }

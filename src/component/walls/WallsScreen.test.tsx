@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCustomMaterial, buildWall } from '../../../test/builders';
+import { createDeferred } from '../../../test/createDeferred';
 import { fillField, pressButton, renderApp } from '../../../test/renderApp';
 
 const SEARCH_LABEL = 'Search by name or place';
@@ -81,6 +82,14 @@ describe('search', () => {
     expect(screen.getByText('Searching older walls')).toBeOnTheScreen();
     expect(screen.queryByText('No matching walls')).toBeNull();
     expect(await screen.findByText('No matching walls')).toBeOnTheScreen();
+  });
+
+  test('shows the loaded matches while it searches the older walls', async () => {
+    const { repositories } = await renderApp({ walls: buildWalls(40) });
+    jest.spyOn(repositories, 'listWalls').mockReturnValue(createDeferred().promise);
+    await fillField(SEARCH_LABEL, 'Wall 15');
+    expect(await screen.findByText('Wall 15')).toBeOnTheScreen();
+    expect(screen.getByText('Searching older walls')).toBeOnTheScreen();
   });
 
   test('a page that fails to load can be retried', async () => {

@@ -13,8 +13,11 @@ const SEARCH_PAGE_SIZE = 100;
 
 export type PagingStatus = 'complete' | 'incomplete' | 'failed';
 
-type WallList = {
+type WallListState = {
   walls: Wall[];
+  /** Of all loaded walls, whether they match or not. */
+  loadedCount: number;
+  isSearching: boolean;
   /** True while `walls` still matches an earlier query. */
   isStale: boolean;
   pagingStatus: PagingStatus;
@@ -22,7 +25,7 @@ type WallList = {
 };
 
 /** The loaded walls that match `query`. While there is a query, the remaining pages load one by one. */
-export function useWallList(query: string): WallList {
+export function useWallList(query: string): WallListState {
   const localizer = useLocalizer();
   const dispatch = useAppDispatch();
   const loadedWalls = useFocusedSelector(selectWalls);
@@ -67,6 +70,8 @@ export function useWallList(query: string): WallList {
   const pendingStatus = hasFailed ? 'failed' : 'incomplete';
   return {
     walls,
+    loadedCount: loadedWalls.length,
+    isSearching,
     isStale: deferredQuery !== query,
     pagingStatus: nextCursor === null ? 'complete' : pendingStatus,
     loadNextPage,
