@@ -1,7 +1,8 @@
 import { type ComponentProps, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Verdict } from '../../api/calculation';
 import { drawSection } from '../../api/drawing/section';
-import { getTotalThicknessMm, joinWithoutBreak } from '../../api/report/formatFigures';
+import { formatUValueLabel, getTotalThicknessMm } from '../../api/report/formatFigures';
 import { selectCatalog } from '../../api/store/materials';
 import { getAssessment } from '../../api/wall/assessment';
 import { getLocationLabel } from '../../api/wall/location';
@@ -17,10 +18,26 @@ import { useMeasuredWidth } from '../drawing/useMeasuredWidth';
 import { lightColors, lightTheme, radius, spacing, useTheme } from '../theme';
 import type { PdfSubject } from './createPdfFile';
 
+const SECTION_HEIGHT = 64;
+const COMPARED_SECTION_HEIGHT = 32;
+
 /** Text on paper, which follows neither the dark theme nor the device's text size. */
 function PaperText({ color = 'text', ...textProps }: ComponentProps<typeof Text>): ReactElement {
   return (
     <Text {...textProps} numberOfLines={2} maxFontSizeMultiplier={1} style={{ color: lightColors[color] }} />
+  );
+}
+
+function PaperVerdict({ verdict }: { verdict: Verdict }): ReactElement {
+  const { t } = useLocalizer();
+  const { icon: VerdictIcon, color } = VERDICT_APPEARANCES[verdict];
+  return (
+    <View style={styles.verdict}>
+      <VerdictIcon aria-hidden color={lightColors[color]} size={18} />
+      <PaperText variant="heading" color={color}>
+        {t(`verdict.name.${verdict}`)}
+      </PaperText>
+    </View>
   );
 }
 
@@ -65,9 +82,9 @@ export const PdfPreview = memo(function PdfPreviewView({ subject }: { subject: P
 type WallPreviewProps = { wall: Wall; maxThicknessMm: number; isCompared: boolean };
 
 function WallPreview({ wall, maxThicknessMm, isCompared }: WallPreviewProps): ReactElement {
-  const { t, formatQuantity } = useLocalizer();
+  const localizer = useLocalizer();
   const { width, onLayout } = useMeasuredWidth();
-  const height = isCompared ? 32 : 64;
+  const height = isCompared ? COMPARED_SECTION_HEIGHT : SECTION_HEIGHT;
   const catalog = useAppSelector(selectCatalog);
   const { layers } = resolveWall(wall, catalog);
   const result = getAssessment(wall, catalog)?.result;
@@ -87,12 +104,8 @@ function WallPreview({ wall, maxThicknessMm, isCompared }: WallPreviewProps): Re
       )}
       {result && (
         <View style={styles.spreadRow}>
-          <PaperText variant="heading" color={VERDICT_APPEARANCES[result.verdict].color}>
-            {t(`verdict.name.${result.verdict}`)}
-          </PaperText>
-          <PaperText variant="label">
-            {joinWithoutBreak('U', formatQuantity('uValue', result.uValue))}
-          </PaperText>
+          <PaperVerdict verdict={result.verdict} />
+          <PaperText variant="label">{formatUValueLabel(result.uValue, localizer)}</PaperText>
         </View>
       )}
     </View>
@@ -114,6 +127,7 @@ const styles = StyleSheet.create({
   },
   pageHeader: { paddingBottom: spacing.xs, borderBottomWidth: 1.5, borderBottomColor: lightColors.accent },
   spreadRow: { ...layoutStyles.wrappingRow, justifyContent: 'space-between' },
+  verdict: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   wall: { gap: spacing.sm },
   section: { borderRadius: spacing.xs, overflow: 'hidden' },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectAssessment, selectEditedWall } from '../../api/store/editor';
-import { selectWallById } from '../../api/store/walls';
+import { selectWallsByIds } from '../../api/store/walls';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
@@ -17,7 +17,7 @@ export function PdfReportScreen({ route }: ScreenProps<'PdfReport'>): ReactEleme
 }
 
 function ComparisonReport({ wallIds }: { wallIds: string[] }): ReactElement {
-  const walls = useAppSelector(state => wallIds.map(id => selectWallById(state, id)), shallowEqual);
+  const walls = useAppSelector(state => selectWallsByIds(state, wallIds), shallowEqual);
   const subject = useMemo<PdfSubject>(() => ({ kind: 'comparison', walls }), [walls]);
   return <PdfForm subject={subject} />;
 }
@@ -26,11 +26,8 @@ function OpenWallReport(): ReactElement {
   const { t } = useLocalizer();
   const wall = useAppSelector(selectEditedWall);
   const assessment = useAppSelector(selectAssessment);
-  const subject = useMemo<PdfSubject | null>(
-    () => assessment && { kind: 'wall', wall, assessment },
-    [wall, assessment],
-  );
-  return subject ? (
+  const subject = useMemo<PdfSubject>(() => ({ kind: 'wall', wall }), [wall]);
+  return assessment ? (
     <PdfForm subject={subject} />
   ) : (
     <Screen header={<Header title={t('pdf.title')} />}>

@@ -1,15 +1,10 @@
 import { createFileName } from '../../api/backup/fileName';
 import type { PdfOptions } from '../../api/report/pdf';
-import { runSearchInSlices } from '../../api/runSearchInSlices';
 import type { OutgoingFile, Services } from '../../api/services';
-import type { Assessment } from '../../api/wall/assessment';
-import { searchFixFindings } from '../../api/wall/fixFindings';
 import type { Wall } from '../../api/wall/types';
 import { lightColors } from '../theme';
 
-export type PdfSubject =
-  | { kind: 'wall'; wall: Wall; assessment: Assessment }
-  | { kind: 'comparison'; walls: Wall[] };
+export type PdfSubject = { kind: 'wall'; wall: Wall } | { kind: 'comparison'; walls: Wall[] };
 
 type Options = Pick<PdfOptions, 'catalog' | 'localizer' | 'details'>;
 
@@ -35,7 +30,6 @@ export async function createPdfFile(
     const name = `${options.localizer.t('report.comparison.title')} - ${walls[0].name}`;
     return createPdfAttachment(name, await createComparisonPdf({ ...pdfOptions, walls }));
   }
-  const { wall, assessment } = subject;
-  const findings = await runSearchInSlices(searchFixFindings(assessment, options.localizer.unitSystem));
-  return createPdfAttachment(wall.name, await createWallPdf({ ...pdfOptions, wall, ...findings }));
+  const { wall } = subject;
+  return createPdfAttachment(wall.name, await createWallPdf({ ...pdfOptions, wall }));
 }

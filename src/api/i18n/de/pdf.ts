@@ -9,7 +9,10 @@ export const pdf: Translation<typeof english> = {
   wallContents:
     'Bewertung und Begründung, Zeichnung, Tauwasserdiagramm, Schichten, Klima und Raum, Monatstabelle, Lösungsvorschläge, Hinweise, Verfahren und Unterschriftszeile.',
   comparisonContents:
-    'Bestand und Planung nebeneinander; je Bauteil Bewertung, Zeichnung, Tauwasserdiagramm, Schichten, Klima und Raum; Verfahren und Unterschriftszeile.',
+    'Eine erste Seite mit Bestand und Planung nebeneinander, Ergebnissen, Verfahren und Unterschriftszeile. Danach eine Seite je Bauteil: Bewertung, Zeichnung, Tauwasserdiagramm, Schichten und Lösungsvorschläge.',
+  findings: 'Ergebnisse',
+  detailsFollow:
+    'Die folgenden Seiten zeigen jedes Bauteil im Einzelnen, bei Gefährdung mit Lösungsvorschlägen.',
   paper: { metric: 'Format A4, metrische Einheiten', us: 'Format Letter, US-Einheiten' },
   paperHint: 'Sprache, Einheiten und Format folgen den Einstellungen.',
   share: 'PDF teilen',

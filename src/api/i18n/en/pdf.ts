@@ -6,7 +6,9 @@ export const pdf = {
   wallContents:
     'Verdict and reason, drawing, water chart, layers, climate and room, month table, fixes, notes, method and a signature line.',
   comparisonContents:
-    'Existing and proposed side by side; each wall’s verdict, drawing, water chart, layers, climate and room; method and a signature line.',
+    'A first page with existing and proposed side by side, the findings, method and a signature line. Then a page for each wall: verdict, drawing, water chart, layers and fixes.',
+  findings: 'Findings',
+  detailsFollow: 'The following pages give each wall in detail, with suggested fixes where it is at risk.',
   paper: { metric: 'A4 paper, metric units', us: 'Letter paper, US units' },
   paperHint: 'Language, units and paper size follow the settings.',
   share: 'Share PDF',

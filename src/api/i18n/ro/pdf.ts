@@ -9,7 +9,10 @@ export const pdf: RomanianTranslation<typeof english> = {
   wallContents:
     'Verdictul și motivul, desenul, graficul apei, straturile, clima și încăperea, tabelul lunar, soluțiile, notele, metoda și o linie pentru semnătură.',
   comparisonContents:
-    'Existent și propus, alăturate; pentru fiecare element verdictul, desenul, graficul apei, straturile, clima și încăperea; metoda și o linie pentru semnătură.',
+    'O primă pagină cu existentul și propunerea alăturate, constatările, metoda și o linie pentru semnătură. Apoi o pagină pentru fiecare element: verdictul, desenul, graficul apei, straturile și soluțiile.',
+  findings: 'Constatări',
+  detailsFollow:
+    'Paginile următoare prezintă fiecare element în detaliu, cu soluții propuse acolo unde există risc.',
   paper: { metric: 'Format A4, unități metrice', us: 'Format Letter, unități SUA' },
   paperHint: 'Limba, unitățile și formatul urmează setările.',
   share: 'Trimite PDF-ul',

@@ -9,6 +9,8 @@ export type Block = {
   spaceBefore?: number;
   /** Keeps the block on the same page as the next one. */
   keepWithNext?: boolean;
+  /** Forces a page break before the block. */
+  startsPage?: boolean;
   /** Printed above the block when it starts a page. */
   continuationHeader?: Block;
 };

@@ -1,139 +1,123 @@
-import { drawSection } from '../../drawing/section';
-import { getSharedMmPerPoint } from '../../drawing/sharedScale';
 import { type Assessment, getAssessment } from '../../wall/assessment';
-import { resolveLayer } from '../../wall/resolveWall';
+import { resolveWall } from '../../wall/resolveWall';
 import type { Wall } from '../../wall/types';
 import { createComparison } from '../createComparison';
-import { joinWithoutBreak, SEPARATOR } from '../formatFigures';
-import type { Comparison, ComparisonRow, Report } from '../types';
-import { type Block, createColumns, createIndentedBlock, scaleDrawing, stackBlocks } from './blocks';
-import { createCharts, createLayerBlocks, getPrintTheme, PRINT_SCALE } from './drawingBlocks';
-import { createBulletItem, createParagraph, TEXT_STYLES } from './paragraph';
+import { SEPARATOR } from '../formatFigures';
+import type { Comparison, Report } from '../types';
+import { type Block, createIndentedBlock, stackBlocks } from './blocks';
+import { createCharts, createLayerBlocks } from './drawingBlocks';
+import { createOverviewBlocks } from './overviewBlocks';
+import { createHeading, createParagraph, TEXT_STYLES } from './paragraph';
 import { searchReport } from './searchReport';
 import { createRuledRow, createTableBlocks } from './table';
 import { createBulletSection, createClosingBlocks, createConditions, createTitleBlocks } from './textBlocks';
 import type { Layout, PdfOptions } from './types';
-import { createVerdictCard, createVerdictLabel } from './verdictBlocks';
+import { createFixBlocks, createVerdictCard, createVerdictLabel } from './verdictBlocks';
 import { writeDocument } from './writeDocument';
 
 type ComparisonPdfOptions = PdfOptions & { walls: Wall[] };
-type Evidence = { wall: Wall; role: string; assessment: Assessment; report: Report };
+type AssessedWall = { wall: Wall; role: string; assessment: Assessment; report: Report };
 
-const ROW_LABEL_WIDTH = 165;
-const WALL_COLUMN_GAP = 14;
-const SECTION_HEIGHT = 90;
+const FINDING_INDENT = 84;
 
-/** A row of the overview: `label`, then a cell for each wall. */
-function createOverviewRow<Item>(
-  createLabel: (labelLayout: Layout) => Block,
-  items: Item[],
-  layout: Layout,
-  createCell: (item: Item, cellLayout: Layout, wallIndex: number) => Block,
-): Block {
-  const label = createLabel({ ...layout, width: ROW_LABEL_WIDTH - WALL_COLUMN_GAP });
-  return createIndentedBlock(label, ROW_LABEL_WIDTH, layout, content =>
-    createColumns(items, content, createCell, WALL_COLUMN_GAP),
-  );
-}
-
-/** Each wall's role, its section at the shared scale, and its name. */
-function createSectionRow(
-  { walls, catalog, localizer }: ComparisonPdfOptions,
-  comparison: Comparison,
-  layout: Layout,
-): Block {
-  const buildUps = walls.map(wall => wall.layers.map(layer => resolveLayer(layer, catalog)));
-  const createLabel = (label: Layout): Block =>
-    createParagraph(localizer.t('drawing.pdf.sectionScale'), TEXT_STYLES.caption, label);
-  return createOverviewRow(createLabel, walls, layout, (wall, cell, index) => {
-    const width = cell.width / PRINT_SCALE;
-    const mmPerPoint = getSharedMmPerPoint(buildUps, width);
-    const section = drawSection(
-      { layers: buildUps[index], width, height: SECTION_HEIGHT, mmPerPoint },
-      getPrintTheme(layout),
-    );
-    return stackBlocks([
-      createParagraph(comparison.walls[index].role, TEXT_STYLES.heading, cell),
-      { ...scaleDrawing(section, PRINT_SCALE), spaceBefore: 3 },
-      createParagraph(wall.name, TEXT_STYLES.strong, cell, 5),
-    ]);
-  });
-}
-
-function createFigureRow(
-  { id, label, unit, cells }: ComparisonRow,
-  { walls }: Comparison,
-  layout: Layout,
-): Block {
-  const labelSegments = [
-    { text: label },
-    { text: ` ${joinWithoutBreak(...unit.split(' '))}`, color: 'secondaryText' as const },
-  ];
-  const createLabel = (labelLayout: Layout): Block =>
-    createParagraph(labelSegments, TEXT_STYLES.body, labelLayout);
-  const row = createOverviewRow(createLabel, cells, layout, ({ value, detail, rating }, cell, index) => {
-    const { verdict } = walls[index];
-    const segments = [
-      { text: value, isStrong: true, color: rating === 'failing' ? ('risk' as const) : undefined },
-      { text: detail ? ` (${detail})` : '', color: 'secondaryText' as const },
-    ];
-    return id === 'verdict' && verdict
-      ? createVerdictLabel(verdict, value, TEXT_STYLES.lead.fontSize, cell)
-      : createParagraph(segments, TEXT_STYLES.body, cell);
-  });
-  return createRuledRow(row, layout);
-}
-
-/** Resolves to the reports of the walls that can be assessed. */
-async function searchEvidence(options: ComparisonPdfOptions, comparison: Comparison): Promise<Evidence[]> {
-  const evidence: Evidence[] = [];
+/** Resolves to the walls that can be assessed, each with its report. */
+async function searchReports(options: ComparisonPdfOptions, comparison: Comparison): Promise<AssessedWall[]> {
+  const assessedWalls: AssessedWall[] = [];
   for (const [index, wall] of options.walls.entries()) {
     const assessment = getAssessment(wall, options.catalog);
     if (assessment) {
-      const report = await searchReport(assessment, { ...options, wall, fixes: [] });
-      evidence.push({ wall, role: comparison.walls[index].role, assessment, report });
+      const report = await searchReport(wall, assessment, options);
+      assessedWalls.push({ wall, role: comparison.walls[index].role, assessment, report });
     }
   }
-  return evidence;
+  return assessedWalls;
 }
 
-/** Each wall's verdict, drawings and layers. A shared climate and room appear once. */
-function createEvidenceBlocks(evidence: Evidence[], { notices }: Comparison, layout: Layout): Block[] {
-  return evidence.flatMap(({ wall, role, assessment, report }, index) => {
-    const title = [{ text: role, color: 'accent' as const }, { text: SEPARATOR + wall.name }];
-    const layerTable = { ...report.layerTable, title: role + SEPARATOR + report.layerTable.title };
-    const showsConditions = notices.length > 0 || index === evidence.length - 1;
-    // A reader cannot look up entered climate figures, so they are printed.
-    const showsMonths = showsConditions && Boolean(wall.climateOverride);
-    const monthTable = { ...report.monthTable, title: role + SEPARATOR + report.monthTable.title };
-    return [
-      stackBlocks([
-        createParagraph(title, TEXT_STYLES.figure, layout, 20),
-        { ...createVerdictCard(report, layout), spaceBefore: 6 },
-        createCharts(assessment, layout),
-      ]),
-      ...createLayerBlocks(layerTable, assessment, layout),
-      ...createBulletSection(report.notes, layout),
-      ...(showsConditions ? [createConditions(report, layout)] : []),
-      ...(showsMonths ? [stackBlocks(createTableBlocks(monthTable, layout))] : []),
-    ];
-  });
+/** One wall's verdict with its reason and its caveats, since the signed page may be read alone. */
+function createFinding({ role, report }: AssessedWall, layout: Layout): Block {
+  const { verdict, verdictName, reason, margin, cautions } = report;
+  const label = stackBlocks([
+    createParagraph(role, TEXT_STYLES.strong, layout),
+    createVerdictLabel(verdict, verdictName, TEXT_STYLES.body.fontSize, layout),
+  ]);
+  const segments = [
+    ...reason,
+    ...(margin.isMarginal ? [{ text: ` ${margin.title}.`, isStrong: true }] : []),
+    ...cautions.map(caution => ({ text: ` ${caution}`, color: 'secondaryText' as const })),
+  ];
+  const row = createIndentedBlock(label, FINDING_INDENT, layout, content =>
+    createParagraph(segments, TEXT_STYLES.body, content),
+  );
+  return createRuledRow(row, layout);
 }
 
-/** Resolves to a comparison in base64, with the first of `walls` as existing and the others as proposed. */
+function createFindings(assessedWalls: AssessedWall[], layout: Layout): Block {
+  const { t } = layout.localizer;
+  return stackBlocks([
+    createHeading(t('pdf.findings'), layout),
+    ...assessedWalls.map(assessedWall => createFinding(assessedWall, layout)),
+    createParagraph(t('pdf.detailsFollow'), TEXT_STYLES.caption, layout, 4),
+  ]);
+}
+
+/** Each heading names the wall's role, so that a section which runs onto another page stays attributable. */
+function createWallPage(
+  { wall, role, assessment, report }: AssessedWall,
+  { showsConditions, showsMonths }: { showsConditions: boolean; showsMonths: boolean },
+  layout: Layout,
+): Block[] {
+  function prefixTitle<Titled extends { title: string }>(section: Titled): Titled {
+    return { ...section, title: role + SEPARATOR + section.title };
+  }
+  const title = [{ text: role, color: 'accent' as const }, { text: SEPARATOR + wall.name }];
+  const conditions = { climate: prefixTitle(report.climate), room: prefixTitle(report.room) };
+  return [
+    { ...createParagraph(title, TEXT_STYLES.figure, layout), startsPage: true },
+    { ...createVerdictCard(report, layout), spaceBefore: 6 },
+    createCharts(assessment, layout),
+    ...createLayerBlocks(prefixTitle(report.layerTable), assessment, layout),
+    ...createFixBlocks(prefixTitle(report.fixes), layout),
+    ...createBulletSection(prefixTitle(report.notes), layout),
+    ...(showsConditions ? [createConditions(conditions, layout)] : []),
+    ...(showsMonths ? [stackBlocks(createTableBlocks(prefixTitle(report.monthTable), layout))] : []),
+  ];
+}
+
+/**
+ * Resolves to a comparison in base64, with the first of `walls` as existing and the others as proposed. It is a
+ * summary page with the signature, then a page for each wall. Rejects when no wall can be assessed.
+ */
 export async function createComparisonPdf(options: ComparisonPdfOptions): Promise<string> {
   const { walls, catalog, localizer, details } = options;
   const comparison = createComparison(walls, catalog, localizer);
-  const evidence = await searchEvidence(options, comparison);
+  const buildUps = walls.map(wall => resolveWall(wall, catalog).layers);
+  const assessedWalls = await searchReports(options, comparison);
+  const lastWall = assessedWalls.at(-1);
+  if (!lastWall) {
+    throw new Error('Cannot create a PDF: none of the compared walls can be assessed');
+  }
+  const sharesConditions = comparison.notices.length === 0;
+
+  /** A reader cannot look up entered climate figures, so they are printed: once, when they are shared. */
+  function needsMonthTable(assessedWall: AssessedWall): boolean {
+    return (
+      assessedWall.wall.climateOverride !== undefined && (!sharesConditions || assessedWall === lastWall)
+    );
+  }
+
   return writeDocument(comparison.title, options, layout => [
     ...createTitleBlocks(comparison.title, localizer.t('drawing.pdf.comparisonSubtitle'), details, layout),
-    { ...createRuledRow(createSectionRow(options, comparison, layout), layout), spaceBefore: 14 },
-    ...comparison.rows.map(row => createFigureRow(row, comparison, layout)),
-    ...comparison.notices.map(notice => ({
-      ...createBulletItem(notice, TEXT_STYLES.body, layout),
-      spaceBefore: 5,
-    })),
-    ...createEvidenceBlocks(evidence, comparison, layout),
+    ...createOverviewBlocks(comparison, buildUps, layout),
+    // On an overfull page, these move to the next one together with the signature.
+    { ...createFindings(assessedWalls, layout), keepWithNext: true },
+    ...(sharesConditions ? [{ ...createConditions(lastWall.report, layout), keepWithNext: true }] : []),
     ...createClosingBlocks(details, layout),
+    ...assessedWalls.flatMap(assessedWall =>
+      createWallPage(
+        assessedWall,
+        { showsConditions: !sharesConditions, showsMonths: needsMonthTable(assessedWall) },
+        layout,
+      ),
+    ),
   ]);
 }

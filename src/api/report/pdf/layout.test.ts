@@ -37,6 +37,10 @@ test('moves a heading to the page of its first block', () => {
   ]);
 });
 
+test('starts a new page at a block that asks for one', () => {
+  expect(getPageHeights([{ height: 10 }, { height: 20, startsPage: true }])).toEqual([10, 20]);
+});
+
 test('drops the space before a block that starts a page', () => {
   expect(getPageHeights([{ height: 90 }, { height: 30, spaceBefore: 16 }])).toEqual([90, 30]);
 });

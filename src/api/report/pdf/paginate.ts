@@ -25,7 +25,8 @@ export function paginateBlocks(blocks: Block[], contentHeight: number): Block[] 
   const pages: Block[][] = [[]];
   for (const group of groupBlocks(blocks)) {
     const page = pages[pages.length - 1];
-    if (page.length === 0 || getTotalHeight([...page, ...group]) <= contentHeight) {
+    const continuesPage = !group[0].startsPage && getTotalHeight([...page, ...group]) <= contentHeight;
+    if (page.length === 0 || continuesPage) {
       page.push(...group);
     } else {
       const { continuationHeader } = group[0];

@@ -17,8 +17,7 @@ const MIN_COLUMN_WIDTH = 44;
 const MARKER_INDENT = 26;
 const HEADER_STYLE = { ...TEXT_STYLES.caption, color: 'text', isStrong: true } as const;
 
-/** `rights` are the right edges of the figure columns. */
-type Columns = { labelWidth: number; rights: number[] };
+type Columns = { labelWidth: number; rightEdges: number[] };
 
 function measureColumns({ columns, rows }: Table, { width, measureText }: Layout): Columns {
   const widths = columns.map(({ label, unit }, index) => {
@@ -31,7 +30,7 @@ function measureColumns({ columns, rows }: Table, { width, measureText }: Layout
   });
   return {
     labelWidth: width - getSum(widths),
-    rights: widths.map((_, index) => width - getSum(widths.slice(index + 1))),
+    rightEdges: widths.map((_, index) => width - getSum(widths.slice(index + 1))),
   };
 }
 
@@ -44,13 +43,13 @@ export function createRuledRow(content: Block, { width, colors }: Layout): Block
   };
 }
 
-function createHeaderRow({ rowHeading, columns }: Table, { rights }: Columns, layout: Layout): Block {
+function createHeaderRow({ rowHeading, columns }: Table, { rightEdges }: Columns, layout: Layout): Block {
   const heading = createParagraph(rowHeading, HEADER_STYLE, layout);
   const labels = columns.map(({ label }, index) =>
-    createRightAlignedText(label, rights[index], HEADER_STYLE, layout),
+    createRightAlignedText(label, rightEdges[index], HEADER_STYLE, layout),
   );
   const units = columns.map(({ unit }, index) =>
-    createRightAlignedText(unit, rights[index], TEXT_STYLES.caption, layout),
+    createRightAlignedText(unit, rightEdges[index], TEXT_STYLES.caption, layout),
   );
   const height = 2 * heading.height + ROW_PADDING;
   return {
@@ -73,12 +72,12 @@ function createBodyRow(row: TableRow, marker: Block | undefined, columns: Column
     ? createIndentedBlock(marker, MARKER_INDENT, labelLayout, createLabel)
     : createLabel(labelLayout);
   const cells = row.cells.map((cell, index) =>
-    createRightAlignedText(cell, columns.rights[index], TEXT_STYLES.body, layout),
+    createRightAlignedText(cell, columns.rightEdges[index], TEXT_STYLES.body, layout),
   );
   return createRuledRow({ height: label.height, shapes: [...label.shapes, ...cells] }, layout);
 }
 
-/** A block for each row, so that the table can continue on the next page below a repeated head. */
+/** A block for each row, so that the table can continue on the next page below a repeated header. */
 export function createTableBlocks(table: Table, layout: Layout, rowMarkers: Block[] = []): Block[] {
   const columns = measureColumns(table, layout);
   const headerRow = createHeaderRow(table, columns, layout);

@@ -1,7 +1,7 @@
+import { createMethodSection } from '../createReport';
+import { describeOmissions } from '../describeNote';
 import { SEPARATOR } from '../formatFigures';
 import type { Fact, Report, Section } from '../types';
-import { describeOmissions } from '../describeNote';
-import { createMethodSection } from '../createReport';
 import {
   type Block,
   createColumns,
@@ -59,7 +59,7 @@ function createFactList({ title, items }: Section<Fact>, layout: Layout): Block 
   return stackBlocks([createHeading(title, layout), ...rows]);
 }
 
-export function createConditions({ climate, room }: Report, layout: Layout): Block {
+export function createConditions({ climate, room }: Pick<Report, 'climate' | 'room'>, layout: Layout): Block {
   return createColumns([climate, room], layout, createFactList);
 }
 

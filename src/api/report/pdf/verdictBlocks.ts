@@ -150,7 +150,7 @@ function createFix({ title, detail, verdict, outcome }: ReportFix, index: number
   );
 }
 
-export function createFixBlocks({ fixes }: Report, layout: Layout): Block[] {
+export function createFixBlocks(fixes: Report['fixes'], layout: Layout): Block[] {
   const continuationHeader = createContinuedHeading(fixes.title, layout);
   const blocks = fixes.emptyText
     ? [createParagraph(fixes.emptyText, TEXT_STYLES.body, layout)]
