@@ -38,7 +38,7 @@ export function prepareImport(file: PickedFile, onProgress: ProgressListener): A
 }
 
 /** Rejects only when nothing was stored. `isLoaded` is false when the stored records could not be listed. */
-export function importPlan(plan: ImportPlan): AppThunk<Promise<{ isLoaded: boolean }>> {
+export function commitImport(plan: ImportPlan): AppThunk<Promise<{ isLoaded: boolean }>> {
   return async (dispatch, _getState, { getRepositories }) => {
     await applyImport(plan, await getRepositories());
     const [outcome] = await Promise.allSettled([dispatch(loadLibrary())]);

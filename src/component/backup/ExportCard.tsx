@@ -15,6 +15,7 @@ import { useFullBackup } from './useFullBackup';
 const NO_BACKUP_APPEARANCE = { icon: ShieldAlert, color: 'acceptable', tint: 'acceptableTint' } as const;
 const BACKUP_APPEARANCE = { icon: ShieldCheck, color: 'safe', tint: 'safeTint' } as const;
 
+/** Memoised, since its screen renders again at each step of an import's progress. */
 export const ExportCard = memo(function ExportCardView({
   isDisabled,
 }: {

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { describeRecordCounts } from '../../api/backup/describeBackup';
 import { describeBackupFailure } from '../../api/backup/describeBackupError';
 import { countNewRecords } from '../../api/backup/planImport';
-import { importPlan } from '../../api/store/backup';
+import { commitImport } from '../../api/store/backup';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
@@ -34,7 +34,7 @@ export function ImportPreview({ fileName, plan, onClose }: Props): ReactElement 
 
   const { isRunning, run } = useAsyncAction(
     async () => {
-      const { isLoaded } = await dispatch(importPlan(plan));
+      const { isLoaded } = await dispatch(commitImport(plan));
       showToast({ message: t(isLoaded ? 'backup.import.done' : 'backup.import.doneNotListed', { records }) });
       setIsImported(true);
     },
