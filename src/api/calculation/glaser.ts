@@ -18,6 +18,7 @@ const MIN_YEARLY_GAIN_GM2 = 1;
 
 /** Twelve simulated months. All arrays are January first and describe the end of the month. */
 type MoistureYear = {
+  /** By month, then from inside to outside. */
   wetNodes: WetNode[][];
   accumGm2: number[];
   /** Net change in each month. */

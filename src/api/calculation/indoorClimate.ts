@@ -1,8 +1,7 @@
 import { getSaturationPressure } from './psychrometrics';
 import type { BoundaryConditions, ClimateMonth, HumidityClass, IndoorClimate, Room } from './types';
 
-/** A month whose outdoor mean is at or below this belongs to the heating season. */
-export const HEATING_LIMIT_C = 15;
+const HEATING_LIMIT_C = 15;
 
 /** Indoor minus outdoor vapour pressure at or below 0 °C, by humidity class (EN ISO 13788:2001). */
 const WINTER_EXCESS_PA = [270, 540, 810, 1080, 1350];
@@ -27,6 +26,11 @@ export type MonthConditions = BoundaryConditions & {
   isAirConditioned: boolean;
 };
 
+/** True when a month with this outdoor mean belongs to the heating season. */
+export function isHeatingMonth(outdoorTempC: number): boolean {
+  return outdoorTempC <= HEATING_LIMIT_C;
+}
+
 /** 1.1·Δp in Pa: constant up to 0 °C, then falling linearly to 0 at 20 °C (EN ISO 13788:2001). */
 function getExcessPressure(humidityClass: HumidityClass, outdoorTempC: number): number {
   const fraction = outdoorTempC <= 0 ? 1 : Math.max(0, 1 - outdoorTempC / ZERO_EXCESS_TEMP_C);
@@ -50,7 +54,7 @@ export function getMonthConditions(room: Room, climateMonth: ClimateMonth): Mont
   let uncappedPressurePa: number;
   if (isAirConditioned) {
     uncappedPressurePa = AIR_CONDITIONED_RH * saturationPa;
-  } else if (measuredRh !== undefined && outdoorTempC <= HEATING_LIMIT_C) {
+  } else if (measuredRh !== undefined && isHeatingMonth(outdoorTempC)) {
     uncappedPressurePa = Math.max(measuredRh * saturationPa, outdoorPressurePa);
   } else {
     uncappedPressurePa = outdoorPressurePa + getExcessPressure(humidityClass, outdoorTempC);

@@ -1,4 +1,4 @@
-import { HEATING_LIMIT_C } from './indoorClimate';
+import { isHeatingMonth } from './indoorClimate';
 import { assessStep, getVerdictStep, runSearch } from './search';
 import type { RhFinding, SafetyMargin, Search, WallInput } from './types';
 import { isPassing } from './verdict';
@@ -16,7 +16,7 @@ function toPercent(rh: number): number {
 }
 
 function hasHeatingSeason({ climate }: WallInput): boolean {
-  return climate.some(month => month.tempC <= HEATING_LIMIT_C);
+  return climate.some(month => isHeatingMonth(month.tempC));
 }
 
 /**
@@ -49,23 +49,20 @@ function classifyLimit(
   assumedRh: number,
   range: SafetyMargin['assumedRhRange'],
 ): RhFinding {
-  const limit = toPercent(limitRh);
-  const isWithinLimit = toPercent(assumedRh) <= limit;
+  const limitPercent = toPercent(limitRh);
+  const isWithinLimit = toPercent(assumedRh) <= limitPercent;
   if (isWithinLimit === passes) {
     return 'limit';
   }
-  const min = toPercent(range.min);
-  const max = toPercent(range.max);
-  return min <= limit && limit < max ? 'seasonalLimit' : 'notApplicable';
+  const isWithinRange = toPercent(range.min) <= limitPercent && limitPercent < toPercent(range.max);
+  return isWithinRange ? 'seasonalLimit' : 'notApplicable';
 }
 
 export function* searchSafetyMargin(input: WallInput): Search<SafetyMargin> {
   const { verdict, months, coldestMonth } = yield* assessStep(input);
   const passes = isPassing(verdict);
   const assumedRh = months[coldestMonth - 1].indoorRh;
-  const winterRhs = months
-    .filter(month => month.outdoorTempC <= HEATING_LIMIT_C)
-    .map(month => month.indoorRh);
+  const winterRhs = months.filter(month => isHeatingMonth(month.outdoorTempC)).map(month => month.indoorRh);
   const assumedRhRange = { min: Math.min(assumedRh, ...winterRhs), max: Math.max(assumedRh, ...winterRhs) };
 
   const climate = input.climate.map(month => ({ ...month, tempC: month.tempC - COLDER_YEAR_K }));

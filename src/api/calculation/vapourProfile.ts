@@ -11,9 +11,10 @@ const PRESSURE_TOLERANCE_PA = 1e-6;
 /** An inner node that holds water. */
 export type WetNode = { node: number; waterGm2: number };
 
-/** A corner of the vapour pressure profile: a surface or a saturated node. Pressure is linear in sd between two. */
+/** A surface or a saturated node. Between two vertices the vapour pressure is linear in sd. */
 export type Vertex = WetNode & { sdM: number; pressurePa: number };
 
+/** Saturation pressure in Pa at `node`. */
 export function getNodeSaturation(mesh: Mesh, conditions: BoundaryConditions, node: number): number {
   return getSaturationPressure(getNodeTemp(mesh, conditions, node));
 }
@@ -104,8 +105,8 @@ export function findHull(vertices: Vertex[]): Vertex[] {
 
 /**
  * The vapour pressure profile from the inner to the outer surface. The surfaces and the ascending `wetNodes`
- * have a known pressure. The hull lies on or below the lines between them, so a node can be
- * a vertex only where such a line exceeds its saturation.
+ * have a known pressure. The hull lies on or below the lines between them, so a node can be a vertex only
+ * where such a line exceeds its saturation.
  */
 export function findVapourProfile(mesh: Mesh, conditions: BoundaryConditions, wetNodes: WetNode[]): Vertex[] {
   const { inner, outer } = getSurfaceVertices(mesh, conditions);

@@ -36,8 +36,7 @@ function convertToMm(displayValue: number, unitSystem: UnitSystem): number {
   return removeRoundingNoise(UNITS.thickness[unitSystem].toSi(displayValue));
 }
 
-/** The round thicknesses in mm, ascending, that the steppers and the slider set. */
-export function listThicknessStops(kind: MaterialKind, unitSystem: UnitSystem): number[] {
+function createStops(unitSystem: UnitSystem): number[] {
   const stopsMm: number[] = [];
   let displayValue = 0;
   for (const { step, upTo } of STEPS[unitSystem]) {
@@ -46,7 +45,14 @@ export function listThicknessStops(kind: MaterialKind, unitSystem: UnitSystem): 
       stopsMm.push(convertToMm(displayValue, unitSystem));
     }
   }
-  return stopsMm.filter(stopMm => stopMm <= THICKNESS_LIMITS_MM[kind].max);
+  return stopsMm;
+}
+
+const STOPS_MM: Record<UnitSystem, number[]> = { metric: createStops('metric'), us: createStops('us') };
+
+/** The round thicknesses in mm, ascending, that the steppers and the slider set. */
+export function listThicknessStops(kind: MaterialKind, unitSystem: UnitSystem): number[] {
+  return STOPS_MM[unitSystem].filter(stopMm => stopMm <= THICKNESS_LIMITS_MM[kind].max);
 }
 
 /** The stops that the slider covers when it ends at `endMm`. */
