@@ -10,6 +10,7 @@ import { LocalizerProvider } from './component/common/useLocalizer';
 import { ServicesContext } from './component/common/useServices';
 import { ErrorBoundary } from './component/startup/ErrorBoundary';
 import { Startup } from './component/startup/Startup';
+import { ThemeProvider } from './component/theme';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App({ services }: { services: Services }): ReactElement {
@@ -21,13 +22,15 @@ export function App({ services }: { services: Services }): ReactElement {
           <ServicesContext value={services}>
             <StoreProvider store={store}>
               <LocalizerProvider>
-                <ToastProvider>
-                  <Startup>
-                    <ErrorBoundary>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                  </Startup>
-                </ToastProvider>
+                <ThemeProvider>
+                  <ToastProvider>
+                    <Startup>
+                      <ErrorBoundary>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                    </Startup>
+                  </ToastProvider>
+                </ThemeProvider>
               </LocalizerProvider>
             </StoreProvider>
           </ServicesContext>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../api/calculation';
 import { type ColorName, MAX_FONT_SCALE, radius, spacing, useTheme } from '../theme';
@@ -19,7 +19,10 @@ export const VERDICT_APPEARANCES: Record<Verdict, VerdictAppearance> = {
 
 type Props = { verdict: Verdict; maxFontScale?: number };
 
-export function VerdictBadge({ verdict, maxFontScale = MAX_FONT_SCALE }: Props): ReactElement {
+export const VerdictBadge = memo(function VerdictBadgeView({
+  verdict,
+  maxFontScale = MAX_FONT_SCALE,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
   const { icon, color, tint } = VERDICT_APPEARANCES[verdict];
@@ -31,7 +34,7 @@ export function VerdictBadge({ verdict, maxFontScale = MAX_FONT_SCALE }: Props):
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {
