@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { undoEdit } from '../api/store/editor';
+import { DelayedStoreProvider } from '../component/common/DelayedStoreProvider';
 import { layoutStyles } from '../component/common/layoutStyles';
 import { useShortcut } from '../component/common/useShortcut';
 import { DialogProvider } from '../component/common/useShowDialog';
@@ -11,12 +12,15 @@ import type { RootStackParamList } from './routes';
 /** The routes that change the open wall live. */
 const UNDO_ROUTES: (keyof RootStackParamList)[] = ['Editor', 'Layer', 'Room', 'Climate', 'Result'];
 
-/** What every route has: its dialog, its keyboard shortcuts and, in a browser, its landmark. */
+/** What every route has: its view of the store, its dialog, its keyboard shortcuts and, in a browser, its landmark. */
 export function RouteLayout({ children }: { children: ReactNode }): ReactElement {
+  // The editor's result pane stays in view beside a sheet, so that screen delays only its other pane.
+  const content =
+    useRoute().name === 'Editor' ? children : <DelayedStoreProvider>{children}</DelayedStoreProvider>;
   return (
     <DialogProvider>
       <RouteShortcuts />
-      {Platform.OS === 'web' ? <RouteLandmark>{children}</RouteLandmark> : children}
+      {Platform.OS === 'web' ? <RouteLandmark>{content}</RouteLandmark> : content}
     </DialogProvider>
   );
 }

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flushEdits } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
+import { DelayedStoreProvider } from '../common/DelayedStoreProvider';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
 import { useAppDispatch } from '../common/useStore';
@@ -17,6 +18,8 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  // The editor is painted first, and the result pane follows.
+  const isResultMounted = useDeferredValue(true, false);
   // In the wide layout, the result pane has the right edge of the screen.
   const editorInsets = useMemo(
     () => (isWideLayout ? { ...insets, right: 0 } : insets),
@@ -34,9 +37,11 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
       <VerdictAnnouncer />
       <View style={isWideLayout ? styles.editorPane : layoutStyles.fill}>
         <SafeAreaInsetsContext value={editorInsets}>
-          <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>
-            <BuildUpEditor />
-          </Screen>
+          <DelayedStoreProvider>
+            <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>
+              <BuildUpEditor />
+            </Screen>
+          </DelayedStoreProvider>
         </SafeAreaInsetsContext>
       </View>
       {isWideLayout && (
@@ -46,7 +51,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
             { borderColor: colors.border, paddingTop: insets.top + spacing.md, paddingRight: insets.right },
           ]}
         >
-          <ResultPane />
+          {isResultMounted && <ResultPane />}
         </View>
       )}
     </View>

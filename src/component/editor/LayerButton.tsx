@@ -11,7 +11,6 @@ import { GestureTouchable } from '../common/GestureTouchable';
 import { getAccessibilityActionProps, type MenuItem } from '../common/getAccessibilityActionProps';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
-import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -36,7 +35,7 @@ function getTagKinds({ layer, isCounted, wetRange }: LayerState): LayerTagKind[]
 
 /** The part of a row that shows the layer and opens its sheet. */
 export function LayerButton({ layerId, ...rowProps }: RowProps & { layerId: string }): ReactElement | null {
-  const layerState = useFocusedSelector(state => selectLayerState(state, layerId), isSameState);
+  const layerState = useAppSelector(state => selectLayerState(state, layerId), isSameState);
   return layerState ? <LayerSummary layerState={layerState} {...rowProps} /> : null;
 }
 

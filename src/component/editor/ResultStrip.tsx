@@ -1,8 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Result } from '../../api/calculation';
 import { describeSummary } from '../../api/report';
@@ -22,12 +22,6 @@ import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem'
 /** The open wall's live verdict, or the reason why it has none. */
 export function ResultStrip(): ReactElement {
   const result = useAppSelector(selectAssessment)?.result;
-  const deferredResult = useDeferredValue(result);
-  // A sheet that covers the strip shows the verdict itself, and repaints first.
-  return <StripContent result={useIsFocused() ? result : deferredResult} />;
-}
-
-const StripContent = memo(function StripContentView({ result }: { result?: Result }): ReactElement {
   const problem = useBuildUpProblem();
   return (
     <Footer>
@@ -39,7 +33,7 @@ const StripContent = memo(function StripContentView({ result }: { result?: Resul
       {problem && <ProblemMessage {...problem} />}
     </Footer>
   );
-});
+}
 
 function ResultSummary({ result }: { result: Result }): ReactElement {
   const navigation = useNavigation();

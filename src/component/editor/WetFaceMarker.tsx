@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { selectLayerState } from '../../api/store/layerList';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useLocalizer } from '../common/useLocalizer';
+import { useAppSelector } from '../common/useStore';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { FACE_LINE_WIDTH } from './LayerSection';
 
@@ -21,7 +21,7 @@ const HEIGHT = 40;
 export function WetFaceMarker({ layerId }: { layerId: string }): ReactElement | null {
   const { colors } = useTheme();
   const { t } = useLocalizer();
-  const isWet = useFocusedSelector(state => selectLayerState(state, layerId)?.hasWetInnerFace);
+  const isWet = useAppSelector(state => selectLayerState(state, layerId)?.hasWetInnerFace);
   if (!isWet) {
     return null;
   }
