@@ -24,6 +24,15 @@ test('a finger drags a layer to a new position', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('the first drag scrolls the list when it rests at the lower edge', async ({ page }) => {
+  await openEditor(page, buildWall({ layers: [['stone_wool'], ...Array(11).fill(['gypsum_board'])] }));
+  await getButton(page, 'Options for layer 12').waitFor();
+  const grip = getButton(page, 'Options for layer 1');
+  const deltaY = (await getButton(page, /^Result: /).boundingBox())!.y - (await grip.boundingBox())!.y - 50;
+  await performTouch(grip, { deltaY, holdMs: 400, restMs: 2500 });
+  await expect(getButton(page, /^Layer 12: Mineral wool/)).toBeInViewport();
+});
+
 test('a mouse drags a layer without holding it first', async ({ page }) => {
   await openEditor(page, WALL);
   await getButton(page, 'Options for layer 1').hover();

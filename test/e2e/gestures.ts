@@ -5,10 +5,13 @@ const STEP_MS = 20;
 /** A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it. */
 const REST_MS = 200;
 
-type Gesture = { deltaX?: number; deltaY?: number; holdMs?: number };
+type Gesture = { deltaX?: number; deltaY?: number; holdMs?: number; restMs?: number };
 
 /** Puts a finger on the centre of `target`, holds it, moves it and lifts it. */
-export async function performTouch(target: Locator, { deltaX = 0, deltaY = 0, holdMs = 0 }: Gesture) {
+export async function performTouch(
+  target: Locator,
+  { deltaX = 0, deltaY = 0, holdMs = 0, restMs = REST_MS }: Gesture,
+) {
   const page = target.page();
   await target.tap({ trial: true });
   const box = (await target.boundingBox())!;
@@ -23,6 +26,6 @@ export async function performTouch(target: Locator, { deltaX = 0, deltaY = 0, ho
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     await page.waitForTimeout(STEP_MS);
   }
-  await page.waitForTimeout(REST_MS);
+  await page.waitForTimeout(restMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -36,6 +36,8 @@ export function LayerList({
   const dispatch = useAppDispatch();
   const layerIds = useAppSelector(state => selectEditedWall(state).layers.map(({ id }) => id), shallowEqual);
   const mountedLayerIds = useMountedLayerIds(layerIds);
+  // Sortable's auto-scroll runs a callback in every frame from its mounting to the end of the first drag.
+  const [hasDragged, setHasDragged] = useState(false);
 
   if (layerIds.length === 0) {
     return <NoLayers />;
@@ -58,6 +60,7 @@ export function LayerList({
         rowGap={1}
         customHandle
         scrollableRef={scrollViewRef}
+        autoScrollEnabled={hasDragged}
         dragActivationDelay={DRAG_DELAY_MS}
         dragActivationFailOffset={DRAG_FAIL_OFFSET}
         overDrag="vertical"
@@ -68,6 +71,7 @@ export function LayerList({
         itemEntering={null}
         itemExiting={null}
         itemsLayoutTransitionMode="reorder"
+        onDragStart={() => setHasDragged(true)}
         onDragEnd={({ key, toIndex }) => dispatch(moveLayer(key, toIndex))}
       />
     </View>
