@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { getMaterialName } from '../../api/material/catalog';
 import type { Material } from '../../api/material/types';
 import { describeMaterialFigures } from '../../api/report';
+import { formatUValueLabel } from '../../api/report/formatFigures';
 import type { MaterialPreview } from '../../api/wall/materialChoice';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
+import { UValueLabel } from '../common/UValueLabel';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { MaterialTile } from '../materials/MaterialTile';
 import { spacing, useTheme } from '../theme';
@@ -25,7 +27,7 @@ type Props = {
 export const MaterialRow = memo(function MaterialRowView(props: Props): ReactElement {
   const { material, preview, isCurrent, isAllowed, onChoose } = props;
   const localizer = useLocalizer();
-  const { t, language, formatValue, formatQuantity } = localizer;
+  const { t, language, formatQuantity } = localizer;
   const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
   const name = getMaterialName(material, language);
@@ -34,7 +36,7 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
   const thickness = preview && material.kind === 'solid' && formatQuantity('thickness', preview.thicknessMm);
   const currentNote = isCurrent && t('layer.choice.current');
   const spokenPreview = preview
-    ? [t(`verdict.name.${preview.verdict}`), `U ${formatQuantity('uValue', preview.uValue)}`]
+    ? [t(`verdict.name.${preview.verdict}`), formatUValueLabel(preview.uValue, localizer)]
     : [];
 
   return (
@@ -66,12 +68,9 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
               <View>
                 <VerdictBadge verdict={preview.verdict} />
               </View>
-              <Text variant="caption" color="secondaryText" style={styles.uValue}>
-                {'U '}
-                <Text variant="captionStrong" isTabular>
-                  {formatValue('uValue', preview.uValue)}
-                </Text>
-              </Text>
+              <View style={styles.uValue}>
+                <UValueLabel uValue={preview.uValue} isUnitHidden />
+              </View>
             </>
           )}
         </View>
