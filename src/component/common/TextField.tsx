@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -7,10 +7,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { fonts, MAX_FONT_SCALE, radius, spacing, typography, useTheme } from '../theme';
+import { fonts, radius, spacing, typography, useTheme } from '../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useLocalizer } from './useLocalizer';
+import { useTextInputProps } from './useTextInputProps';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -39,8 +39,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
-  const { t } = useLocalizer();
-  const unitId = useId();
+  const { baseProps, unitId } = useTextInputProps({ label, unit, error });
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
   const borderColor = error ? colors.risk : validBorderColor;
@@ -61,17 +60,8 @@ export function TextField({
       >
         {leading}
         <TextInput
-          aria-label={label}
-          accessibilityHint={unit}
-          // A browser has no hints.
-          aria-describedby={unit ? unitId : undefined}
-          aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...baseProps}
           placeholderTextColor={colors.secondaryText}
-          // iOS adds a Done bar to number pads that have this return key type.
-          returnKeyType="done"
-          inputAccessoryViewButtonLabel={t('common.done')}
-          disableFullscreenUI
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import type { Range } from '../../api/wall/limits';
 import { findAdjacentStop } from '../../api/wall/thicknessScale';
@@ -11,6 +11,7 @@ import { FieldError } from '../common/TextField';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useQuantityInput } from '../common/useQuantityInput';
+import { useTextInputProps } from '../common/useTextInputProps';
 import { fonts, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, typography, useTheme } from '../theme';
 
 const FIELD_WIDTH = 112;
@@ -28,7 +29,6 @@ type Props = {
 export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep }: Props): ReactElement {
   const { t, getUnit } = useLocalizer();
   const { colors } = useTheme();
-  const unitId = useId();
   const isNarrowLayout = useIsNarrowLayout();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { inputProps, error } = useQuantityInput({
@@ -37,6 +37,9 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
     value: thicknessMm,
     onChange,
   });
+  const label = t('layer.thickness.label');
+  const unit = getUnit('thickness');
+  const { baseProps, unitId } = useTextInputProps({ label, unit, error });
 
   function renderStepButton(direction: 1 | -1): ReactElement {
     return (
@@ -54,22 +57,14 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
     <>
       <View style={[layoutStyles.wrappingRow, styles.row]}>
         <Text aria-hidden variant="heading">
-          {t('layer.thickness.label')}
+          {label}
         </Text>
         <View style={[styles.controls, isNarrowLayout && styles.fullWidth]}>
           {renderStepButton(-1)}
           <View style={[styles.field, { width: FIELD_WIDTH * textScale }]}>
             <TextInput
+              {...baseProps}
               {...inputProps}
-              aria-label={t('layer.thickness.label')}
-              accessibilityHint={getUnit('thickness')}
-              // A browser has no hints.
-              aria-describedby={unitId}
-              aria-invalid={Boolean(error)}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              returnKeyType="done"
-              inputAccessoryViewButtonLabel={t('common.done')}
-              disableFullscreenUI
               style={[
                 styles.input,
                 {
@@ -80,7 +75,7 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
               ]}
             />
             <Text id={unitId} aria-hidden variant="caption" color="secondaryText" style={styles.unit}>
-              {getUnit('thickness')}
+              {unit}
             </Text>
           </View>
           {renderStepButton(1)}
