@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,16 +6,23 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { layoutStyles } from './layoutStyles';
 
 /** Leaves room for a field's error message above the keyboard. */
 const KEYBOARD_OFFSET = 72;
 
-/** The scroll view props of a readable column that ends clear of the home indicator. Lists spread them. */
+/**
+ * The scroll view props of a readable column that ends clear of the home indicator, and that a line separates
+ * from the header while it is scrolled. Lists spread them.
+ */
 export function useScrollContentProps(): ScrollViewProps {
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
   return {
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
+    style: [styles.scrollView, { borderTopColor: isScrolled ? colors.border : 'transparent' }],
     keyboardShouldPersistTaps: 'handled',
     // Android's bottom sheet passes a drag to a nested scroll view only.
     nestedScrollEnabled: true,
@@ -43,7 +50,6 @@ export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: Pro
     <KeyboardAwareScrollView
       {...contentProps}
       bottomOffset={KEYBOARD_OFFSET}
-      style={layoutStyles.fill}
       contentContainerStyle={[contentProps.contentContainerStyle, styles.cards, contentContainerStyle]}
       {...scrollViewProps}
     />
@@ -51,6 +57,7 @@ export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: Pro
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flex: 1, borderTopWidth: 1 },
   content: { flexGrow: 1, paddingTop: spacing.xs },
   cards: { gap: spacing.md },
 });
