@@ -1,4 +1,4 @@
-import { type Fix, isNearMiss, type Result, type SafetyMargin } from '../calculation';
+import { type Fix, type Result, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { type Assessment, getAssessment } from '../wall/assessment';
@@ -15,7 +15,7 @@ import { describeSummary } from './describeSummary';
 import { formatUValueLabel, SEPARATOR } from './formatFigures';
 import type { Report, ReportFix, Section } from './types';
 
-export type ReportOptions = {
+type ReportOptions = {
   wall: Wall;
   catalog: MaterialCatalog;
   fixes: Fix[];
@@ -52,16 +52,13 @@ function createFixSection(result: Result, options: ReportOptions): Report['fixes
 }
 
 function createMargin(margin: SafetyMargin, assessment: Assessment, localizer: Localizer): Report['margin'] {
-  const { t } = localizer;
-  const { isMarginal } = margin;
-  const { humidity, colderYear, summer } = describeSafetyMargin(margin, assessment, localizer);
-  const sentences = [isMarginal && t('result.margin.marginal'), humidity, colderYear, summer];
-  const usualTitle = t(isNearMiss(assessment.result) ? 'result.margin.nearMissTitle' : 'result.margin.title');
-  return {
-    title: isMarginal ? t('result.margin.marginalTitle') : usualTitle,
-    text: sentences.filter(Boolean).join(' '),
-    isMarginal,
-  };
+  const { title, warning, humidity, colderYear, summer } = describeSafetyMargin(
+    margin,
+    assessment,
+    localizer,
+  );
+  const text = [warning, humidity, colderYear, summer].filter(sentence => sentence !== null).join(' ');
+  return { title, text, isMarginal: margin.isMarginal };
 }
 
 export function createMethodSection({ t }: Localizer): Section<string> {

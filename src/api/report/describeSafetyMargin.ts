@@ -1,4 +1,4 @@
-import { COLDER_YEAR_K, isPassing, type SafetyMargin } from '../calculation';
+import { COLDER_YEAR_K, isNearMiss, isPassing, type SafetyMargin } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { Assessment } from '../wall/assessment';
 import { joinWithoutBreak } from './formatFigures';
@@ -41,6 +41,9 @@ function describeColderYear(
 }
 
 type MarginDescription = {
+  title: string;
+  /** Null unless the wall only just passes. */
+  warning: string | null;
   /** Null when no limit on winter humidity applies. */
   humidity: string | null;
   colderYear: string;
@@ -53,10 +56,14 @@ export function describeSafetyMargin(
   assessment: Assessment,
   localizer: Localizer,
 ): MarginDescription {
+  const { t } = localizer;
+  const usualTitle = t(isNearMiss(assessment.result) ? 'result.margin.nearMissTitle' : 'result.margin.title');
   const hasCoolingSeason = assessment.result.notes.includes('airConditioned');
   return {
+    title: margin.isMarginal ? t('result.margin.marginalTitle') : usualTitle,
+    warning: margin.isMarginal ? t('result.margin.marginal') : null,
     humidity: describeHumidity(margin, assessment, localizer),
     colderYear: describeColderYear(margin, assessment, localizer),
-    summer: hasCoolingSeason ? localizer.t('result.margin.summerUnchecked') : null,
+    summer: hasCoolingSeason ? t('result.margin.summerUnchecked') : null,
   };
 }

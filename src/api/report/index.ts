@@ -5,7 +5,7 @@ export { createMethodSection, createReport } from './createReport';
 export { describeFix, describeMissingFix } from './describeFix';
 export { describeLayerFigures, describeMaterialFigures } from './describeLayerFigures';
 export { describeNotes, describeOmissions, describeTerm } from './describeNote';
-export { describeReason } from './describeReason';
+export { describeSafetyMargin } from './describeSafetyMargin';
 export { describeSummary } from './describeSummary';
 export { formatUValueLabel } from './formatFigures';
 export { formatTextReport } from './formatTextReport';

@@ -6,7 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPassing, type SafetyMargin, searchSafetyMargin } from '../../api/calculation';
-import { describeSafetyMargin } from '../../api/report/describeSafetyMargin';
+import { describeSafetyMargin } from '../../api/report';
 import type { Assessment } from '../../api/wall/assessment';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -40,33 +40,32 @@ function MarginFindings({ margin, assessment }: Props & { margin: SafetyMargin }
   );
 }
 
-function MarginalWarning(): ReactElement {
-  const { t } = useLocalizer();
+function CardContent({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const navigation = useNavigation();
+  const { title, warning } = describeSafetyMargin(margin, assessment, localizer);
+  const suggestsMeasuring =
+    !isPassing(assessment.result.verdict) &&
+    margin.maxPassingRh !== null &&
+    assessment.input.room.measuredRh === undefined;
   return (
     <>
       <View style={styles.titleRow}>
-        <Icon icon={CircleAlert} color="acceptable" size={18} />
-        <Text role="heading" variant="heading" color="acceptable" style={layoutStyles.fill}>
-          {t('result.margin.marginalTitle')}
+        {margin.isMarginal && <Icon icon={CircleAlert} color="acceptable" size={18} />}
+        <Text
+          role="heading"
+          variant="heading"
+          color={margin.isMarginal ? 'acceptable' : 'text'}
+          style={layoutStyles.fill}
+        >
+          {title}
         </Text>
       </View>
-      <Text variant="label">{t('result.margin.marginal')}</Text>
-    </>
-  );
-}
-
-function NearMissFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
-  const { t } = useLocalizer();
-  const navigation = useNavigation();
-  const canMeasure = margin.maxPassingRh !== null && assessment.input.room.measuredRh === undefined;
-  return (
-    <>
-      <Text role="heading" variant="heading">
-        {t('result.margin.nearMissTitle')}
-      </Text>
-      {canMeasure && <Text variant="label">{t('result.margin.nearMiss')}</Text>}
+      {warning !== null && <Text variant="label">{warning}</Text>}
+      {suggestsMeasuring && <Text variant="label">{t('result.margin.nearMiss')}</Text>}
       <MarginFindings margin={margin} assessment={assessment} />
-      {canMeasure && (
+      {suggestsMeasuring && (
         <Button
           label={t('result.margin.enterHumidity')}
           variant="secondary"
@@ -78,35 +77,18 @@ function NearMissFindings({ margin, assessment }: Props & { margin: SafetyMargin
   );
 }
 
-function PassFindings({ margin, assessment }: Props & { margin: SafetyMargin }): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <>
-      {margin.isMarginal ? (
-        <MarginalWarning />
-      ) : (
-        <Text role="heading" variant="heading">
-          {t('result.margin.title')}
-        </Text>
-      )}
-      <MarginFindings margin={margin} assessment={assessment} />
-    </>
-  );
-}
-
 /** For a wall that passes or only just fails. */
 export const SafetyMarginCard = memo(function SafetyMarginCardView({ assessment }: Props): ReactElement {
   const { t } = useLocalizer();
   const { colors } = useTheme();
   const margin = useSafetyMargin(assessment);
-  const Findings = isPassing(assessment.result.verdict) ? PassFindings : NearMissFindings;
   return (
     <Card style={margin?.isMarginal && { borderColor: colors.acceptableFill }}>
       <SearchArea
         searchingLabel={t('result.margin.searching')}
         estimatedHeight={TITLE_HEIGHT + FINDINGS_HEIGHT}
       >
-        {margin && <Findings margin={margin} assessment={assessment} />}
+        {margin && <CardContent margin={margin} assessment={assessment} />}
       </SearchArea>
     </Card>
   );
