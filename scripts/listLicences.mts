@@ -9,6 +9,7 @@ import { NATIVE_LIBRARIES, type NativeLibrary } from './nativeLibraries.mjs';
 
 const OUTPUT_PATH = 'assets/licences.json';
 const LICENCE_FILE_NAME = /^licen[sc]e/i;
+const HORIZONTAL_RULE = /^\s*[-=_*]{3,}\s*$/gm;
 const SPDX_ID = /[\w.-]+/;
 const SPDX_COPYRIGHT_PLACEHOLDER = /^Copyright \(c\) .*$/gm;
 
@@ -64,9 +65,10 @@ function createNativeCredit({ name, licence, notice = '' }: NativeLibrary): Cred
   return { name, licence, text: `${notice}\n\n${getStandardText(name, licence)}` };
 }
 
-/** Removes hard line breaks, so that a paragraph wraps at the screen's width. */
+/** Removes horizontal rules and hard line breaks, so that a paragraph wraps at the screen's width. */
 function splitParagraphs(text: string): string[] {
   return text
+    .replace(HORIZONTAL_RULE, '\n')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(paragraph => paragraph !== '');

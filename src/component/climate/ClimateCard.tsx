@@ -26,6 +26,9 @@ export function ClimateCard(): ReactElement {
   const { location, climateOverride } = wall;
   const label = getLocationLabel(location, localizer);
   const unit = localizer.getUnit('temperature');
+  const source = climateOverride
+    ? t('climate.card.own', { unit })
+    : t('climate.card.bundled', { unit, period: CLIMATE_PERIOD });
   const details = [
     location.isConfirmed ? '' : t('climate.card.assumed'),
     formatCoordinates(location, localizer),
@@ -49,9 +52,7 @@ export function ClimateCard(): ReactElement {
       </View>
       <MonthGrid monthly={getWallClimate(wall)} />
       <Text variant="caption" color="secondaryText">
-        {climateOverride
-          ? t('climate.card.own', { unit })
-          : t('climate.card.bundled', { unit, period: CLIMATE_PERIOD })}
+        {`${source}. ${t('climate.card.coldestMonth')}`}
       </Text>
       <View>
         <Divider />

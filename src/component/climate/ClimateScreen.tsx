@@ -60,7 +60,13 @@ export function ClimateScreen({ navigation }: ScreenProps<'Climate'>): ReactElem
 
   // On the Coordinates tab, Done would read as confirming what was typed.
   const doneButton = tab !== 'coordinates' && (
-    <Button label={t('common.done')} variant="plain" size="small" onPress={navigation.goBack} />
+    <Button
+      label={t('common.done')}
+      variant="plain"
+      size="small"
+      style={styles.done}
+      onPress={navigation.goBack}
+    />
   );
 
   return (
@@ -94,4 +100,4 @@ export function ClimateScreen({ navigation }: ScreenProps<'Climate'>): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ done: { marginRight: spacing.xs }, tabs: { paddingBottom: spacing.sm } });

@@ -16,6 +16,11 @@ export function MonthGrid({ monthly }: { monthly: ClimateMonth[] }): ReactElemen
   const columnCount = width / fontScale >= SIX_COLUMN_MIN_WIDTH ? 6 : 3;
   const coldestMonth = getColdestMonth(monthly);
 
+  function describeMonth({ month, tempC, rh }: ClimateMonth): string {
+    const temperature = formatQuantity('temperature', tempC, 1);
+    return `${formatMonth(month)}: ${temperature}, ${formatQuantity('percentage', rh)}`;
+  }
+
   return (
     <View style={styles.grid}>
       {monthly.map(({ month, tempC, rh }) => (
@@ -23,10 +28,7 @@ export function MonthGrid({ monthly }: { monthly: ClimateMonth[] }): ReactElemen
           key={month}
           accessible
           role="group"
-          aria-label={`${formatMonth(month)}: ${formatQuantity('temperature', tempC, 1)}, ${formatQuantity(
-            'percentage',
-            rh,
-          )}`}
+          aria-label={describeMonth({ month, tempC, rh })}
           style={[
             styles.cell,
             { minWidth: `${Math.floor(100 / columnCount)}%` },

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { useField, useForm } from 'react-final-form';
+import { useField } from 'react-final-form';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_CATEGORIES, type MaterialFormValues } from '../../api/material/materialForm';
 import { Card, RowGroup, SectionTitle } from '../common/Card';
 import { FormField } from '../common/FormField';
-import { retainFormValues } from '../common/retainFormValues';
 import { SwitchRow } from '../common/Row';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { spacing } from '../theme';
 import { CategoryPicker } from './CategoryPicker';
 import { MaterialFigureFields } from './MaterialFigureFields';
 import { MaterialTile } from './MaterialTile';
+import { SegmentedField } from './SegmentedField';
 
 const KINDS = ['solid', 'sheet'] as const;
 
@@ -25,18 +23,15 @@ type Props = {
 /** All fields of the enclosing material form. */
 export function MaterialFields({ materialId, isKindLocked }: Props): ReactElement {
   const { t } = useLocalizer();
-  const form = useForm<MaterialFormValues>();
   const kind = useField<MaterialFormValues['kind']>('kind').input;
   const category = useField<MaterialFormValues['category']>('category').input;
   const capillaryActive = useField<boolean>('capillaryActive').input;
   const woodBased = useField<boolean>('woodBased').input;
 
-  function changeKind(newKind: MaterialFormValues['kind']): void {
-    retainFormValues(form);
+  function updateDefaultCategory(newKind: MaterialFormValues['kind']): void {
     if (category.value === DEFAULT_CATEGORIES[kind.value]) {
       category.onChange(DEFAULT_CATEGORIES[newKind]);
     }
-    kind.onChange(newKind);
   }
 
   return (
@@ -48,24 +43,21 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
           placeholder={t('materials.form.namePlaceholder')}
           autoCorrect={false}
         />
-        {isKindLocked ? (
-          <Text variant="label">{`${t('materials.form.kind')}: ${t(`materials.form.${kind.value}`)}`}</Text>
-        ) : (
-          <View style={styles.kind}>
-            <Text aria-hidden variant="label">
-              {t('materials.form.kind')}
-            </Text>
-            <SegmentedControl
+        <View style={styles.kind}>
+          {isKindLocked ? (
+            <Text variant="label">{`${t('materials.form.kind')}: ${t(`materials.form.${kind.value}`)}`}</Text>
+          ) : (
+            <SegmentedField
+              name="kind"
               label={t('materials.form.kind')}
               options={KINDS.map(value => ({ value, label: t(`materials.form.${value}`) }))}
-              value={kind.value}
-              onChange={changeKind}
+              onChange={updateDefaultCategory}
             />
-          </View>
-        )}
-        <Text variant="caption" color="secondaryText" style={styles.kindHint}>
-          {t(isKindLocked ? 'materials.form.kindLocked' : `materials.form.${kind.value}Hint`)}
-        </Text>
+          )}
+          <Text variant="caption" color="secondaryText">
+            {t(isKindLocked ? 'materials.form.kindLocked' : `materials.form.${kind.value}Hint`)}
+          </Text>
+        </View>
         <CategoryPicker
           category={category.value}
           onChange={category.onChange}
@@ -98,4 +90,4 @@ export function MaterialFields({ materialId, isKindLocked }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ kind: { gap: 6 }, kindHint: { marginTop: -spacing.xs } });
+const styles = StyleSheet.create({ kind: { gap: 6 } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useField, useForm } from 'react-final-form';
+import { useField } from 'react-final-form';
 import {
   type MaterialFormValues,
   QUANTITY_FIELDS,
@@ -7,13 +7,11 @@ import {
 } from '../../api/material/materialForm';
 import { Card } from '../common/Card';
 import { FormField } from '../common/FormField';
-import { retainFormValues } from '../common/retainFormValues';
-import { SegmentedControl } from '../common/SegmentedControl';
-import { Text } from '../common/Text';
 import type { TextFieldProps } from '../common/TextField';
 import { useLocalizer } from '../common/useLocalizer';
 import { FieldButtons } from './FieldButtons';
 import { type Figure, FigureTermButton, getFigureLabel } from './FigureTermButton';
+import { SegmentedField } from './SegmentedField';
 
 const VAPOUR_FIGURES = ['mu', 'sd'] as const;
 
@@ -37,35 +35,24 @@ function FigureField({ figure }: { figure: Figure }): ReactElement {
 
 function SolidFields(): ReactElement {
   const { t, unitSystem } = useLocalizer();
-  const form = useForm<MaterialFormValues>();
-  const { input } = useField<MaterialFormValues['vapourFigure']>('vapourFigure');
-
-  function changeVapourFigure(figure: MaterialFormValues['vapourFigure']): void {
-    retainFormValues(form);
-    input.onChange(figure);
-  }
-
+  const vapourFigure = useField<MaterialFormValues['vapourFigure']>('vapourFigure').input.value;
   return (
     <>
       <FigureField figure="lambda" />
-      <Text aria-hidden variant="label">
-        {t('materials.form.vapourFigure')}
-      </Text>
-      <SegmentedControl
+      <SegmentedField
+        name="vapourFigure"
         label={t('materials.form.vapourFigure')}
         options={VAPOUR_FIGURES.map(value => ({
           value,
           label: t(`materials.form.vapourOption.${unitSystem}.${value}`),
         }))}
-        value={input.value}
-        onChange={changeVapourFigure}
       />
-      <FigureField key={input.value} figure={input.value} />
+      <FigureField key={vapourFigure} figure={vapourFigure} />
       <NumberField
         name="solidThickness"
         label={t('layer.thickness.label')}
         hint={t(
-          input.value === 'sd' ? 'materials.form.statedThicknessHint' : 'materials.form.usualThicknessHint',
+          vapourFigure === 'sd' ? 'materials.form.statedThicknessHint' : 'materials.form.usualThicknessHint',
         )}
       />
     </>

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWall } from '../../../test/builders';
 import { fillField, pressButton, renderEditor } from '../../../test/renderApp';
 
-async function openRoomSheet() {
-  await renderEditor(buildWall({ templateId: 'outsideInsulation' }));
+async function openRoomSheet(options = {}) {
+  await renderEditor(buildWall({ templateId: 'outsideInsulation' }), options);
   await pressButton(/^Room: /);
 }
 
@@ -14,6 +14,11 @@ function chooseRoom(name) {
 test('shows the class and the winter humidity of each room', async () => {
   await openRoomSheet();
   expect(screen.getByRole('radio', { name: /^Bedroom, Humidity class 3 · 20\s°C, 61\s%/ })).toBeChecked();
+});
+
+test('puts the humidity beside the temperature on a small phone', async () => {
+  await openRoomSheet({ windowWidth: 320 });
+  expect(screen.getByRole('radio', { name: /^Bedroom, Humidity class 3\s20\s°C · 61\s%/ })).toBeChecked();
 });
 
 test('sets the default temperature of the chosen room', async () => {

@@ -19,6 +19,7 @@ import { ChoiceRow } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { VerdictFooter } from '../common/VerdictFooter';
@@ -27,6 +28,7 @@ import { ROOM_ICONS } from './roomIcons';
 export function RoomSheet(): ReactElement {
   const { t, formatMonth, formatQuantity } = useLocalizer();
   const dispatch = useAppDispatch();
+  const isNarrowLayout = useIsNarrowLayout();
   const wall = useAppSelector(selectEditedWall);
   const { room } = wall;
   const climate = getWallClimate(wall);
@@ -44,6 +46,27 @@ export function RoomSheet(): ReactElement {
     dispatch(editWall({ room: editedRoom }, undoKey));
   }
 
+  function renderRoomType({ id, humidityClass }: (typeof ROOM_TYPES)[number]): ReactElement {
+    const changedRoom = changeRoomType(room, id);
+    const className = t('room.humidityClass', { humidityClass });
+    const temperature = formatQuantity('temperature', changedRoom.tempC);
+    const humidity = formatWinterRh({ ...changedRoom, measuredRh: undefined });
+    // The narrow layout has no space for a column of values.
+    const texts = isNarrowLayout
+      ? { description: `${className}\n${temperature}${SEPARATOR}${humidity}` }
+      : { description: className + SEPARATOR + temperature, value: humidity };
+    return (
+      <ChoiceRow
+        key={id}
+        icon={ROOM_ICONS[id]}
+        title={t(`catalog.room.${id}`)}
+        {...texts}
+        isSelected={id === room.typeId}
+        onPress={() => editRoom(changedRoom)}
+      />
+    );
+  }
+
   return (
     <Sheet title={t('room.title')} footer={<VerdictFooter />}>
       <ScrollContent>
@@ -51,20 +74,7 @@ export function RoomSheet(): ReactElement {
           {t('room.hint', { month })}
         </Text>
         <RowGroup label={t('room.types')} role="radiogroup">
-          {ROOM_TYPES.map(({ id, humidityClass }) => (
-            <ChoiceRow
-              key={id}
-              icon={ROOM_ICONS[id]}
-              title={t(`catalog.room.${id}`)}
-              description={[
-                t('room.humidityClass', { humidityClass }),
-                formatQuantity('temperature', changeRoomType(room, id).tempC),
-              ].join(SEPARATOR)}
-              value={formatWinterRh({ ...changeRoomType(room, id), measuredRh: undefined })}
-              isSelected={id === room.typeId}
-              onPress={() => editRoom(changeRoomType(room, id))}
-            />
-          ))}
+          {ROOM_TYPES.map(renderRoomType)}
         </RowGroup>
         <Card>
           <FieldRow>

@@ -9,8 +9,8 @@ export const climate: Translation<typeof english> = {
     title: 'Sind Sie gerade am Gebäude?',
     message:
       'Dewline bestimmt einmal Ihren ungefähren Standort und schlägt das Klima auf diesem Gerät nach. Ihr Standort wird nirgendwohin gesendet.',
-    action: 'Meinen Standort verwenden',
-    locating: 'Standort wird bestimmt…',
+    action: 'Standort verwenden',
+    locating: 'Standortsuche…',
   },
   coordinates: {
     lat: 'Breitengrad',
@@ -59,6 +59,7 @@ export const climate: Translation<typeof english> = {
   card: {
     assumed: 'Angenommen',
     bundled: 'Mittel {{period}}: Temperatur ({{unit}}) und Luftfeuchte',
+    coldestMonth: 'Der kälteste Monat ist markiert.',
     own: 'Ihre eigenen Monatswerte für Temperatur ({{unit}}) und Luftfeuchte',
     enterOwn: 'Eigene Werte eingeben',
     editOwn: 'Eigene Werte bearbeiten',

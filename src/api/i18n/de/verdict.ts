@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const verdict: Translation<typeof english> = {
   name: { Safe: 'Unbedenklich', Acceptable: 'Vertretbar', AtRisk: 'Gefährdet' },
   quoted: '„{{name}}“',
-  numbered: '{{name}} (Nr. {{number}})',
+  numbered: '{{name}} (Nr.\u00a0{{number}})',
   lead: {
     city: 'In {{name}}',
     nearCity: 'In der Nähe von {{name}}',

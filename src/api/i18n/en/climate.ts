@@ -53,6 +53,7 @@ export const climate = {
   card: {
     assumed: 'Assumed',
     bundled: 'Means for {{period}}: temperature ({{unit}}) and humidity',
+    coldestMonth: 'The coldest month is marked.',
     own: 'Your own monthly temperature ({{unit}}) and humidity',
     enterOwn: 'Enter your own figures',
     editOwn: 'Edit your figures',

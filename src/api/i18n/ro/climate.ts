@@ -9,8 +9,8 @@ export const climate: RomanianTranslation<typeof english> = {
     title: 'Vă aflați lângă clădire?',
     message:
       'Dewline citește o singură dată poziția aproximativă și caută clima pe acest dispozitiv. Poziția nu este trimisă nicăieri.',
-    action: 'Folosește locația mea',
-    locating: 'Se caută locația…',
+    action: 'Folosește locația',
+    locating: 'Se localizează…',
   },
   coordinates: {
     lat: 'Latitudine',
@@ -57,6 +57,7 @@ export const climate: RomanianTranslation<typeof english> = {
   card: {
     assumed: 'Presupus',
     bundled: 'Medii {{period}}: temperatură ({{unit}}) și umiditate',
+    coldestMonth: 'Luna cea mai rece este marcată.',
     own: 'Valorile dvs. lunare de temperatură ({{unit}}) și umiditate',
     enterOwn: 'Introdu valori proprii',
     editOwn: 'Editează valorile proprii',
@@ -84,6 +85,6 @@ export const climate: RomanianTranslation<typeof english> = {
     temperatureField: '{{month}}, temperatură',
     humidityField: '{{month}}, umiditate',
     invalid: 'Corectați mai întâi valorile marcate.',
-    action: 'Folosește aceste valori',
+    action: 'Folosește valorile',
   },
 };

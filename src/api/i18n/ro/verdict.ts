@@ -4,7 +4,7 @@ import type { RomanianTranslation } from '../translation';
 export const verdict: RomanianTranslation<typeof english> = {
   name: { Safe: 'Fără risc', Acceptable: 'Acceptabil', AtRisk: 'Cu risc' },
   quoted: '„{{name}}”',
-  numbered: '{{name}} (nr. {{number}})',
+  numbered: '{{name}} (nr.\u00a0{{number}})',
   lead: {
     city: 'La {{name}}',
     nearCity: 'Lângă {{name}}',
