@@ -49,6 +49,25 @@ test('a double click on a template opens one editor', async ({ page }) => {
   await expect(page.getByText('No walls yet')).toBeVisible();
 });
 
+test('the list is marked busy only until it matches the typed query', async ({ page }) => {
+  const walls = Array.from({ length: 8 }, (_, index) => buildWall({ name: `Wall ${index}` }));
+  await openApp(page, { walls });
+  // The busy state lasts a few frames, which polling could miss.
+  const busyStates = await page.locator('[aria-busy]', { hasText: 'Wall 0' }).evaluateHandle(list => {
+    const states = [];
+    new MutationObserver(() =>
+      states.push({ isBusy: list.ariaBusy === 'true', hasCards: list.textContent.includes('Wall 0') }),
+    ).observe(list, { attributeFilter: ['aria-busy'] });
+    return states;
+  });
+  await page.getByLabel('Search by name or place').fill('attic');
+  await page.getByText('No matching walls').waitFor();
+  expect(await busyStates.jsonValue()).toEqual([
+    { isBusy: true, hasCards: true },
+    { isBusy: false, hasCards: false },
+  ]);
+});
+
 test('scrolling reaches walls beyond the first page', async ({ page }) => {
   const walls = Array.from({ length: 45 }, (_, index) =>
     buildWall({ name: `Wall ${index}`, updatedAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString() }),

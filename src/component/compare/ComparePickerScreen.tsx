@@ -77,9 +77,12 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
           />
         )}
         header={
-          <Text color="secondaryText" style={styles.intro}>
-            {t('compare.picker.intro')}
-          </Text>
+          // With the keyboard open, a small phone has no room for both the introduction and a match.
+          query === '' ? (
+            <Text color="secondaryText" style={styles.intro}>
+              {t('compare.picker.intro')}
+            </Text>
+          ) : null
         }
       />
     </Screen>

@@ -19,7 +19,7 @@ type Props = {
   onChangeQuery(query: string): void;
   renderWall: ListRenderItem<Wall>;
   /** Scrolls with the cards. */
-  header: ReactElement;
+  header: ReactElement | null;
   /** Shown when no wall is stored. */
   emptyState?: ReactElement;
 };
