@@ -4,7 +4,6 @@ import { loadNextWallPage, selectWalls, WALL_PAGE_SIZE } from '../../api/store/w
 import { getLocationLabel } from '../../api/wall/location';
 import type { Wall } from '../../api/wall/types';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useFocusedSelector } from '../common/useFocusedSelector';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 
@@ -28,7 +27,7 @@ type WallListState = {
 export function useWallList(query: string): WallListState {
   const localizer = useLocalizer();
   const dispatch = useAppDispatch();
-  const loadedWalls = useFocusedSelector(selectWalls);
+  const loadedWalls = useAppSelector(selectWalls);
   const nextCursor = useAppSelector(state => state.walls.nextCursor);
   const [hasFailed, setHasFailed] = useState(false);
   const isSearching = query.trim() !== '';
