@@ -79,7 +79,7 @@ describe('describeReason', () => {
     const segments = describeReason(PANEL, assessment, BUILT_IN_CATALOG, english);
     expect(segments.filter(segment => segment.isStrong).map(segment => segment.text)).toEqual([
       'expanded polystyrene',
-      'reinforced concrete (layer 3)',
+      'reinforced concrete (layer\u00a03)',
       '29\u00a0g/m²',
     ]);
   });

@@ -1,7 +1,7 @@
 export const verdict = {
   name: { Safe: 'Safe', Acceptable: 'Acceptable', AtRisk: 'At risk' },
   quoted: '“{{name}}”',
-  numbered: '{{name}} (layer {{number}})',
+  numbered: '{{name}} (layer\u00a0{{number}})',
   lead: {
     city: 'In {{name}}',
     nearCity: 'Near {{name}}',
