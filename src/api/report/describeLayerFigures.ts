@@ -2,6 +2,7 @@ import type { Localizer } from '../i18n/types';
 import { getMaterial } from '../material/catalog';
 import type { Material, MaterialCatalog } from '../material/types';
 import { canHaveFraming } from '../wall/framing';
+import type { Quantity } from '../units/types';
 import type { Layer } from '../wall/types';
 import { joinWithoutBreak, SEPARATOR } from './formatFigures';
 
@@ -59,4 +60,9 @@ export function describeLayerFigures(layer: Layer, catalog: MaterialCatalog, loc
   return layer.framing && canHaveFraming(material)
     ? figures + SEPARATOR + describeFraming(layer.framing.areaFraction, localizer)
     : figures;
+}
+
+/** A sheet's thickness reads in mil in US units, as it is sold. */
+export function getThicknessQuantity(kind: Material['kind']): Quantity {
+  return kind === 'sheet' ? 'sheetThickness' : 'thickness';
 }

@@ -3,7 +3,7 @@ export { createKeyFigures } from './createKeyFigures';
 export { createMonthTable } from './createMonthTable';
 export { createMethodSection, createReport } from './createReport';
 export { describeFix, describeMissingFix } from './describeFix';
-export { describeLayerFigures, describeMaterialFigures } from './describeLayerFigures';
+export { describeLayerFigures, describeMaterialFigures, getThicknessQuantity } from './describeLayerFigures';
 export { describeNotes, describeOmissions, describeTerm } from './describeNote';
 export { describeSafetyMargin } from './describeSafetyMargin';
 export { describeSummary } from './describeSummary';

@@ -13,7 +13,6 @@ import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/Card';
 import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
-import { layoutStyles } from '../common/layoutStyles';
 import { DisclosureRow } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
@@ -73,7 +72,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   );
   return (
     <Screen header={<Header title={comparison.title} actions={shareButton} />}>
-      <ScrollView {...scrollContentProps} style={layoutStyles.fill} stickyHeaderIndices={[HEADINGS_INDEX]}>
+      <ScrollView {...scrollContentProps} stickyHeaderIndices={[HEADINGS_INDEX]}>
         <View>
           {comparison.notices.length > 0 && (
             <View style={styles.notice}>

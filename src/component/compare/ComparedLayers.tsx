@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WallLayer } from '../../api/calculation';
 import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
+import { getThicknessQuantity } from '../../api/report';
 import { selectCatalog } from '../../api/store/materials';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
@@ -27,7 +28,7 @@ export function ComparedLayers({ layers }: { layers: WallLayer[] }): ReactElemen
             {getShortMaterialName(getMaterial(catalog, layer.materialId), language)}
           </Text>
           <Text variant="caption" color="secondaryText" isTabular>
-            {formatQuantity('thickness', layer.thicknessMm)}
+            {formatQuantity(getThicknessQuantity(layer.kind), layer.thicknessMm)}
           </Text>
         </View>
       ))}

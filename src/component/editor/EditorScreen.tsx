@@ -1,8 +1,9 @@
-import { type ReactElement, useDeferredValue, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flushEdits } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
+import { DeferredContent } from '../common/DeferredContent';
 import { DelayedStoreProvider } from '../common/DelayedStoreProvider';
 import { layoutStyles } from '../common/layoutStyles';
 import { Screen } from '../common/Screen';
@@ -18,8 +19,6 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  // The editor is painted first, and the result pane follows.
-  const isResultMounted = useDeferredValue(true, false);
   // In the wide layout, the result pane has the right edge of the screen.
   const editorInsets = useMemo(
     () => (isWideLayout ? { ...insets, right: 0 } : insets),
@@ -39,7 +38,9 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
         <SafeAreaInsetsContext value={editorInsets}>
           <DelayedStoreProvider>
             <Screen header={<EditorHeader />} footer={!isWideLayout && <ResultStrip />}>
-              <BuildUpEditor />
+              <DeferredContent>
+                <BuildUpEditor />
+              </DeferredContent>
             </Screen>
           </DelayedStoreProvider>
         </SafeAreaInsetsContext>
@@ -51,7 +52,9 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
             { borderColor: colors.border, paddingTop: insets.top + spacing.md, paddingRight: insets.right },
           ]}
         >
-          {isResultMounted && <ResultPane />}
+          <DeferredContent>
+            <ResultPane />
+          </DeferredContent>
         </View>
       )}
     </View>

@@ -21,6 +21,19 @@ describe('rows', () => {
     expect(await findRow(4)).toHaveAccessibleName('Layer 4: Solid brick, λ 0.8 · μ 10, 380 mm');
   });
 
+  test('open their layer on a tap before their gestures have mounted', async () => {
+    await renderEditor(WALL);
+    fireEvent.press(screen.getByText('Solid brick', { includeHiddenElements: true }));
+    expect(await screen.findByText('Layer 4 of 5')).toBeOnTheScreen();
+  });
+
+  test('give a sheet’s thickness in mil in US units', async () => {
+    await renderEditor(buildWall({ layers: [['vapour_retarder', 0.1524], ['solid_brick']] }), {
+      settings: { unitSystem: 'us' },
+    });
+    expect(await findRow(1)).toHaveAccessibleName(/, 6 mil/);
+  });
+
   test('mark the face where water collects', async () => {
     await renderEditor(WALL);
     expect(await findRow(2)).toHaveAccessibleName(/Water collects here, on its outer face$/);

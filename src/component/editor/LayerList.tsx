@@ -13,9 +13,9 @@ import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { radius, spacing, useTheme } from '../theme';
+import { InteractiveRowsProvider } from './InteractiveRows';
 import { LayerRow } from './LayerRow';
-import { FACE_LINE_WIDTH, MIN_ROW_HEIGHT } from './LayerSection';
-import { useMountedLayerIds } from './useMountedLayerIds';
+import { FACE_LINE_WIDTH } from './LayerSection';
 
 /** Just longer than a tap, which opens the grip's menu. */
 const DRAG_DELAY_MS = 200;
@@ -35,7 +35,6 @@ export function LayerList({
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const layerIds = useAppSelector(state => selectEditedWall(state).layers.map(({ id }) => id), shallowEqual);
-  const mountedLayerIds = useMountedLayerIds(layerIds);
   // Sortable's auto-scroll runs a callback in every frame from its mounting to the end of the first drag.
   const [hasDragged, setHasDragged] = useState(false);
 
@@ -43,37 +42,30 @@ export function LayerList({
     return <NoLayers />;
   }
   return (
-    <View
-      style={[
-        styles.frame,
-        {
-          backgroundColor: colors.border,
-          borderColor: colors.border,
-          minHeight: layerIds.length * MIN_ROW_HEIGHT,
-        },
-      ]}
-    >
+    <View style={[styles.frame, { backgroundColor: colors.border, borderColor: colors.border }]}>
       <SurfaceMouldMarker />
-      <Sortable.Grid
-        data={mountedLayerIds}
-        renderItem={renderLayer}
-        rowGap={1}
-        customHandle
-        scrollableRef={scrollViewRef}
-        autoScrollEnabled={hasDragged}
-        dragActivationDelay={DRAG_DELAY_MS}
-        dragActivationFailOffset={DRAG_FAIL_OFFSET}
-        overDrag="vertical"
-        enableActiveItemSnap={false}
-        reorderTriggerOrigin="touch"
-        activeItemScale={1}
-        inactiveItemOpacity={0.7}
-        itemEntering={null}
-        itemExiting={null}
-        itemsLayoutTransitionMode="reorder"
-        onDragStart={() => setHasDragged(true)}
-        onDragEnd={({ key, toIndex }) => dispatch(moveLayer(key, toIndex))}
-      />
+      <InteractiveRowsProvider rowCount={layerIds.length}>
+        <Sortable.Grid
+          data={layerIds}
+          renderItem={renderLayer}
+          rowGap={1}
+          customHandle
+          scrollableRef={scrollViewRef}
+          autoScrollEnabled={hasDragged}
+          dragActivationDelay={DRAG_DELAY_MS}
+          dragActivationFailOffset={DRAG_FAIL_OFFSET}
+          overDrag="vertical"
+          enableActiveItemSnap={false}
+          reorderTriggerOrigin="touch"
+          activeItemScale={1}
+          inactiveItemOpacity={0.7}
+          itemEntering={null}
+          itemExiting={null}
+          itemsLayoutTransitionMode="reorder"
+          onDragStart={() => setHasDragged(true)}
+          onDragEnd={({ key, toIndex }) => dispatch(moveLayer(key, toIndex))}
+        />
+      </InteractiveRowsProvider>
     </View>
   );
 }

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Sortable, { useItemContext } from 'react-native-sortables';
 import { GestureTouchable } from '../common/GestureTouchable';
@@ -8,28 +9,65 @@ import { Icon } from '../common/Icon';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 import { useLocalizer } from '../common/useLocalizer';
 import { MIN_TOUCH_SIZE, useTheme } from '../theme';
+import { useIsRowInteractive } from './InteractiveRows';
 import { LayerButton } from './LayerButton';
+import { LayerSummary } from './LayerSummary';
 import { useLayerActions } from './useLayerActions';
+import { useLayerState } from './useLayerState';
 import { WetFaceMarker } from './WetFaceMarker';
 
 type Props = { layerId: string; layerIndex: number };
 
+export function LayerRow({ layerId, layerIndex }: Props): ReactElement {
+  const isInteractive = useIsRowInteractive(layerIndex);
+  return (
+    <View>
+      {isInteractive ? (
+        <InteractiveRow layerId={layerId} layerIndex={layerIndex} />
+      ) : (
+        <StaticRow layerId={layerId} />
+      )}
+      <WetFaceMarker layerId={layerId} />
+    </View>
+  );
+}
+
+/** Looks the same as `InteractiveRow`, which replaces it. Only a tap works meanwhile. */
+const StaticRow = memo(function StaticRowView({ layerId }: { layerId: string }): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const layerState = useLayerState(layerId);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => navigation.navigate('Layer', { layerId })}
+      style={[styles.row, { backgroundColor: colors.surface }]}
+    >
+      {layerState && <LayerSummary layerState={layerState} />}
+      <View style={styles.grip}>
+        <Icon icon={GripVertical} color="secondaryText" />
+      </View>
+    </Pressable>
+  );
+});
+
 /** A row's swipe and drag. Its children read the layer, so an edit of it leaves these gestures alone. */
-export const LayerRow = memo(function LayerRowView({ layerId, layerIndex }: Props): ReactElement {
+const InteractiveRow = memo(function InteractiveRowView({ layerId, layerIndex }: Props): ReactElement {
   const { t } = useLocalizer();
   const { deleteWithUndo, showMenu, menuItems } = useLayerActions(layerId, layerIndex);
   return (
-    <View>
+    <>
       <SwipeToDelete onDelete={deleteWithUndo}>
         <View style={styles.row}>
           <LayerButton layerId={layerId} layerIndex={layerIndex} menuItems={menuItems} />
           <Sortable.Handle>
             {/* On iOS the handle cancels the inner button's tap. That button serves keyboards and screen readers. */}
-            <Sortable.Touchable onTap={showMenu} style={styles.gripArea}>
+            <Sortable.Touchable onTap={showMenu} style={styles.fullHeight}>
               <GestureTouchable
                 label={t('editor.layer.menu', { number: layerIndex + 1 })}
                 onPress={showMenu}
-                style={styles.grip}
+                style={[styles.grip, styles.fullHeight]}
               >
                 <Icon icon={GripVertical} color="secondaryText" />
               </GestureTouchable>
@@ -38,8 +76,7 @@ export const LayerRow = memo(function LayerRowView({ layerId, layerIndex }: Prop
         </View>
       </SwipeToDelete>
       <DragOutline />
-      <WetFaceMarker layerId={layerId} />
-    </View>
+    </>
   );
 });
 
@@ -53,9 +90,8 @@ function DragOutline(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  gripArea: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1 },
   grip: {
-    flexGrow: 1,
     width: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { useTheme } from '../theme';
 
 const WIDTH = 68;
 const NARROW_WIDTH = 44;
-export const MIN_ROW_HEIGHT = 50;
+const MIN_ROW_HEIGHT = 50;
 const MAX_ROW_HEIGHT = 220;
 const POINTS_PER_MM = 0.25;
 const SHEET_HEIGHT = 10;

@@ -128,7 +128,15 @@ const styles = StyleSheet.create({
     marginHorizontal: -6,
     borderRadius: radius.control,
   },
-  name: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontSize: 17 },
+  // A browser adds the ellipsis after centring the line, so it needs the padding.
+  name: {
+    flexShrink: 1,
+    minWidth: 0,
+    paddingRight: spacing.sm,
+    marginRight: -spacing.xs,
+    textAlign: 'center',
+    fontSize: 17,
+  },
   narrowName: { fontSize: 15, lineHeight: 19 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   field: { margin: spacing.xs },
