@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { clampValue } from '../../api/calculation/numbers';
 import type { ChartOptions } from '../../api/drawing/types';
@@ -17,7 +17,9 @@ export function useChartOptions(): {
 } {
   const theme = useTheme();
   const localizer = useLocalizer();
-  const { width, onLayout } = useMeasuredWidth();
+  const { width: measuredWidth, onLayout } = useMeasuredWidth();
+  // A chart is slow to draw, so input can interrupt that render.
+  const width = useDeferredValue(measuredWidth);
   const fontSize = BASE_FONT_SIZE * clampValue(useWindowDimensions().fontScale, 1, MAX_LABEL_SCALE);
   const options = useMemo(
     () => (width === null ? null : { width, fontSize, theme, localizer }),

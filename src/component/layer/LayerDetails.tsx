@@ -5,6 +5,7 @@ import { canHaveFraming } from '../../api/wall/framing';
 import { hasOverrides } from '../../api/wall/layerFigures';
 import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/Card';
+import { DeferredContent } from '../common/DeferredContent';
 import { DisclosureRow } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
 import { useLocalizer } from '../common/useLocalizer';
@@ -33,29 +34,31 @@ export function LayerDetails({ layerId, isCounted, onChangeMaterial, onDelete }:
 
   return (
     <ScrollContent {...SHEET_CONTENT_PROPS}>
-      <LayerMaterialCard layer={layer} material={material} onPress={onChangeMaterial} />
-      {!isCounted && <Banner tone="info" message={t('layer.notCounted')} />}
-      {material.kind === 'sheet' ? (
-        <SheetFiguresCard layerId={layerId} material={material} />
-      ) : (
-        <ThicknessCard key={material.id} layerId={layerId} material={material} isCounted={isCounted} />
-      )}
-      <RowGroup>
-        {canHaveFraming(material) && <FramingSection layer={layer} />}
-        {material.kind === 'solid' && (
-          <DisclosureRow title={t('layer.figures.title')} isInitiallyExpanded={hasOverrides(layer)}>
-            <SolidOverrides layerId={layerId} material={material} />
-          </DisclosureRow>
+      <DeferredContent>
+        <LayerMaterialCard layer={layer} material={material} onPress={onChangeMaterial} />
+        {!isCounted && <Banner tone="info" message={t('layer.notCounted')} />}
+        {material.kind === 'sheet' ? (
+          <SheetFiguresCard layerId={layerId} material={material} />
+        ) : (
+          <ThicknessCard key={material.id} layerId={layerId} material={material} isCounted={isCounted} />
         )}
-        {(material.kind === 'solid' || material.kind === 'sheet') && (
-          <SaveMaterialSection layerId={layerId} material={material} />
-        )}
-        <TextButtonRow
-          label={t('layer.delete')}
-          color="risk"
-          onPress={() => onDelete(getShortMaterialName(material, language))}
-        />
-      </RowGroup>
+        <RowGroup>
+          {canHaveFraming(material) && <FramingSection layer={layer} />}
+          {material.kind === 'solid' && (
+            <DisclosureRow title={t('layer.figures.title')} isInitiallyExpanded={hasOverrides(layer)}>
+              <SolidOverrides layerId={layerId} material={material} />
+            </DisclosureRow>
+          )}
+          {(material.kind === 'solid' || material.kind === 'sheet') && (
+            <SaveMaterialSection layerId={layerId} material={material} />
+          )}
+          <TextButtonRow
+            label={t('layer.delete')}
+            color="risk"
+            onPress={() => onDelete(getShortMaterialName(material, language))}
+          />
+        </RowGroup>
+      </DeferredContent>
     </ScrollContent>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { selectAssessment, selectEditedWall } from '../../api/store/editor';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
+import { DeferredContent } from '../common/DeferredContent';
 import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -60,7 +61,9 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElemen
       header={<Header title={<ResultTitle />} actions={shareButton} />}
       footer={<ResultFooter findings={findings} />}
     >
-      <ResultContent assessment={assessment} findings={findings} prompt={<LocationPrompt />} />
+      <DeferredContent>
+        <ResultContent assessment={assessment} findings={findings} prompt={<LocationPrompt />} />
+      </DeferredContent>
     </Screen>
   );
 }
