@@ -19,7 +19,7 @@ async function getSliderPoint(page: Page, thicknessMm: number) {
   return { x: x + thumbSize / 2 + ((width - thumbSize) * thicknessMm) / 200, y: y + height / 2 };
 }
 
-async function swipe(page: Page, from: { x: number; y: number }, to: { x: number; y: number }) {
+async function performSwipe(page: Page, from: { x: number; y: number }, to: { x: number; y: number }) {
   const stepCount = 12;
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
@@ -38,7 +38,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a touch drag sets the thickness, and Ctrl+Z undoes all of it', async ({ page }) => {
-  await swipe(page, await getSliderPoint(page, 80), await getSliderPoint(page, 150));
+  await performSwipe(page, await getSliderPoint(page, 80), await getSliderPoint(page, 150));
   await expect(getThicknessField(page)).toHaveValue('150');
   await page.keyboard.press('Control+z');
   await expect(getThicknessField(page)).toHaveValue('80');
@@ -53,7 +53,7 @@ test('a click on the track sets the thickness', async ({ page }) => {
 test('a vertical swipe from the slider scrolls the sheet and keeps the thickness', async ({ page }) => {
   await getButton(page, 'Figures from a data sheet').click();
   const from = await getSliderPoint(page, 150);
-  await swipe(page, from, { x: from.x + 6, y: from.y - 150 });
+  await performSwipe(page, from, { x: from.x + 6, y: from.y - 150 });
   await expect.poll(async () => (await getSliderPoint(page, 150)).y).toBeLessThan(from.y - 50);
   await expect(getThicknessField(page)).toHaveValue('80');
 });

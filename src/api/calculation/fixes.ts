@@ -37,11 +37,11 @@ type Match = Proposal & { value: number; result: Result };
 function* findFirstMatch(
   input: WallInput,
   values: number[],
-  propose: (value: number) => Proposal,
+  createProposal: (value: number) => Proposal,
   isAccepted: (proposal: Proposal, verdict: Verdict) => boolean = () => true,
 ): Search<Match | null> {
   for (const value of values) {
-    const proposal = propose(value);
+    const proposal = createProposal(value);
     const proposed = { ...input, layers: proposal.layers };
     if (getBuildUpProblem(proposal.layers) === null) {
       const verdict = yield* getVerdictStep(proposed);
@@ -83,11 +83,11 @@ function* searchBarrierRemoval(input: WallInput, { summerMould }: Result): Searc
 /** Every standard value is tried, since in a hot climate a stronger retarder can fail again. */
 function* searchRetarders(input: WallInput): Search<Fix[]> {
   const base = removeEarlierFix(input, 'vapourRetarder');
-  const propose = (sdM: number): Proposal => proposeRetarder(base, sdM);
+  const createProposal = (sdM: number): Proposal => proposeRetarder(base, sdM);
   const toFix = (match: Match, goal: Fix['goal']): Fix =>
     createFix(input, match, { type: 'vapourRetarder', position: 'warmSide', goal, sdRequiredM: match.value });
 
-  const minimum = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
+  const minimum = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, createProposal, isUnsealed);
   if (!minimum) {
     return [];
   }
@@ -96,7 +96,7 @@ function* searchRetarders(input: WallInput): Search<Fix[]> {
   const safe = yield* findFirstMatch(
     base,
     strongerSdM,
-    propose,
+    createProposal,
     (proposal, verdict) => verdict === 'Safe' && isUnsealed(proposal),
   );
   return [toFix(minimum, 'minimum'), ...(safe ? [toFix(safe, 'safeVerdict')] : [])];
@@ -104,7 +104,7 @@ function* searchRetarders(input: WallInput): Search<Fix[]> {
 
 function* searchOutsideInsulation(input: WallInput, stepMm: number): Search<Fix[]> {
   const base = removeEarlierFix(input, 'insulation');
-  const propose = (thicknessMm: number): Proposal => proposeOutsideInsulation(base, thicknessMm);
+  const createProposal = (thicknessMm: number): Proposal => proposeOutsideInsulation(base, thicknessMm);
   const toFix = (match: Match, goal: Fix['goal']): Fix =>
     createFix(input, match, {
       type: 'insulation',
@@ -114,18 +114,19 @@ function* searchOutsideInsulation(input: WallInput, stepMm: number): Search<Fix[
     });
 
   const thicknessesMm = listMultiples(stepMm, MAX_ADDED_INSULATION_MM);
-  const minimum = yield* findFirstMatch(base, thicknessesMm, propose);
+  const minimum = yield* findFirstMatch(base, thicknessesMm, createProposal);
   if (!minimum) {
     return [];
   }
   const lowUFromMm = thicknessesMm.find(
-    thicknessMm => getWallUValue({ kind: base.kind, layers: propose(thicknessMm).layers }) <= LOW_U_VALUE,
+    thicknessMm =>
+      getWallUValue({ kind: base.kind, layers: createProposal(thicknessMm).layers }) <= LOW_U_VALUE,
   );
   const lowUThicknessesMm =
     lowUFromMm === undefined || lowUFromMm <= minimum.value
       ? []
       : thicknessesMm.filter(thicknessMm => thicknessMm >= lowUFromMm);
-  const lowU = yield* findFirstMatch(base, lowUThicknessesMm, propose);
+  const lowU = yield* findFirstMatch(base, lowUThicknessesMm, createProposal);
   return [toFix(minimum, 'minimum'), ...(lowU ? [toFix(lowU, 'lowUValue')] : [])];
 }
 
@@ -139,8 +140,8 @@ function* searchInsideInsulation(input: WallInput, stepMm: number): Search<Fix[]
     return [createFix(input, board, { ...details, thicknessRequiredMm: board.value })];
   }
   for (const thicknessMm of listMultiples(stepMm, MAX_LINING_MM)) {
-    const propose = (sdM: number): Proposal => proposeInsideLining(base, thicknessMm, sdM);
-    const lining = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, propose, isUnsealed);
+    const createProposal = (sdM: number): Proposal => proposeInsideLining(base, thicknessMm, sdM);
+    const lining = yield* findFirstMatch(base, STANDARD_RETARDER_SD_M, createProposal, isUnsealed);
     if (lining) {
       return [
         createFix(input, lining, { ...details, thicknessRequiredMm: thicknessMm, sdRequiredM: lining.value }),

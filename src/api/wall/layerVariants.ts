@@ -9,7 +9,7 @@ export function withLayerChanges(wall: Wall, layerId: string, changes: Partial<L
 
 /** True when two versions of a wall differ at most in `property` of layer `layerId`. */
 export function isEqualExcept(first: Wall, second: Wall, layerId: string, property: keyof Layer): boolean {
-  const serialise = (wall: Wall): string =>
+  const serialiseWall = (wall: Wall): string =>
     JSON.stringify({ ...withLayerChanges(wall, layerId, { [property]: undefined }), updatedAt: '' });
-  return serialise(first) === serialise(second);
+  return serialiseWall(first) === serialiseWall(second);
 }
