@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { type LicenceList, loadLicenceList } from '../../api/licences';
 import { Button } from '../common/Button';
+import { CardSegment } from '../common/CardSegment';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
 import { layoutStyles } from '../common/layoutStyles';
@@ -11,7 +12,6 @@ import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { CardSegment } from '../common/CardSegment';
 import { spacing, useTheme } from '../theme';
 import { Paragraphs } from './Paragraphs';
 

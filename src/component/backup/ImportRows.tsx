@@ -8,6 +8,7 @@ import type { Wall } from '../../api/wall/types';
 import { Card } from '../common/Card';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { VerdictBadge } from '../common/VerdictBadge';
 import { MaterialSwatch } from '../drawing/MaterialSwatch';
@@ -20,9 +21,12 @@ type RowProps = { thumbnail: ReactNode; name: string; detail: string; badge?: Re
 
 function RecordRow({ thumbnail, name, detail, badge }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   return (
     <Card accessible style={styles.row}>
-      <View style={[styles.thumbnail, { backgroundColor: colors.background }]}>{thumbnail}</View>
+      {!isTextOnlyLayout && (
+        <View style={[styles.thumbnail, { backgroundColor: colors.background }]}>{thumbnail}</View>
+      )}
       <View style={layoutStyles.fill}>
         <Text variant="heading">{name}</Text>
         <View style={[layoutStyles.wrappingRow, styles.details]}>

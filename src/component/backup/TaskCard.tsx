@@ -4,6 +4,7 @@ import { Card } from '../common/Card';
 import { Icon, type IconComponent } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { type ColorName, radius, spacing, useTheme } from '../theme';
 
 type Props = {
@@ -18,12 +19,15 @@ type Props = {
 /** A card that explains one task above its controls. */
 export function TaskCard({ icon, color, tint, title, description, children }: Props): ReactElement {
   const { colors } = useTheme();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   return (
     <Card>
       <View style={styles.heading}>
-        <View style={[styles.iconTile, { backgroundColor: colors[tint] }]}>
-          <Icon icon={icon} color={color} size={24} />
-        </View>
+        {!isTextOnlyLayout && (
+          <View style={[styles.iconTile, { backgroundColor: colors[tint] }]}>
+            <Icon icon={icon} color={color} size={24} />
+          </View>
+        )}
         <Text role="heading" variant="title" style={layoutStyles.fill}>
           {title}
         </Text>

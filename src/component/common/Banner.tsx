@@ -7,6 +7,7 @@ import { type ColorName, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsTextOnlyLayout } from './useIsTextOnlyLayout';
 
 type Tone = 'info' | 'warning' | 'error';
 
@@ -29,12 +30,13 @@ type Props = {
 export function Banner({ tone, title, message, icon, children }: Props): ReactElement {
   const { colors } = useTheme();
   const { icon: toneIcon, color, tint } = TONES[tone];
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const isAlert = tone !== 'info';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon icon={icon ?? toneIcon} color={color} />
+      {!isTextOnlyLayout && <Icon icon={icon ?? toneIcon} color={color} />}
       <View style={styles.content}>
         {title !== undefined && <Text variant="heading">{title}</Text>}
         <Text variant="caption">{message}</Text>

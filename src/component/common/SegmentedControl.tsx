@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     borderWidth: 3,
   },

@@ -9,6 +9,7 @@ import { selectCustomMaterials } from '../../api/store/materials';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { CardSegment } from '../common/CardSegment';
 import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
@@ -16,10 +17,10 @@ import { ActionRow } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { useScrollContentProps } from '../common/ScrollContent';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { spacing } from '../theme';
-import { CardSegment } from '../common/CardSegment';
 import { MaterialTile } from './MaterialTile';
 
 const ILLUSTRATED_MATERIAL_IDS = ['solid_brick', 'stone_wool', 'eps', 'softwood'];
@@ -46,6 +47,7 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
   const { t } = localizer;
   const contentProps = useScrollContentProps();
   const isNarrowLayout = useIsNarrowLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const materials = useAppSelector(selectCustomMaterials);
   const unreadableCount = useAppSelector(state => state.materials.unreadableCount);
   const newestFirst = useMemo(() => [...materials].reverse(), [materials]);
@@ -61,7 +63,7 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
               (isNarrowLayout ? '\n' : SEPARATOR) +
               describeMaterialFigures(item, localizer)
             }
-            leading={<MaterialTile material={item} />}
+            leading={!isTextOnlyLayout && <MaterialTile material={item} />}
             hasChevron={!isNarrowLayout}
             onPress={() => navigation.navigate('MaterialForm', { materialId: item.id })}
           />

@@ -10,6 +10,7 @@ import type { Wall } from '../../api/wall/types';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { UValueLabel } from '../common/UValueLabel';
@@ -64,21 +65,12 @@ type Props = {
 
 /** The inside of a wall's card. The caller supplies the frame and the control. */
 export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElement {
-  const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
-  const width = isNarrowLayout ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const { name, subtitle, layers, result, status } = summary;
   return (
     <View style={styles.content}>
-      {layers.length > 0 ? (
-        <View style={[styles.thumbnail, { width }]}>
-          <WallSection layers={layers} width={width} height={THUMBNAIL_HEIGHT} />
-        </View>
-      ) : (
-        <View
-          style={[styles.thumbnail, styles.emptyThumbnail, { width, borderColor: colors.controlBorder }]}
-        />
-      )}
+      {!isTextOnlyLayout && <WallThumbnail layers={layers} />}
       <View style={styles.texts}>
         <View style={{ paddingRight: titleInset }}>
           <Text variant="heading">{name}</Text>
@@ -98,6 +90,18 @@ export function WallCardContent({ summary, titleInset = 0 }: Props): ReactElemen
         )}
       </View>
     </View>
+  );
+}
+
+function WallThumbnail({ layers }: { layers: WallLayer[] }): ReactElement {
+  const { colors } = useTheme();
+  const width = useIsNarrowLayout() ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
+  return layers.length > 0 ? (
+    <View style={[styles.thumbnail, { width }]}>
+      <WallSection layers={layers} width={width} height={THUMBNAIL_HEIGHT} />
+    </View>
+  ) : (
+    <View style={[styles.thumbnail, styles.emptyThumbnail, { width, borderColor: colors.controlBorder }]} />
   );
 }
 
