@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
+import { PinnedBar } from './PinnedBar';
 import { ActionRow } from './Row';
 import { Text } from './Text';
+import { useIsTextOnlyLayout } from './useIsTextOnlyLayout';
 import { useLocalizer } from './useLocalizer';
 
 type DialogAction = { label: string; onPress(): void; isDestructive?: boolean };
@@ -28,6 +30,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -67,7 +70,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
           >
             {/* In a browser the title takes the first focus, so that Enter confirms nothing by accident. */}
             <View tabIndex={-1}>
-              <Text role="heading" variant={menuItems ? 'heading' : 'title'}>
+              <Text role="heading" variant={menuItems || isTextOnlyLayout ? 'heading' : 'title'}>
                 {title}
               </Text>
             </View>
@@ -87,7 +90,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
               ))}
             </View>
           </ScrollView>
-          <View style={styles.buttons}>
+          <PinnedBar style={styles.buttons}>
             {actions?.map(action => (
               <Button
                 key={action.label}
@@ -101,7 +104,7 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
               variant="secondary"
               onPress={onClose}
             />
-          </View>
+          </PinnedBar>
         </View>
         <DismissArea onPress={onClose} />
       </View>

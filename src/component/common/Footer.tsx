@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../theme';
 import { layoutStyles } from './layoutStyles';
+import { PinnedBar } from './PinnedBar';
 
 type Props = {
   /** `bar` is a surface with a top border; `plain` has the screen's background. */
@@ -26,7 +27,7 @@ export function Footer({ variant = 'bar', children }: Props): ReactElement {
         },
       ]}
     >
-      <View style={layoutStyles.column}>{children}</View>
+      <PinnedBar style={layoutStyles.column}>{children}</PinnedBar>
     </View>
   );
 }

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { PinnedBar } from './PinnedBar';
 import { Text } from './Text';
 import { useLocalizer } from './useLocalizer';
 
@@ -18,17 +19,11 @@ export function Header({ title, actions }: Props): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   return (
-    <View style={styles.header}>
+    <PinnedBar style={styles.header}>
       <IconButton label={t('common.back')} icon={ChevronLeft} size={26} onPress={navigation.goBack} />
       <View style={styles.titleSlot}>
         {typeof title === 'string' ? (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            style={styles.title}
-          >
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
         ) : (
@@ -36,7 +31,7 @@ export function Header({ title, actions }: Props): ReactElement {
         )}
       </View>
       <View style={styles.actions}>{actions}</View>
-    </View>
+    </PinnedBar>
   );
 }
 

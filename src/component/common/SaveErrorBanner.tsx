@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flushEdits } from '../../api/store/editor';
-import { MAX_PINNED_FONT_SCALE, radius, spacing, useTheme } from '../theme';
+import { radius, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { layoutStyles } from './layoutStyles';
+import { PinnedBar } from './PinnedBar';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -34,19 +35,14 @@ function SaveError(): ReactElement {
   }
 
   return (
-    <View style={[layoutStyles.column, styles.container]}>
+    <PinnedBar style={[layoutStyles.column, styles.container]}>
       <View role="alert" style={[styles.banner, { backgroundColor: colors.riskTint }]}>
-        <Text
-          variant={isNarrowLayout ? 'captionStrong' : 'label'}
-          color="risk"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={layoutStyles.fill}
-        >
+        <Text variant={isNarrowLayout ? 'captionStrong' : 'label'} color="risk" style={layoutStyles.fill}>
           {title}
         </Text>
         <Button size="small" label={t('common.retry')} onPress={retryWrite} style={styles.retry} />
       </View>
-    </View>
+    </PinnedBar>
   );
 }
 

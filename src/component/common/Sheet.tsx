@@ -5,18 +5,11 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectAssessment } from '../../api/store/editor';
-import {
-  EDITOR_PANE_WIDTH,
-  MAX_PANES_WIDTH,
-  MAX_PINNED_FONT_SCALE,
-  radius,
-  spacing,
-  useIsWideLayout,
-  useTheme,
-} from '../theme';
+import { EDITOR_PANE_WIDTH, MAX_PANES_WIDTH, radius, spacing, useIsWideLayout, useTheme } from '../theme';
 import { Button } from './Button';
 import { DismissArea } from './Dialog';
 import { layoutStyles } from './layoutStyles';
+import { PinnedBar } from './PinnedBar';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
@@ -59,18 +52,13 @@ export function Sheet({ title, action, footer, children }: Props): ReactElement 
       collapsable={false}
       style={[layoutStyles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={layoutStyles.fill}
-        >
+      <PinnedBar style={styles.header}>
+        <Text role="heading" variant="title" style={layoutStyles.fill}>
           {title}
         </Text>
         {isKeyboardVisible && <LiveVerdict />}
         <Button label={label} variant="plain" size="small" onPress={onPress} />
-      </View>
+      </PinnedBar>
       <SaveErrorBanner />
       <View style={layoutStyles.fill}>
         {children}

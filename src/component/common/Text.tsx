@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useTheme } from '../theme';
+import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
+import { useMaxFontScale } from './PinnedBar';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -13,13 +14,15 @@ export function Text({
   variant = 'body',
   color = 'text',
   isTabular,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}
       style={[styles[variant], isTabular && styles.tabular, { color: colors[color] }, style]}
       {...textProps}
     />

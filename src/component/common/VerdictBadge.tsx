@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '../../api/calculation';
-import { type ColorName, MAX_FONT_SCALE, radius, spacing, useTheme } from '../theme';
+import { type ColorName, radius, spacing, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useLocalizer } from './useLocalizer';
@@ -19,10 +19,7 @@ export const VERDICT_APPEARANCES: Record<Verdict, VerdictAppearance> = {
 
 type Props = { verdict: Verdict; maxFontScale?: number };
 
-export const VerdictBadge = memo(function VerdictBadgeView({
-  verdict,
-  maxFontScale = MAX_FONT_SCALE,
-}: Props): ReactElement {
+export const VerdictBadge = memo(function VerdictBadgeView({ verdict, maxFontScale }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
   const { icon, color, tint } = VERDICT_APPEARANCES[verdict];

@@ -2,24 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../common/IconButton';
 import { layoutStyles } from '../common/layoutStyles';
+import { PinnedBar } from '../common/PinnedBar';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
+import { spacing } from '../theme';
 
 export function WallsHeader({ canCompare }: { canCompare: boolean }): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   return (
-    <View style={[layoutStyles.column, styles.header]}>
-      <Text
-        role="heading"
-        variant="display"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        style={layoutStyles.fill}
-      >
+    <PinnedBar style={[layoutStyles.column, styles.header]}>
+      <Text role="heading" variant="display" style={layoutStyles.fill}>
         {t('walls.title')}
       </Text>
       {canCompare && (
@@ -34,7 +30,7 @@ export function WallsHeader({ canCompare }: { canCompare: boolean }): ReactEleme
         icon={Settings}
         onPress={() => navigation.navigate('Settings')}
       />
-    </View>
+    </PinnedBar>
   );
 }
 
