@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildWall } from '../../../test/builders';
 import { fillField, pressButton, readStoredWalls, renderEditor } from '../../../test/renderApp';
 
@@ -78,4 +79,25 @@ test.each([
   await fillField(label, text);
   await pressButton('Back');
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test.each([
+  ['table', 390],
+  ['list', 280],
+])('shows the error of an invalid month once in the %s layout', async (_layout, windowWidth) => {
+  await openClimate({}, { windowWidth });
+  await pressButton('Enter your own figures');
+  await fillField('December, temperature', '500');
+  await pressButton('Use these figures');
+  expect(await screen.findAllByText(/^Out of range/)).toHaveLength(1);
+});
+
+test('keeps a typed figure when a rotation changes the layout', async () => {
+  await openClimate({}, { windowWidth: 280 });
+  await pressButton('Enter your own figures');
+  await fillField('January, temperature', '7');
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 600 } }));
+  await screen.findByText('Humidity', { includeHiddenElements: true });
+  await pressButton('Use these figures');
+  expect(await screen.findByLabelText(/^January: 7\.0\s°C/)).toBeOnTheScreen();
 });

@@ -82,7 +82,7 @@ function OwnClimateForm({
 
   return (
     <Screen header={<Header title={t('climate.own.title')} />} footer={footer}>
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={styles.content}>
         <Text color="secondaryText">{t('climate.own.intro')}</Text>
         <Card>
           <PasteField onRead={fillMonths} />
@@ -93,4 +93,8 @@ function OwnClimateForm({
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // Leaves room for an error below the last row.
+  content: { paddingBottom: 72 },
+  footer: { gap: spacing.sm },
+});

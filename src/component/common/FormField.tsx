@@ -1,10 +1,10 @@
-import type { FormApi } from 'final-form';
-import { type ReactElement, useState, createRef } from 'react';
-import { useField } from 'react-final-form';
+import { type FormApi, getIn } from 'final-form';
+import { createRef, type ReactElement, useState } from 'react';
+import { useField, useFormState } from 'react-final-form';
 import type { TextInput } from 'react-native';
 import type { Quantity } from '../../api/units/types';
 import { getNumberInputProps } from './getNumberInputProps';
-import { TextField, type TextFieldProps } from './TextField';
+import { FieldError, TextField, type TextFieldProps } from './TextField';
 import { useLocalizer } from './useLocalizer';
 
 type Props = TextFieldProps & {
@@ -37,6 +37,13 @@ export function FormField({ name, quantity, onChangeText, onBlur, ...fieldProps 
       error={meta.touched ? meta.error : undefined}
     />
   );
+}
+
+/** The error of the `FormField` with this `name`, for one that has `isMessageHidden`. */
+export function FormFieldError({ name }: { name: string }): ReactElement | null {
+  const { errors = {}, touched } = useFormState({ subscription: { errors: true, touched: true } });
+  const error: string | undefined = getIn(errors, name);
+  return touched?.[name] && error ? <FieldError message={error} /> : null;
 }
 
 /** Focuses the first `FormField` with an error, which also scrolls it into view. */

@@ -16,6 +16,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
   /** For a field whose purpose its surroundings show. Screen readers still get the label. */
   isLabelHidden?: boolean;
+  /** For a field too narrow for its hint or error, which the caller then shows. */
+  isMessageHidden?: boolean;
   unit?: string;
   hint?: string;
   error?: string;
@@ -28,6 +30,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
 export function TextField({
   label,
   isLabelHidden,
+  isMessageHidden,
   unit,
   hint,
   error,
@@ -80,7 +83,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error ? <FieldError message={error} /> : <FieldHint hint={hint} />}
+      {!isMessageHidden && (error ? <FieldError message={error} /> : <FieldHint hint={hint} />)}
     </View>
   );
 }
