@@ -10,7 +10,7 @@ export const climate: Translation<typeof english> = {
     message:
       'Dewline bestimmt einmal Ihren ungefähren Standort und schlägt das Klima auf diesem Gerät nach. Ihr Standort wird nirgendwohin gesendet.',
     action: 'Standort verwenden',
-    locating: 'Standortsuche…',
+    locating: 'Ortung läuft\u00a0…',
   },
   coordinates: {
     lat: 'Breitengrad',
@@ -32,12 +32,12 @@ export const climate: Translation<typeof english> = {
   },
   problem: {
     denied: {
-      title: 'Der Standortzugriff wurde nicht erlaubt',
+      title: 'Kein Zugriff auf den Standort',
       message:
-        'Geben Sie die Koordinaten ein oder wählen Sie eine Stadt. Den Zugriff können Sie in den Geräteeinstellungen erlauben.',
+        'Geben Sie die Koordinaten ein oder wählen Sie eine Stadt. Den Zugriff können Sie in den Einstellungen des Geräts erlauben.',
     },
     timeout: {
-      title: 'Die Standortbestimmung dauerte zu lange',
+      title: 'Die Ortung dauerte zu lange',
       message: 'Geben Sie die Koordinaten ein oder versuchen Sie es an einem Fenster erneut.',
     },
     unavailable: {

@@ -27,7 +27,7 @@ export const materials: Translation<typeof english> = {
   },
   form: {
     name: 'Name',
-    namePlaceholder: 'Wie im Datenblatt',
+    namePlaceholder: 'Produktname',
     kind: 'Art',
     solid: 'Feste Schicht',
     sheet: 'Folie',

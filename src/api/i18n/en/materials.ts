@@ -23,7 +23,7 @@ export const materials = {
   },
   form: {
     name: 'Name',
-    namePlaceholder: 'As on the data sheet',
+    namePlaceholder: 'Product name',
     kind: 'Type',
     solid: 'Solid',
     sheet: 'Sheet',

@@ -28,7 +28,7 @@ export const materials: RomanianTranslation<typeof english> = {
   },
   form: {
     name: 'Nume',
-    namePlaceholder: 'Ca în fișa tehnică',
+    namePlaceholder: 'Denumire produs',
     kind: 'Tip',
     solid: 'Solid',
     sheet: 'Folie',
