@@ -4,6 +4,7 @@ import { createLocalizer } from '../i18n/createLocalizer';
 import { getAssessment } from '../wall/assessment';
 import { TEMPLATE_IDS } from '../wall/templates';
 import { clipPolyline, doBoundsOverlap } from './geometry';
+import { addCursor } from './profile/cursor';
 import { describeProfile } from './profile/describeProfile';
 import { drawProfileFrame, getYearProfiles } from './profile/profileFrame';
 import { drawProfileLines } from './profile/profileLines';
@@ -122,6 +123,37 @@ describe('profile', () => {
       expect.stringMatching(/^Condenses at/),
       expect.stringMatching(/^\S+\s°C$/),
     ]);
+  });
+
+  test('keeps a label on the near side of the next wet plane', () => {
+    const wall = {
+      layers: [
+        ['stone_wool', 60],
+        ['osb', 15],
+        ['stone_wool', 60],
+        ['reinforced_concrete', 150],
+      ],
+    };
+    const [january] = drawProfileYear(wall, createOptions('ro', 'metric', 324)).months;
+    const [, outerBand, innerPlanePill] = january.filter(shape => shape.type === 'rect');
+
+    expect(innerPlanePill.x).toBeLessThan(outerBand.x);
+  });
+
+  test('labels the cursor with the temperature and humidity at its depth', () => {
+    const { frame } = drawProfileYear({ templateId: 'oldBrick' });
+
+    const shapes = addCursor([], frame, { depthMm: 0, tempC: 16.4, dewPointC: 12.3, rh: 0.77 });
+
+    expect(getTexts(shapes)).toEqual([expect.stringMatching(/^16\.4\s°C\s·\s77\s%$/)]);
+  });
+
+  test('keeps the label of a cursor on the outer surface inside the drawing', () => {
+    const { frame } = drawProfileYear({ templateId: 'oldBrick' }, createOptions('de', 'metric', 256));
+
+    const shapes = addCursor([], frame, { depthMm: 415, tempC: -12.5, dewPointC: -12.5, rh: 1 });
+
+    expect(findMisplacedLabels({ ...frame, shapes })).toEqual([]);
   });
 
   test('labels surface mould in January but not in July', () => {

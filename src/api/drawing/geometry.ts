@@ -17,6 +17,13 @@ export function expandBounds({ x, y, width, height }: Bounds, margin: number): B
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
+export function getPolylineBounds(polyline: Polyline): Bounds {
+  const xValues = polyline.map(point => point[0]);
+  const yValues = polyline.map(point => point[1]);
+  const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}
+
 export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }

@@ -2,9 +2,10 @@ import { memo, type ReactElement, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { getProfilePointAt } from '../../api/calculation';
 import { getProfileLegend } from '../../api/drawing/legend';
+import { addCursor } from '../../api/drawing/profile/cursor';
 import { describeProfile } from '../../api/drawing/profile/describeProfile';
 import { drawProfileFrame, getYearProfiles } from '../../api/drawing/profile/profileFrame';
-import { addCursor, drawProfileLines } from '../../api/drawing/profile/profileLines';
+import { drawProfileLines } from '../../api/drawing/profile/profileLines';
 import { getReadoutDepth, getReadoutStops } from '../../api/drawing/profile/readoutDepth';
 import { findMainWetPoint } from '../../api/drawing/profile/wetZones';
 import type { Assessment } from '../../api/wall/assessment';
@@ -78,7 +79,9 @@ export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, mon
         )}
       </View>
       <View style={styles.footer}>
-        <Legend entries={getProfileLegend(localizer, colors)} />
+        <View style={styles.legend}>
+          <Legend entries={getProfileLegend(localizer, colors)} />
+        </View>
         <Touchable
           label={toggleLabel}
           aria-expanded={point !== null}
@@ -105,6 +108,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginRight: -spacing.sm,
   },
+  legend: { flexShrink: 1, paddingVertical: spacing.sm },
   toggle: {
     marginLeft: 'auto',
     minHeight: MIN_TOUCH_SIZE,

@@ -76,7 +76,7 @@ export function ProfileReadout({ point, stopsMm, onChangeDepth }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.control, paddingBottom: spacing.md },
+  panel: { borderRadius: radius.control, marginBottom: spacing.sm, paddingBottom: spacing.md },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   depth: { flex: 1, textAlign: 'center' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingHorizontal: spacing.xs },

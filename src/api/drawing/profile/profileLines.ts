@@ -1,5 +1,4 @@
-import { getProfilePointAt, type MonthProfile, type ProfilePoint } from '../../calculation';
-import { createLine } from '../geometry';
+import { getProfilePointAt, type MonthProfile } from '../../calculation';
 import { getXAtDepth } from '../layerSpans';
 import type { Bounds, DrawingColors, PathShape, Point, Polyline, Shape } from '../types';
 import { drawLabelPills, type Label } from './labelPill';
@@ -45,7 +44,7 @@ function getWetBand({ plot, countedSpans }: ProfileFrame, zone: WetPoint[]): Bou
   return { x: left, y: plot.y, width: right - left, height: plot.height };
 }
 
-function drawMarker([x, y]: Point, radius: number, fill: string, colors: DrawingColors): Shape {
+export function drawMarker([x, y]: Point, radius: number, fill: string, colors: DrawingColors): Shape {
   return { type: 'circle', x, y, radius, fill, stroke: colors.surface, strokeWidth: 1.8 };
 }
 
@@ -113,18 +112,5 @@ export function drawProfileLines(frame: ProfileFrame, profile: MonthProfile): Sh
     ...leaders,
     ...labels.map(({ anchor, fill }) => drawMarker(anchor, 5.5, fill, colors)),
     ...pills,
-  ];
-}
-
-/** Adds a cursor at the depth that the user is reading. Its line passes behind the condensation label. */
-export function addCursor(lineShapes: Shape[], frame: ProfileFrame, point: ProfilePoint): Shape[] {
-  const { colors } = frame.options.theme;
-  const x = getXAtDepth(frame.countedSpans, point.depthMm);
-  const line = createLine(x, frame.plot.y - 2, x, frame.plot.y + frame.plot.height);
-  return [
-    { type: 'path', polylines: [line], stroke: colors.text, strokeWidth: 1.2 },
-    ...lineShapes,
-    drawMarker([x, frame.getY(point.dewPointC)], 4.5, colors.water, colors),
-    drawMarker([x, frame.getY(point.tempC)], 4.5, colors.temperature, colors),
   ];
 }
