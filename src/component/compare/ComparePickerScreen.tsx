@@ -25,7 +25,7 @@ function ExistingWallRow({ wallId, onClear }: { wallId: string; onClear(): void 
   const name = useAppSelector(state => selectWallById(state, wallId).name);
   return (
     <View style={styles.existingRow}>
-      <Text variant="label" numberOfLines={1} style={styles.existingName}>
+      <Text variant="label" numberOfLines={2} style={layoutStyles.fill}>
         {t('compare.picker.existing', { name })}
       </Text>
       <Button label={t('compare.picker.clear')} variant="plain" size="small" onPress={onClear} />
@@ -92,10 +92,10 @@ export function ComparePickerScreen({ navigation, route }: ScreenProps<'CompareP
 const styles = StyleSheet.create({
   intro: { paddingBottom: spacing.md },
   existingRow: {
-    ...layoutStyles.wrappingRow,
-    justifyContent: 'space-between',
-    rowGap: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
     marginTop: -spacing.xs,
+    marginRight: -spacing.sm,
+    marginBottom: spacing.xs,
   },
-  existingName: { maxWidth: '100%' },
 });

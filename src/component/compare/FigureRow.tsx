@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Comparison, ComparisonCell, ComparisonRow } from '../../api/report';
+import { type Comparison, type ComparisonCell, type ComparisonRow, describeTerm } from '../../api/report';
 import { joinWithoutBreak } from '../../api/report/formatFigures';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
+import { TermButton } from '../common/TermButton';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { radius, spacing, useTheme } from '../theme';
@@ -50,8 +51,9 @@ function FigureCell({
 type Props = { row: ComparisonRow; walls: Comparison['walls']; isStacked: boolean };
 
 /** The label stands above the figures, which leaves them the full width. */
-export function FigureRow({ row: { label, unit, cells }, walls, isStacked }: Props): ReactElement {
-  const { t } = useLocalizer();
+export function FigureRow({ row: { id, label, unit, cells }, walls, isStacked }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { colors } = useTheme();
   const spokenCells = cells.map(({ value, detail, rating }, index) =>
     [`${walls[index].name}: ${value}`, detail && `(${detail})`, rating === 'best' && `(${t('compare.best')})`]
@@ -62,23 +64,31 @@ export function FigureRow({ row: { label, unit, cells }, walls, isStacked }: Pro
     <FigureCell key={walls[index].id} cell={cell} roleName={isStacked ? walls[index].role : undefined} />
   ));
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={[`${label} ${unit}`.trim(), ...spokenCells].join(', ')}
-      style={[styles.row, { borderTopColor: colors.border }]}
-    >
-      <Text variant="caption" color="secondaryText">
-        <Text variant="captionStrong">{label}</Text>
-        {unit !== '' && ` ${joinWithoutBreak(...unit.split(' '))}`}
-      </Text>
-      {isStacked ? figures : <Columns cells={figures} />}
+    <View>
+      <View
+        accessible
+        role="group"
+        aria-label={[`${label} ${unit}`.trim(), ...spokenCells].join(', ')}
+        style={[styles.row, { borderTopColor: colors.border }]}
+      >
+        <Text variant="caption" color="secondaryText">
+          <Text variant="captionStrong">{label}</Text>
+          {unit !== '' && ` ${joinWithoutBreak(...unit.split(' '))}`}
+        </Text>
+        {isStacked ? figures : <Columns cells={figures} />}
+      </View>
+      {id === 'fRsi' && (
+        <View style={styles.term}>
+          <TermButton term={label} explanation={describeTerm(id, localizer)} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: 10, borderTopWidth: 1 },
+  term: { position: 'absolute', top: -2, right: -spacing.sm },
   cell: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.small },
   line: { ...layoutStyles.wrappingRow, justifyContent: 'flex-end', rowGap: 0 },
   lineFigure: { maxWidth: '100%', alignItems: 'flex-end' },

@@ -158,6 +158,13 @@ describe('comparison', () => {
     expect(screen.queryByText('Not like for like')).toBeNull();
   });
 
+  test('explains fRsi on demand', async () => {
+    await compareWalls([BRICK, EPS]);
+    await pressButton('Explain: fRsi');
+
+    expect(screen.getByText(/^fRsi is how warm the inner surface stays/)).toBeOnTheScreen();
+  });
+
   test('lists a wall’s layers on demand', async () => {
     await compareWalls([BRICK, EPS]);
     await pressButton(/^EPS, /);
