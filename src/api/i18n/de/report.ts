@@ -80,7 +80,7 @@ export const report: Translation<typeof english> = {
     standards:
       'Berechnet mit Dewline: der U-Wert nach dem Verfahren der EN ISO 6946, Schimmel und Tauwasser monatsweise nach dem Verfahren der EN ISO 13788 (Glaser).',
     humidityClasses:
-      'Die Raumluftfeuchte folgt, sofern nicht gemessen, den Klassenlinien der Ausgabe 2001 mit deren Faktor 1,1. Unter 0\u00a0°C wird die Außenluftfeuchte auf Eis bezogen und kann so leicht unterschätzt werden.',
+      'Die Raumluftfeuchte folgt, sofern nicht gemessen, den Klassenlinien der Ausgabe 2001 mit deren Faktor 1,1.',
     limits: 'Die Grenzwerte für die Tauwassermenge hat Dewline selbst festgelegt.',
     disclaimer:
       'Diese vereinfachte Berechnung dient der Orientierung und ersetzt keinen Feuchteschutznachweis, etwa nach DIN 4108-3.',

@@ -77,7 +77,7 @@ export const report = {
     standards:
       'Calculated with Dewline: the U-value by the method of EN ISO 6946, and mould and condensation month by month by the method of EN ISO 13788 (Glaser).',
     humidityClasses:
-      'Indoor humidity follows the class lines of the 2001 edition with its factor of 1.1, unless it was measured. Below 0\u00a0°C, outdoor humidity is taken over ice, which can understate it slightly.',
+      'Indoor humidity follows the class lines of the 2001 edition with its factor of 1.1, unless it was measured.',
     limits: 'The limits on the amount of water are Dewline’s own.',
     disclaimer: 'This is a simplified calculation for guidance, not a formal proof under building law.',
   },

@@ -81,7 +81,7 @@ export const report: RomanianTranslation<typeof english> = {
     standards:
       'Calculat cu Dewline: transmitanța U prin metoda din EN ISO 6946, iar mucegaiul și condensul, lună de lună, prin metoda din EN ISO 13788 (Glaser).',
     humidityClasses:
-      'Dacă nu a fost măsurată, umiditatea interioară urmează liniile claselor din ediția 2001, cu factorul 1,1. Sub 0\u00a0°C, umiditatea exterioară se raportează la gheață și poate fi astfel ușor subestimată.',
+      'Dacă nu a fost măsurată, umiditatea interioară urmează liniile claselor din ediția 2001, cu factorul 1,1.',
     limits: 'Limitele pentru cantitatea de apă sunt proprii aplicației Dewline.',
     disclaimer: 'Acesta este un calcul simplificat, orientativ, și nu o dovadă de conformitate legală.',
   },
