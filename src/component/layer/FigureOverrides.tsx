@@ -100,8 +100,14 @@ export function SolidOverrides({ layerId, material }: Props<'solid'>): ReactElem
 /** For a sheet only sd enters the calculation, so it takes the place of the thickness slider. */
 export function SheetFiguresCard({ layerId, material }: Props<'sheet'>): ReactElement {
   const layer = useLayer(layerId);
-  const { t } = useLocalizer();
+  const { t, formatQuantity, unitSystem } = useLocalizer();
   const dispatch = useAppDispatch();
+  const thicknessHints = [
+    // The field takes inches, while the editor's row reads in mil.
+    unitSystem === 'us' &&
+      t('layer.thickness.inMil', { thickness: formatQuantity('sheetThickness', layer.thicknessMm) }),
+    t('layer.thickness.sheetHint'),
+  ];
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -114,7 +120,7 @@ export function SheetFiguresCard({ layerId, material }: Props<'sheet'>): ReactEl
       {material.category === 'membrane' && <SheetStrengths layer={layer} materialSdM={material.sdM} />}
       <QuantityField
         label={t('layer.thickness.label')}
-        hint={t('layer.thickness.sheetHint')}
+        hint={thicknessHints.filter(Boolean).join(' ')}
         quantity="thickness"
         range={THICKNESS_LIMITS_MM.sheet}
         value={layer.thicknessMm}

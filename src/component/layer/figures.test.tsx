@@ -70,6 +70,12 @@ describe('figures from a data sheet', () => {
     await waitForStoredLayers(repositories, layers => expect(layers[1].sdOverride).toBeCloseTo(3.5, 1));
   });
 
+  test('a sheet’s thickness in inches is also given in mil', async () => {
+    await renderLayerSheet(2, buildLinedWall(), US_OPTIONS);
+    await fillField('Thickness', '0.01');
+    expect(screen.getByText(/^That is 10\smil\./)).toBeOnTheScreen();
+  });
+
   test('a common sd value gives the verdict that it shows', async () => {
     await renderLayerSheet(2, buildLinedWall());
     fireEvent.press(await screen.findByRole('radio', { name: /^10\sm, Safe$/ }));

@@ -36,6 +36,7 @@ export const layer: Translation<typeof english> = {
     slider: 'Schichtdicke',
     decrease: 'Dünner',
     increase: 'Dicker',
+    inMil: 'Das sind {{thickness}}.',
     sheetHint: 'Nur für die Zeichnung: Das Ergebnis ändert sich dadurch nicht.',
     airHint: 'Ruhende Luft dämmt ein wenig. Dicker als {{thickness}} bringt nichts mehr.',
     ventilatedHint:

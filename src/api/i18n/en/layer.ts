@@ -33,6 +33,7 @@ export const layer = {
     slider: 'Layer thickness',
     decrease: 'Thinner',
     increase: 'Thicker',
+    inMil: 'That is {{thickness}}.',
     sheetHint: 'Only for the drawing: it does not change the result.',
     airHint: 'Still air insulates a little, and no better beyond {{thickness}}.',
     ventilatedHint:

@@ -36,6 +36,7 @@ export const layer: RomanianTranslation<typeof english> = {
     slider: 'Grosimea stratului',
     decrease: 'Mai subțire',
     increase: 'Mai gros',
+    inMil: 'Adică {{thickness}}.',
     sheetHint: 'Doar pentru desen: nu schimbă rezultatul.',
     airHint: 'Aerul neventilat izolează puțin, iar peste {{thickness}} nu izolează mai bine.',
     ventilatedHint:
