@@ -1,6 +1,8 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useItemContext } from 'react-native-sortables';
 import { selectLayerState } from '../../api/store/layerList';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -9,7 +11,7 @@ import { useAppSelector } from '../common/useStore';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
 import { FACE_LINE_WIDTH } from './LayerSection';
 
-/** The room that a row leaves to the marker at a font scale of 1. */
+/** The vertical padding of a row that touches the marker, at a font scale of 1. */
 export const MARKER_CLEARANCE = 11;
 
 const HEIGHT = 40;
@@ -19,15 +21,19 @@ const HEIGHT = 40;
  * that row lies above the inner one. Screen readers get it from the inner row's label.
  */
 export function WetFaceMarker({ layerId }: { layerId: string }): ReactElement | null {
+  const isWet = useAppSelector(state => selectLayerState(state, layerId)?.hasWetInnerFace);
+  return isWet ? <LabelledLine /> : null;
+}
+
+function LabelledLine(): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
-  const isWet = useAppSelector(state => selectLayerState(state, layerId)?.hasWetInnerFace);
-  if (!isWet) {
-    return null;
-  }
+  const { activeItemKey } = useItemContext();
+  // A drag reorders the rows before the wall is assessed again, so the line would mark the wrong face.
+  const visibility = useAnimatedStyle(() => ({ opacity: activeItemKey.value === null ? 1 : 0 }));
   const fill = { backgroundColor: colors.water };
   return (
-    <View aria-hidden style={styles.marker}>
+    <Animated.View aria-hidden style={[styles.marker, visibility]}>
       <View style={[styles.line, styles.lineStart, fill]} />
       <View style={[styles.pill, fill]}>
         <Icon icon={Droplet} color="onWater" size={12} />
@@ -42,7 +48,7 @@ export function WetFaceMarker({ layerId }: { layerId: string }): ReactElement | 
         </Text>
       </View>
       <View style={[styles.line, styles.lineEnd, fill]} />
-    </View>
+    </Animated.View>
   );
 }
 
