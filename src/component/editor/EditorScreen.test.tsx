@@ -61,6 +61,11 @@ describe('result strip', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('keeps the U-value on a small phone', async () => {
+    await renderEditor(WALL, { windowWidth: 320 });
+    expect(screen.getByRole('button', { name: /^Result: / })).toHaveTextContent(/^At riskU 0.33Up to/);
+  });
+
   test('follows a change from wall to roof', async () => {
     // 1 / (0.10 + 0.24 / 0.8 + 0.04)
     await renderEditor(buildWall({ layers: [['solid_brick', 240]] }));

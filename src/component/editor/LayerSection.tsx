@@ -3,23 +3,34 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { WallLayer } from '../../api/calculation';
 import type { WetRange } from '../../api/wall/layerStates';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { MaterialSwatch } from '../drawing/MaterialSwatch';
 import { useTheme } from '../theme';
 
 const WIDTH = 68;
 const NARROW_WIDTH = 44;
+const TEXT_ONLY_WIDTH = 16;
 const MIN_ROW_HEIGHT = 50;
 const MAX_ROW_HEIGHT = 220;
 const POINTS_PER_MM = 0.25;
 const SHEET_HEIGHT = 10;
 export const FACE_LINE_WIDTH = 3;
 
+function useSectionWidth(): number {
+  const isNarrowLayout = useIsNarrowLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
+  if (isTextOnlyLayout) {
+    return TEXT_ONLY_WIDTH;
+  }
+  return isNarrowLayout ? NARROW_WIDTH : WIDTH;
+}
+
 type Props = { layer: WallLayer; isCounted: boolean; wetRange: WetRange | null };
 
 /** The hatched start of a layer's row. It makes the row taller with the thickness, and grows with its text. */
 export function LayerSection({ layer, isCounted, wetRange }: Props): ReactElement {
   const { colors } = useTheme();
-  const width = useIsNarrowLayout() ? NARROW_WIDTH : WIDTH;
+  const width = useSectionWidth();
   const minHeight = Math.round(Math.min(MAX_ROW_HEIGHT, MIN_ROW_HEIGHT + layer.thicknessMm * POINTS_PER_MM));
   const [stretchedHeight, setStretchedHeight] = useState(0);
 

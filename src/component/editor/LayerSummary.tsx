@@ -8,14 +8,21 @@ import { Text } from '../common/Text';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
-import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
+import { EDITOR_PANE_WIDTH, MAX_PINNED_FONT_SCALE, spacing, useIsWideLayout } from '../theme';
 import { describeLayerRow, type LayerRowTexts } from './describeLayerRow';
 import { LayerSection } from './LayerSection';
 import { LayerTag } from './LayerTag';
 import { MARKER_CLEARANCE } from './WetFaceMarker';
 
-/** A word of this length would break beside the thickness. */
-const LONG_WORD = /[^\s-]{16}/;
+/** The part of the editor's width that the gutters, the hatch, the thickness and the grip take. */
+const RESERVED_WIDTH = 220;
+/** The mean in a word of wide letters, such as "Zellulosedämmung". */
+const LETTER_WIDTH = 8.8;
+
+/** False if a word of `name` would break in the column beside the thickness. */
+function canFitBesideThickness(name: string, editorWidth: number): boolean {
+  return name.split(/[\s-]/).every(word => word.length * LETTER_WIDTH <= editorWidth - RESERVED_WIDTH);
+}
 
 /** A layer's hatch and texts, as the children of a horizontal container. */
 export const LayerSummary = memo(function LayerSummaryView({
@@ -42,37 +49,56 @@ export const LayerSummary = memo(function LayerSummaryView({
 function LayerTexts(props: LayerRowTexts & { isCounted: boolean }): ReactElement {
   const { name, figures, thickness, unit, tagKinds, isCounted } = props;
   const isNarrowLayout = useIsNarrowLayout();
-  const hasFullWidthName = isNarrowLayout || LONG_WORD.test(name);
+  const { width, fontScale } = useWindowDimensions();
+  const editorWidth = useIsWideLayout() ? EDITOR_PANE_WIDTH : width;
   const color = isCounted ? 'text' : 'secondaryText';
   const nameText = (
     <Text variant="heading" color={color} style={styles.name}>
       {name}
     </Text>
   );
+  const figuresText = (
+    <Text variant="caption" color="secondaryText" style={styles.figures}>
+      {figures}
+    </Text>
+  );
+  const thicknessText = (
+    <Text variant="heading" color={color} style={styles.thickness}>
+      {thickness}
+      <Text variant="caption" color="secondaryText">{` ${unit}`}</Text>
+    </Text>
+  );
   const tags = tagKinds.map(kind => <LayerTag key={kind} kind={kind} />);
-  return (
-    <>
-      {hasFullWidthName && nameText}
-      <View style={styles.line}>
-        <View style={layoutStyles.fill}>
-          {!hasFullWidthName && nameText}
-          <Text variant="caption" color="secondaryText">
-            {figures}
-          </Text>
-          {!isNarrowLayout && tags}
+
+  if (isNarrowLayout || !canFitBesideThickness(name, editorWidth / fontScale)) {
+    return (
+      <>
+        {nameText}
+        <View style={[layoutStyles.wrappingRow, styles.figuresLine]}>
+          {figuresText}
+          {thicknessText}
         </View>
-        <Text variant="heading" color={color}>
-          {thickness}
-          <Text variant="caption" color="secondaryText">{` ${unit}`}</Text>
-        </Text>
+        {tags}
+      </>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <View style={layoutStyles.fill}>
+        {nameText}
+        {figuresText}
+        {tags}
       </View>
-      {isNarrowLayout && tags}
-    </>
+      {thicknessText}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', paddingLeft: spacing.md, paddingVertical: 6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figuresLine: { rowGap: 0 },
   name: { fontSize: 15, lineHeight: 20 },
+  figures: { flexShrink: 1 },
+  thickness: { marginLeft: 'auto' },
 });

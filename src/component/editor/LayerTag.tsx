@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../common/Icon';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
-import { type ColorName, radius, spacing, useTheme } from '../theme';
+import { type ColorName, MAX_PINNED_FONT_SCALE, radius, spacing, useTheme } from '../theme';
 
 export type LayerTagKind = 'addedByFix' | 'notCounted' | 'wetCore';
 
@@ -23,7 +23,12 @@ export function LayerTag({ kind }: { kind: LayerTagKind }): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={color} size={12} />
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.label}
+      >
         {t(`editor.layer.${kind}`)}
       </Text>
     </View>

@@ -13,10 +13,12 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useAnnouncement } from '../common/useAnnouncement';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
+import { UValueLabel } from '../common/UValueLabel';
 import { VerdictBadge } from '../common/VerdictBadge';
-import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
+import { spacing } from '../theme';
 import { type ProblemDescription, useBuildUpProblem } from './useBuildUpProblem';
 
 /** The open wall's live verdict, or the reason why it has none. */
@@ -38,10 +40,11 @@ export function ResultStrip(): ReactElement {
 function ResultSummary({ result }: { result: Result }): ReactElement {
   const navigation = useNavigation();
   const localizer = useLocalizer();
+  const isNarrowLayout = useIsNarrowLayout();
   const { t, formatValue, getUnit } = localizer;
   const summary = describeSummary(result, localizer);
   const uValue = formatValue('uValue', result.uValue);
-  const uValueCaption = `${t('report.figure.uValue')}, ${getUnit('uValue')}`;
+  const uValueCaption = t('editor.uValueCaption', { unit: getUnit('uValue') });
   const spokenParts = [t(`verdict.name.${result.verdict}`), summary, `${uValue} ${uValueCaption}`];
   return (
     <Touchable
@@ -50,24 +53,24 @@ function ResultSummary({ result }: { result: Result }): ReactElement {
       style={styles.strip}
     >
       <View style={styles.verdict}>
-        <VerdictBadge verdict={result.verdict} maxFontScale={MAX_PINNED_FONT_SCALE} />
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+        <View style={[layoutStyles.wrappingRow, styles.badgeLine]}>
+          <VerdictBadge verdict={result.verdict} />
+          {isNarrowLayout && <UValueLabel uValue={result.uValue} isUnitHidden />}
+        </View>
+        <Text variant="caption" color="secondaryText">
           {summary}
         </Text>
       </View>
-      <View style={styles.uValue}>
-        <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {uValue}
-        </Text>
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={styles.uValueCaption}
-        >
-          {uValueCaption}
-        </Text>
-      </View>
+      {!isNarrowLayout && (
+        <View style={styles.uValue}>
+          <Text variant="figure" isTabular>
+            {uValue}
+          </Text>
+          <Text variant="caption" color="secondaryText" style={styles.uValueCaption}>
+            {uValueCaption}
+          </Text>
+        </View>
+      )}
       <Icon icon={ChevronRight} size={24} />
     </Touchable>
   );
@@ -83,10 +86,8 @@ function ProblemMessage({ problem, title, message }: ProblemDescription): ReactE
         <Icon icon={TriangleAlert} color="acceptable" size={24} />
       )}
       <View style={layoutStyles.fill}>
-        <Text variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color="secondaryText">
           {message}
         </Text>
       </View>
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   problem: { gap: spacing.md },
   verdict: { flex: 1, gap: 6 },
+  badgeLine: { justifyContent: 'space-between', gap: 0 },
   uValue: { alignItems: 'flex-end', maxWidth: '40%' },
   uValueCaption: { textAlign: 'right' },
 });

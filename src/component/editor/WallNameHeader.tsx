@@ -8,6 +8,7 @@ import { MAX_NAME_LENGTH } from '../../api/wall/limits';
 import { createEscapeHandler } from '../common/createEscapeHandler';
 import { Header } from '../common/Header';
 import { Icon } from '../common/Icon';
+import { PinnedBar } from '../common/PinnedBar';
 import { Text } from '../common/Text';
 import { FieldError, TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
@@ -85,9 +86,9 @@ export function WallNameHeader({ actions }: { actions: ReactNode }): ReactElemen
     <View>
       <Header title={field} actions={actions} />
       {!draft.isValid && (
-        <View style={styles.error}>
+        <PinnedBar style={styles.error}>
           <FieldError message={t('editor.name.error', { max: MAX_NAME_LENGTH })} />
-        </View>
+        </PinnedBar>
       )}
     </View>
   );

@@ -35,7 +35,7 @@ export const editor: Translation<typeof english> = {
     notCounted: 'Nicht angerechnet',
     wetFace: 'Hier entsteht Tauwasser',
     wetFaceSpoken: 'Hier entsteht Tauwasser, an der Außenseite',
-    wetCore: 'Tauwasser in der Schicht',
+    wetCore: 'Tauwasser im Kern',
     moveInward: 'Nach innen verschieben',
     moveOutward: 'Nach außen verschieben',
     duplicate: 'Duplizieren',
@@ -62,6 +62,7 @@ export const editor: Translation<typeof english> = {
         'Bis zu {{maxFramedLayerCount}} Schichten können Ständer oder Sparren haben. Schalten Sie den Holzanteil in den übrigen aus.',
     },
   },
+  uValueCaption: 'U-Wert, {{unit}}',
   result: 'Ergebnis: {{value}}',
   menu: {
     label: 'Bauteiloptionen',

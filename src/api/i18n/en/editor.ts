@@ -56,6 +56,7 @@ export const editor = {
       message: 'Up to {{maxFramedLayerCount}} layers can have studs or rafters. Turn them off in the others.',
     },
   },
+  uValueCaption: 'U-value, {{unit}}',
   result: 'Result: {{value}}',
   menu: {
     label: 'Wall options',

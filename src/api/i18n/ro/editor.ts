@@ -61,6 +61,7 @@ export const editor: RomanianTranslation<typeof english> = {
         'Cel mult {{maxFramedLayerCount}} straturi pot avea montanți sau căpriori. Dezactivați-i în celelalte.',
     },
   },
+  uValueCaption: 'U, {{unit}}',
   result: 'Rezultat: {{value}}',
   menu: {
     label: 'Opțiunile elementului',
