@@ -8,6 +8,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { MaterialTile } from '../materials/MaterialTile';
 import { radius, spacing, useTheme } from '../theme';
@@ -21,6 +22,7 @@ export function LayerMaterialCard({ layer, material, onPress }: Props): ReactEle
   const { t, language } = localizer;
   const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const name = getMaterialName(material, language);
   const figures = describeMaterialFigures(material, localizer, layer);
   const overrideNote = hasOverrides(layer) && t('layer.figures.inUse');
@@ -30,7 +32,7 @@ export function LayerMaterialCard({ layer, material, onPress }: Props): ReactEle
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
-      <MaterialTile material={material} hasFraming={layer.framing !== undefined} />
+      {!isTextOnlyLayout && <MaterialTile material={material} hasFraming={layer.framing !== undefined} />}
       <View style={[styles.content, !isNarrowLayout && styles.contentRow]}>
         <View style={!isNarrowLayout && layoutStyles.fill}>
           <Text variant="heading">{name}</Text>

@@ -9,6 +9,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { UValueLabel } from '../common/UValueLabel';
 import { VerdictBadge } from '../common/VerdictBadge';
@@ -30,6 +31,7 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
   const { t, language, formatQuantity } = localizer;
   const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const name = getMaterialName(material, language);
   const figures = isAllowed ? describeMaterialFigures(material, localizer) : t('layer.choice.notFirst');
   // The thickness can change with the material, and the U-value depends on it.
@@ -46,7 +48,7 @@ export const MaterialRow = memo(function MaterialRowView(props: Props): ReactEle
       onPress={() => onChoose(material)}
       style={[styles.row, isCurrent && { backgroundColor: colors.accentTint }]}
     >
-      <MaterialTile material={material} />
+      {!isTextOnlyLayout && <MaterialTile material={material} />}
       <View style={[styles.content, !isNarrowLayout && styles.contentRow]}>
         <View style={!isNarrowLayout && layoutStyles.fill}>
           {currentNote && (

@@ -5,6 +5,7 @@ import type { Range } from '../../api/wall/limits';
 import { IconButton } from '../common/IconButton';
 import { QuantityField } from '../common/QuantityField';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { FieldButtons } from '../materials/FieldButtons';
 
@@ -26,6 +27,8 @@ export function OverrideField(props: Props): ReactElement {
   const { label, quantity, range, baseValue, override, overrideNote, termButton, onChange } = props;
   const { t, formatValue, formatQuantity } = useLocalizer();
   const isNarrowLayout = useIsNarrowLayout();
+  // With the largest text, the button would cover digits. Emptying the field resets it too.
+  const hasResetButton = !useIsTextOnlyLayout() && override !== undefined;
   const baseText = formatValue(quantity, baseValue);
   const hints = [t('layer.figures.overridden', { value: formatQuantity(quantity, baseValue) }), overrideNote];
   return (
@@ -40,7 +43,7 @@ export function OverrideField(props: Props): ReactElement {
       hint={override === undefined ? undefined : hints.filter(Boolean).join(' ')}
       trailing={
         <FieldButtons>
-          {override !== undefined && (
+          {hasResetButton && (
             <IconButton
               label={t('layer.figures.reset', { field: label })}
               icon={RotateCcw}

@@ -12,7 +12,15 @@ import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useQuantityInput } from '../common/useQuantityInput';
 import { useTextInputProps } from '../common/useTextInputProps';
-import { fonts, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, typography, useTheme } from '../theme';
+import {
+  fonts,
+  MAX_PINNED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from '../theme';
 
 const FIELD_WIDTH = 112;
 const UNIT_WIDTH = 32;
@@ -30,7 +38,8 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
   const { t, getUnit } = useLocalizer();
   const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // Larger digits would be clipped between the two buttons on a small phone.
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_PINNED_FONT_SCALE);
   const { inputProps, error } = useQuantityInput({
     quantity: 'thickness',
     range,
@@ -65,6 +74,7 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
             <TextInput
               {...baseProps}
               {...inputProps}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
               style={[
                 styles.input,
                 {
@@ -74,7 +84,14 @@ export function ThicknessStepper({ thicknessMm, range, stopsMm, onChange, onStep
                 },
               ]}
             />
-            <Text id={unitId} aria-hidden variant="caption" color="secondaryText" style={styles.unit}>
+            <Text
+              id={unitId}
+              aria-hidden
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.unit}
+            >
               {unit}
             </Text>
           </View>

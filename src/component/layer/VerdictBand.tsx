@@ -7,10 +7,17 @@ import { describeVerdictBand } from '../../api/wall/verdictBand';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
-import { spacing } from '../theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
 import { CapillaryNote } from './CapillaryNote';
 import { ThicknessSlider } from './ThicknessSlider';
 import { useVerdictBand } from './useVerdictBand';
+
+/** Larger tick labels would touch on a small phone. */
+const TICK_PROPS = {
+  variant: 'caption',
+  color: 'secondaryText',
+  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
+} as const;
 
 type Props = {
   layerId: string;
@@ -56,13 +63,11 @@ export function VerdictBand({
         onDragEnd={() => setLastDrag(drag => ({ ...drag, isActive: false }))}
       />
       <View aria-hidden style={styles.ticks}>
-        <Text variant="caption" color="secondaryText" style={styles.outerTick}>
+        <Text {...TICK_PROPS} style={styles.outerTick}>
           {formatValue('thickness', 0)}
         </Text>
-        <Text variant="caption" color="secondaryText">
-          {formatValue('thickness', endMm / 2)}
-        </Text>
-        <Text variant="caption" color="secondaryText" style={[styles.outerTick, styles.lastTick]}>
+        <Text {...TICK_PROPS}>{formatValue('thickness', endMm / 2)}</Text>
+        <Text {...TICK_PROPS} style={[styles.outerTick, styles.lastTick]}>
           {formatQuantity('thickness', endMm)}
         </Text>
       </View>

@@ -20,6 +20,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppDispatch, useAppSelector } from '../common/useStore';
 import { VerdictFooter } from '../common/VerdictFooter';
@@ -29,6 +30,7 @@ export function RoomSheet(): ReactElement {
   const { t, formatMonth, formatQuantity } = useLocalizer();
   const dispatch = useAppDispatch();
   const isNarrowLayout = useIsNarrowLayout();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const wall = useAppSelector(selectEditedWall);
   const { room } = wall;
   const climate = getWallClimate(wall);
@@ -58,7 +60,7 @@ export function RoomSheet(): ReactElement {
     return (
       <ChoiceRow
         key={id}
-        icon={ROOM_ICONS[id]}
+        icon={isTextOnlyLayout ? undefined : ROOM_ICONS[id]}
         title={t(`catalog.room.${id}`)}
         {...texts}
         isSelected={id === room.typeId}
