@@ -63,6 +63,8 @@ export function Dialog({ title, message, actions, menuItems, dismissLabel, onClo
       >
         <View style={[styles.panel, { backgroundColor: colors.surface }]}>
           <ScrollView
+            // A dialog that replaces a scrolled menu starts at its top.
+            key={title}
             bounces={false}
             persistentScrollbar
             keyboardShouldPersistTaps="handled"
