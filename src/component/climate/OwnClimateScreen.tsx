@@ -62,8 +62,8 @@ function OwnClimateForm({
     form.change('months', getOwnClimateFormValues(monthly, localizer).months);
   }
 
-  function submitForm(): void {
-    form.submit();
+  async function submitForm(): Promise<void> {
+    await form.submit();
     if (form.getState().valid) {
       closeScreen();
     } else {
