@@ -9,6 +9,7 @@ import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
 import { fonts, radius, spacing, typography, useTheme } from '../theme';
 
@@ -23,6 +24,7 @@ type Props = {
 export function CategoryPicker({ category, onChange, leading }: Props): ReactElement {
   const { t } = useLocalizer();
   const { colors } = useTheme();
+  const isTextOnlyLayout = useIsTextOnlyLayout();
   const [isWheelVisible, setIsWheelVisible] = useState(false);
   const label = t('materials.form.category');
   const categoryName = t(`catalog.category.${category}`);
@@ -63,7 +65,7 @@ export function CategoryPicker({ category, onChange, leading }: Props): ReactEle
         {label}
       </Text>
       <View style={styles.row}>
-        {leading}
+        {!isTextOnlyLayout && leading}
         {Platform.OS === 'ios' ? (
           <Touchable
             label={`${label}, ${categoryName}`}

@@ -28,7 +28,7 @@ export const materials: RomanianTranslation<typeof english> = {
   },
   form: {
     name: 'Nume',
-    namePlaceholder: 'Denumire produs',
+    namePlaceholder: 'Nume produs',
     kind: 'Tip',
     solid: 'Solid',
     sheet: 'Folie',
