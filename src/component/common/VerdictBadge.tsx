@@ -17,16 +17,14 @@ export const VERDICT_APPEARANCES: Record<Verdict, VerdictAppearance> = {
   AtRisk: { icon: TriangleAlert, color: 'risk', tint: 'riskTint', fill: 'riskFill' },
 };
 
-type Props = { verdict: Verdict; maxFontScale?: number };
-
-export const VerdictBadge = memo(function VerdictBadgeView({ verdict, maxFontScale }: Props): ReactElement {
+export const VerdictBadge = memo(function VerdictBadgeView({ verdict }: { verdict: Verdict }): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
   const { icon, color, tint } = VERDICT_APPEARANCES[verdict];
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
       <Icon icon={icon} color={color} size={14} />
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
+      <Text variant="captionStrong" color={color} style={styles.label}>
         {t(`verdict.name.${verdict}`)}
       </Text>
     </View>
