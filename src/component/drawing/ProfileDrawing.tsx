@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getProfilePointAt } from '../../api/calculation';
 import { getProfileLegend } from '../../api/drawing/legend';
 import { addCursor } from '../../api/drawing/profile/cursor';
@@ -18,6 +18,9 @@ import { Legend } from './Legend';
 import { ProfileReadout } from './ProfileReadout';
 import { useChartOptions } from './useChartOptions';
 
+/** Holds the legend with its entries stacked. With less room, the button moves below it. */
+const MIN_LEGEND_WIDTH = 112;
+
 type Props = {
   assessment: Assessment;
   /** 1 to 12. */
@@ -28,6 +31,7 @@ type Props = {
 export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, month }: Props): ReactElement {
   const localizer = useLocalizer();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { options, onLayout } = useChartOptions();
   const [cursorDepthMm, setCursorDepthMm] = useState<number | null>(null);
 
@@ -79,7 +83,7 @@ export const ProfileDrawing = memo(function ProfileDrawingView({ assessment, mon
         )}
       </View>
       <View style={styles.footer}>
-        <View style={styles.legend}>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           <Legend entries={getProfileLegend(localizer, colors)} />
         </View>
         <Touchable
@@ -105,10 +109,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginRight: -spacing.sm,
   },
-  legend: { flexShrink: 1, paddingVertical: spacing.sm },
+  legend: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   toggle: {
     marginLeft: 'auto',
     minHeight: MIN_TOUCH_SIZE,

@@ -2,9 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getKeyMonth, type WallLayer } from '../../api/calculation';
+import { getKeyMonth } from '../../api/calculation';
 import { MONTH_COUNT } from '../../api/calculation/calendar';
-import { getMaterial, getShortMaterialName } from '../../api/material/catalog';
 import type { MaterialCatalog } from '../../api/material/types';
 import { formatMonthRuns } from '../../api/report/formatMonthRuns';
 import type { Assessment } from '../../api/wall/assessment';
@@ -16,6 +15,7 @@ import { useLocalizer } from '../common/useLocalizer';
 import { ProfileDrawing } from '../drawing/ProfileDrawing';
 import { WaterChart } from '../drawing/WaterChart';
 import { spacing } from '../theme';
+import { LayerNames } from './LayerNames';
 
 function MonthStepper({ month, onChange }: { month: number; onChange(month: number): void }): ReactElement {
   const { t, formatMonth } = useLocalizer();
@@ -46,20 +46,6 @@ function MonthStepper({ month, onChange }: { month: number; onChange(month: numb
   );
 }
 
-function LayerNames({ layers, catalog }: { layers: WallLayer[]; catalog: MaterialCatalog }): ReactElement {
-  const { formatValue, language } = useLocalizer();
-  return (
-    <View style={styles.layerNames}>
-      {layers.map(({ materialId }, index) => (
-        <Text key={index} variant="caption" color="secondaryText" style={styles.layerName}>
-          <Text variant="captionStrong">{formatValue('count', index + 1)}</Text>
-          {` ${getShortMaterialName(getMaterial(catalog, materialId), language)}`}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 type Props = { assessment: Assessment; catalog: MaterialCatalog };
 
 /** The section drawing and the water chart, which share one selected month. */
@@ -74,7 +60,7 @@ export function ChartCards({ assessment, catalog }: Props): ReactElement {
     <>
       <Card style={styles.profileCard}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" style={styles.title}>
             {t(input.kind === 'roof' ? 'result.profile.roofTitle' : 'result.profile.title')}
           </Text>
           <MonthStepper month={month} onChange={setSelectedMonth} />
@@ -110,10 +96,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
+  title: { maxWidth: '100%' },
   stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -11, marginHorizontal: -14 },
   // As wide as the longest month name, so that the buttons stay under the finger.
   month: { minWidth: 78, marginHorizontal: -spacing.xs, textAlign: 'center' },
   abbreviatedMonth: { minWidth: 36 },
-  layerNames: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
-  layerName: { maxWidth: '100%' },
 });

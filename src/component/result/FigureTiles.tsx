@@ -7,7 +7,7 @@ import { TermButton } from '../common/TermButton';
 import { Text } from '../common/Text';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
-import { type ColorName, spacing } from '../theme';
+import { type ColorName, spacing, typography } from '../theme';
 
 function getValueColor({ isPassing }: KeyFigure): ColorName {
   if (isPassing === undefined) {
@@ -26,6 +26,8 @@ type TileProps = {
 
 function FigureTile({ figure, explanation, labelHeight, onLabelLayout }: TileProps): ReactElement {
   const { label, value, unit, detail } = figure;
+  // At a figure's size, a long word would break in half the width of a phone.
+  const isWord = figure.id === 'mould';
   const isStacked = labelHeight === null;
   return (
     <Card style={[styles.tile, !isStacked && layoutStyles.fill]}>
@@ -46,7 +48,11 @@ function FigureTile({ figure, explanation, labelHeight, onLabelLayout }: TilePro
       </View>
       <View style={isStacked ? [styles.valueRow, styles.detailRow] : styles.tile}>
         <View style={styles.valueRow}>
-          <Text variant="figure" color={getValueColor(figure)} style={styles.value}>
+          <Text
+            variant={isWord ? 'title' : 'figure'}
+            color={getValueColor(figure)}
+            style={[styles.value, isWord && styles.word]}
+          >
             {value}
           </Text>
           {unit !== '' && (
@@ -113,4 +119,5 @@ const styles = StyleSheet.create({
   },
   detailRow: { justifyContent: 'space-between', columnGap: spacing.lg },
   value: { maxWidth: '100%' },
+  word: { paddingTop: typography.figure.lineHeight - typography.title.lineHeight },
 });

@@ -12,7 +12,6 @@ import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
 import { LocationPrompt } from '../editor/LocationPrompt';
-import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { MissingResult } from './MissingResult';
 import { ResultContent } from './ResultContent';
 import { ResultFooter } from './ResultFooter';
@@ -21,13 +20,12 @@ import { useFixFindings } from './useFixFindings';
 function ResultTitle(): ReactElement {
   const { t } = useLocalizer();
   const name = useAppSelector(state => selectEditedWall(state).name);
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE, style: styles.title };
   return (
     <>
-      <Text role="heading" variant="heading" {...lineProps}>
+      <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
         {t('result.title')}
       </Text>
-      <Text variant="caption" color="secondaryText" {...lineProps}>
+      <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.title}>
         {name}
       </Text>
     </>

@@ -11,7 +11,6 @@ import type { Assessment } from '../../api/wall/assessment';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useSearch } from '../common/useSearch';
@@ -57,7 +56,7 @@ function CardContent({ margin, assessment }: Props & { margin: SafetyMargin }): 
           role="heading"
           variant="heading"
           color={margin.isMarginal ? 'acceptable' : 'text'}
-          style={layoutStyles.fill}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -107,4 +106,5 @@ export function SafetyMarginDetails({ assessment }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -7,7 +7,6 @@ import { selectCatalog } from '../../api/store/materials';
 import type { Assessment } from '../../api/wall/assessment';
 import type { Wall } from '../../api/wall/types';
 import { Icon } from '../common/Icon';
-import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -28,13 +27,7 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
     <View style={[styles.card, { backgroundColor: colors[tint] }]}>
       <View role="status" style={styles.titleRow}>
         <Icon icon={icon} color={color} size={28} />
-        <Text
-          role="heading"
-          variant="figure"
-          color={color}
-          maxFontSizeMultiplier={1.3}
-          style={layoutStyles.fill}
-        >
+        <Text role="heading" variant="figure" color={color} maxFontSizeMultiplier={1.3}>
           {localizer.t(`verdict.name.${verdict}`)}
         </Text>
       </View>
@@ -60,6 +53,6 @@ export const VerdictCard = memo(function VerdictCardView({ wall, assessment }: P
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   strong: { fontFamily: fonts.semiBold },
 });

@@ -36,7 +36,7 @@ export const result: Translation<typeof english> = {
   summerMouldNote:
     'Schimmel braucht kein Tauwasser: Im Bauteil erreicht die Luftfeuchte {{months}} bis zu {{humidity}}.',
   heatLossTerm:
-    'Die Wärme, die in den Heizmonaten durch diese Fläche abfließt, aus dem U-Wert und den Monatstemperaturen. Sonne, Zugluft und Wärmebrücken fehlen darin, daher ist es eine Schätzung.',
+    'Die Wärme, die in den Heizmonaten durch diese Fläche abfließt, aus dem U-Wert und den monatlichen Temperaturen. Sonne, Zugluft und Wärmebrücken fehlen darin, daher ist es eine Schätzung.',
   margin: {
     title: 'Sicherheitsreserve',
     marginalTitle: 'Nur knapp eingehalten',
