@@ -1,4 +1,4 @@
-import { type Fix, type Result, type SafetyMargin } from '../calculation';
+import type { Fix, SafetyMargin, WallInput } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { type Assessment, getAssessment } from '../wall/assessment';
@@ -28,21 +28,26 @@ type ReportOptions = {
 
 const METHOD_PARAGRAPHS = ['standards', 'humidityClasses', 'limits', 'disclaimer'] as const;
 
-function createReportFix(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): ReportFix {
+function createReportFix(
+  fix: Fix,
+  input: WallInput,
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): ReportFix {
   const { verdict, uValue } = fix.result;
   const outcome = [
     localizer.t(`verdict.name.${verdict}`),
     describeSummary(fix.result, localizer),
     formatUValueLabel(uValue, localizer),
   ].join(SEPARATOR);
-  return { ...describeFix(fix, catalog, localizer), verdict, outcome };
+  return { ...describeFix(fix, input.layers, catalog, localizer), verdict, outcome };
 }
 
-function createFixSection(result: Result, options: ReportOptions): Report['fixes'] {
+function createFixSection({ input, result }: Assessment, options: ReportOptions): Report['fixes'] {
   const { fixes, catalog, localizer, maxPassingRh = null } = options;
   const section = {
     title: localizer.t('report.fixes.title'),
-    items: fixes.map(fix => createReportFix(fix, catalog, localizer)),
+    items: fixes.map(fix => createReportFix(fix, input, catalog, localizer)),
   };
   if (result.verdict !== 'AtRisk' || fixes.length > 0) {
     return section;
@@ -89,7 +94,7 @@ export function createReport(options: ReportOptions): Report {
     climate: createClimateSection(wall, localizer),
     room: createRoomSection(wall, result, localizer),
     monthTable: createMonthTable(result, localizer),
-    fixes: createFixSection(result, options),
+    fixes: createFixSection(assessment, options),
     notes: { title: t('report.notes'), items: notes },
     omissions: describeOmissions(localizer),
     method: createMethodSection(localizer),

@@ -6,8 +6,9 @@ import { describeFix, describeMissingFix } from './describeFix';
 const english = createLocalizer('en', 'metric');
 
 function describeFixes(options, localizer = english) {
-  return findFixes(buildInput(options)).map(fix => {
-    const { title, detail } = describeFix(fix, BUILT_IN_CATALOG, localizer);
+  const input = buildInput(options);
+  return findFixes(input).map(fix => {
+    const { title, detail } = describeFix(fix, input.layers, BUILT_IN_CATALOG, localizer);
     return `${title} | ${detail}`.replace(/\u00a0/g, ' ');
   });
 }
@@ -24,8 +25,14 @@ test.each([
   [5, '0.7 perm (Class II)'],
   [50, '0.07 perm (Class I)'],
 ])('names the US class of a retarder with sd %p m', (sdRequiredM, expected) => {
-  const [fix] = findFixes(buildInput({ templateId: 'insideInsulation' }));
-  const { title } = describeFix({ ...fix, sdRequiredM }, BUILT_IN_CATALOG, createLocalizer('en', 'us'));
+  const input = buildInput({ templateId: 'insideInsulation' });
+  const [fix] = findFixes(input);
+  const { title } = describeFix(
+    { ...fix, sdRequiredM },
+    input.layers,
+    BUILT_IN_CATALOG,
+    createLocalizer('en', 'us'),
+  );
   expect(title.replace(/\u00a0/g, ' ')).toContain(expected);
 });
 
@@ -44,6 +51,16 @@ test('numbers a neighbouring layer whose material occurs twice', () => {
     ['osb', 18],
   ];
   expect(describeFixes({ layers })[0]).toContain('Behind the OSB (layer 1)');
+});
+
+test('numbers a neighbouring layer as it stands before the fix', () => {
+  const layers = [
+    ['stone_wool', 60],
+    ['osb', 15],
+    ['stone_wool', 60],
+    ['reinforced_concrete', 150],
+  ];
+  expect(describeFixes({ layers })[0]).toContain('On the room side of the mineral wool (layer 1)');
 });
 
 test('gives the total strength of a retarder that adds to a facing', () => {

@@ -61,13 +61,28 @@ function describeTitle(fix: Fix, catalog: MaterialCatalog, localizer: Localizer)
   });
 }
 
-/** The position of the proposed layers, by the wall's own layers next to them. */
-function describeInsertion(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): string {
+/** The position of the proposed layers, by their neighbours' names and numbers in `currentLayers`. */
+function describeInsertion(
+  fix: Fix,
+  currentLayers: WallLayer[],
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): string {
   const { t } = localizer;
   const proposedFlags = fix.layers.map(isProposed);
-  const names = listLayerNames(fix.layers, catalog, localizer);
-  const [inner, outer] = [proposedFlags.indexOf(true) - 1, proposedFlags.lastIndexOf(true) + 1].map(index =>
-    index in names ? formatLayerName(names, index, localizer) : undefined,
+  const names = listLayerNames(currentLayers, catalog, localizer);
+  const neighbours: (WallLayer | undefined)[] = [
+    fix.layers[proposedFlags.indexOf(true) - 1],
+    fix.layers[proposedFlags.lastIndexOf(true) + 1],
+  ];
+  const [inner, outer] = neighbours.map(
+    neighbour =>
+      neighbour &&
+      formatLayerName(
+        names,
+        currentLayers.findIndex(({ layerId }) => layerId === neighbour.layerId),
+        localizer,
+      ),
   );
   if (inner === undefined) {
     return outer === undefined
@@ -125,12 +140,17 @@ function describeGoal(fix: Fix, { t, formatQuantity }: Localizer): string {
   }
 }
 
-function describeDetail(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): string {
+function describeDetail(
+  fix: Fix,
+  currentLayers: WallLayer[],
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): string {
   const { t } = localizer;
   if (fix.type === 'barrierRemoval' || fix.type === 'thinnerInsulation') {
     return t(`verdict.fix.${fix.type}`);
   }
-  const position = describeInsertion(fix, catalog, localizer);
+  const position = describeInsertion(fix, currentLayers, catalog, localizer);
   const instruction = fix.type === 'vapourRetarder' ? t('verdict.fix.sealed', { position }) : position;
   const companions = describeCompanions(fix, catalog, localizer);
   const effects = describeRetarderEffects(fix, catalog, localizer);
@@ -140,8 +160,17 @@ function describeDetail(fix: Fix, catalog: MaterialCatalog, localizer: Localizer
   );
 }
 
-export function describeFix(fix: Fix, catalog: MaterialCatalog, localizer: Localizer): FixDescription {
-  return { title: describeTitle(fix, catalog, localizer), detail: describeDetail(fix, catalog, localizer) };
+/** `currentLayers` is the build-up that `fix` was found for. */
+export function describeFix(
+  fix: Fix,
+  currentLayers: WallLayer[],
+  catalog: MaterialCatalog,
+  localizer: Localizer,
+): FixDescription {
+  return {
+    title: describeTitle(fix, catalog, localizer),
+    detail: describeDetail(fix, currentLayers, catalog, localizer),
+  };
 }
 
 /** "No simple fix found". `detail` names `maxPassingRh` (0 to 1), and is empty when that is null. */

@@ -1,4 +1,4 @@
-import type { TargetInsulation } from '../calculation';
+import type { TargetInsulation, WallLayer } from '../calculation';
 import type { Localizer } from '../i18n/types';
 import type { MaterialCatalog } from '../material/types';
 import { describeFix } from './describeFix';
@@ -8,6 +8,7 @@ import type { FixDescription } from './types';
 /** The change that reaches a U-value target, in the words of a fix. */
 export function describeTargetInsulation(
   insulation: Extract<TargetInsulation, { status: 'found' }>,
+  currentLayers: WallLayer[],
   catalog: MaterialCatalog,
   localizer: Localizer,
 ): FixDescription {
@@ -36,6 +37,7 @@ export function describeTargetInsulation(
       layers,
       result,
     },
+    currentLayers,
     catalog,
     localizer,
   );

@@ -12,7 +12,7 @@ test.each([
   const assessment = getAssessment(buildWall({ templateId: 'oldBrick' }), BUILT_IN_CATALOG);
   const { fixes } = runSearch(searchFixFindings(assessment, unitSystem));
 
-  expect(describeFix(fixes[0], BUILT_IN_CATALOG, createLocalizer('en', unitSystem)).title).toBe(
-    expectedTitle,
-  );
+  expect(
+    describeFix(fixes[0], assessment.input.layers, BUILT_IN_CATALOG, createLocalizer('en', unitSystem)).title,
+  ).toBe(expectedTitle);
 });

@@ -3,9 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fix, Result } from '../../api/calculation';
+import type { Fix, Result, WallLayer } from '../../api/calculation';
 import { describeFix, describeMissingFix, describeTerm } from '../../api/report';
 import { selectCatalog } from '../../api/store/materials';
+import type { Assessment } from '../../api/wall/assessment';
 import type { FixFindings } from '../../api/wall/fixFindings';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
@@ -22,14 +23,15 @@ import type { ProposalActions } from './useProposalActions';
 
 const USUAL_HEIGHT = 170;
 
-type FixProposalProps = { fix: Fix; actions: ProposalActions; trailingButton?: ReactNode };
+type SharedProps = { currentLayers: WallLayer[]; actions: ProposalActions };
+type FixProposalProps = SharedProps & { fix: Fix; trailingButton?: ReactNode };
 
-function FixProposal({ fix, actions, trailingButton }: FixProposalProps): ReactElement {
+function FixProposal({ fix, currentLayers, actions, trailingButton }: FixProposalProps): ReactElement {
   const localizer = useLocalizer();
   const catalog = useAppSelector(selectCatalog);
   return (
     <Proposal
-      description={describeFix(fix, catalog, localizer)}
+      description={describeFix(fix, currentLayers, catalog, localizer)}
       proposal={fix}
       actions={actions}
       trailingButton={trailingButton}
@@ -45,7 +47,7 @@ function FixProposal({ fix, actions, trailingButton }: FixProposalProps): ReactE
   );
 }
 
-function FixList({ fixes, actions }: { fixes: Fix[]; actions: ProposalActions }): ReactElement {
+function FixList({ fixes, ...sharedProps }: SharedProps & { fixes: Fix[] }): ReactElement {
   const { t } = useLocalizer();
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstFix, ...otherFixes] = fixes;
@@ -65,12 +67,12 @@ function FixList({ fixes, actions }: { fixes: Fix[]; actions: ProposalActions })
   );
   return (
     <>
-      <FixProposal fix={firstFix} actions={actions} trailingButton={toggle} />
+      <FixProposal fix={firstFix} {...sharedProps} trailingButton={toggle} />
       {isExpanded &&
         otherFixes.map((fix, index) => (
           <View key={index} style={styles.otherFix}>
             <Divider />
-            <FixProposal fix={fix} actions={actions} />
+            <FixProposal fix={fix} {...sharedProps} />
           </View>
         ))}
     </>
@@ -104,10 +106,10 @@ function MissingFix({ result, maxPassingRh }: { result: Result; maxPassingRh: nu
   );
 }
 
-type Props = { result: Result; findings: FixFindings | undefined; actions: ProposalActions };
+type Props = { assessment: Assessment; findings: FixFindings | undefined; actions: ProposalActions };
 
 /** What to do about a wall that is at risk. */
-export function FixCard({ result, findings, actions }: Props): ReactElement {
+export function FixCard({ assessment: { input, result }, findings, actions }: Props): ReactElement {
   const { t } = useLocalizer();
   return (
     <Card style={styles.card}>
@@ -117,7 +119,7 @@ export function FixCard({ result, findings, actions }: Props): ReactElement {
       <SearchArea searchingLabel={t('result.fix.searching')} estimatedHeight={USUAL_HEIGHT} isProposal>
         {findings &&
           (findings.fixes.length > 0 ? (
-            <FixList fixes={findings.fixes} actions={actions} />
+            <FixList fixes={findings.fixes} currentLayers={input.layers} actions={actions} />
           ) : (
             <MissingFix result={result} maxPassingRh={findings.maxPassingRh} />
           ))}

@@ -79,7 +79,7 @@ export function Proposal({
           variant={isPassing(result.verdict) ? 'primary' : 'secondary'}
           size="small"
           style={styles.applyButton}
-          onPress={() => actions.apply(layers)}
+          onPress={() => actions.applyProposal(layers)}
         />
       </View>
       <View style={[styles.plainButtons, !isNarrow && styles.row]}>

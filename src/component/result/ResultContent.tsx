@@ -47,7 +47,9 @@ export function ResultContent({ assessment, findings, prompt }: Props): ReactEle
     <ScrollContent ref={scrollRef}>
       <VerdictCard wall={wall} assessment={assessment} />
       {prompt}
-      {!isPassing(result.verdict) && <FixCard result={result} findings={findings} actions={actions} />}
+      {!isPassing(result.verdict) && (
+        <FixCard assessment={assessment} findings={findings} actions={actions} />
+      )}
       {(isPassing(result.verdict) || isNearMiss(result)) && <SafetyMarginCard assessment={assessment} />}
       <View
         collapsable={false}

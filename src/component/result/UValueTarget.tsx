@@ -45,7 +45,7 @@ function TargetInsulation({ assessment: { input }, targetUValue, actions }: Insu
       {insulation &&
         (insulation.status === 'found' ? (
           <Proposal
-            description={describeTargetInsulation(insulation, catalog, localizer)}
+            description={describeTargetInsulation(insulation, input.layers, catalog, localizer)}
             proposal={insulation}
             actions={actions}
           />

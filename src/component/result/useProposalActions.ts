@@ -16,7 +16,7 @@ import { useUndoToast } from '../editor/useUndoToast';
 const UNDO_TOAST_DELAY_MS = 350;
 
 export type ProposalActions = {
-  apply(proposed: WallLayer[]): void;
+  applyProposal(proposed: WallLayer[]): void;
   applyToVariant(proposed: WallLayer[]): void;
 };
 
@@ -39,7 +39,7 @@ export function useProposalActions(assessment: Assessment, onApplied: () => void
       : null;
   }
 
-  function apply(proposed: WallLayer[]): void {
+  function applyProposal(proposed: WallLayer[]): void {
     const layers = createLayers(proposed);
     if (layers) {
       dispatch(editWall({ layers }));
@@ -63,5 +63,5 @@ export function useProposalActions(assessment: Assessment, onApplied: () => void
     }
   }
 
-  return { apply, applyToVariant };
+  return { applyProposal, applyToVariant };
 }
