@@ -10,14 +10,8 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  MAX_CONTENT_WIDTH,
-  MAX_PINNED_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-  useTheme,
-} from '../theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../theme';
+import { PinnedBar } from './PinnedBar';
 import { queueAnnouncement } from './queueAnnouncement';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,13 +67,8 @@ function ToastView({ message, action }: Toast): ReactElement {
   const { colors } = useTheme();
   const showToast = useShowToast();
   return (
-    <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-      <Text
-        variant="label"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        color="onInverseSurface"
-        style={styles.message}
-      >
+    <PinnedBar style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+      <Text variant="label" color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -91,12 +80,12 @@ function ToastView({ message, action }: Toast): ReactElement {
             action.onPress();
           }}
         >
-          <Text variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} color="inverseAccent">
+          <Text variant="heading" color="inverseAccent">
             {action.label}
           </Text>
         </Touchable>
       )}
-    </View>
+    </PinnedBar>
   );
 }
 
@@ -119,7 +108,7 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 14 },
   action: {
-    maxWidth: '50%',
+    maxWidth: '60%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginHorizontal: -spacing.sm,

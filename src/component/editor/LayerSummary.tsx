@@ -7,8 +7,9 @@ import { layoutStyles } from '../common/layoutStyles';
 import { Text } from '../common/Text';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useLocalizer } from '../common/useLocalizer';
+import { useScaledWidth } from '../common/useScaledWidth';
 import { useAppSelector } from '../common/useStore';
-import { EDITOR_PANE_WIDTH, MAX_PINNED_FONT_SCALE, spacing, useIsWideLayout } from '../theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../theme';
 import { describeLayerRow, type LayerRowTexts } from './describeLayerRow';
 import { LayerSection } from './LayerSection';
 import { LayerTag } from './LayerTag';
@@ -49,8 +50,7 @@ export const LayerSummary = memo(function LayerSummaryView({
 function LayerTexts(props: LayerRowTexts & { isCounted: boolean }): ReactElement {
   const { name, figures, thickness, unit, tagKinds, isCounted } = props;
   const isNarrowLayout = useIsNarrowLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const editorWidth = useIsWideLayout() ? EDITOR_PANE_WIDTH : width;
+  const editorWidth = useScaledWidth();
   const color = isCounted ? 'text' : 'secondaryText';
   const nameText = (
     <Text variant="heading" color={color} style={styles.name}>
@@ -70,7 +70,7 @@ function LayerTexts(props: LayerRowTexts & { isCounted: boolean }): ReactElement
   );
   const tags = tagKinds.map(kind => <LayerTag key={kind} kind={kind} />);
 
-  if (isNarrowLayout || !canFitBesideThickness(name, editorWidth / fontScale)) {
+  if (isNarrowLayout || !canFitBesideThickness(name, editorWidth)) {
     return (
       <>
         {nameText}
