@@ -27,8 +27,9 @@ const PRIVACY_FACTS = [
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const method = createMethodSection(localizer);
   const sections = [
-    createMethodSection(localizer),
+    { ...method, items: [...method.items, t('about.humidityOverIce')] },
     describeOmissions(localizer),
     {
       title: t('about.modelLabelled.title'),

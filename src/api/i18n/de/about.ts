@@ -21,6 +21,8 @@ export const about: Translation<typeof english> = {
     },
   },
   howItWorks: 'So wird gerechnet',
+  humidityOverIce:
+    'Unter 0\u00a0°C wird die Außenluftfeuchte auf Eis bezogen. Die Raumluftfeuchte kann so um einen Prozentpunkt zu niedrig ausfallen.',
   modelLabelled: {
     title: 'Richtwerte und Übersetzungen',
     values:

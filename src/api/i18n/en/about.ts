@@ -18,6 +18,8 @@ export const about = {
     },
   },
   howItWorks: 'How it works',
+  humidityOverIce:
+    'Below 0\u00a0°C, outdoor humidity is taken over ice. That can understate the room’s humidity by one percentage point.',
   modelLabelled: {
     title: 'Typical values and translations',
     values: 'Material figures are typical values from open lists. A product’s data sheet takes precedence.',

@@ -18,6 +18,8 @@ export const about: RomanianTranslation<typeof english> = {
     location: { title: 'Locația rămâne aici', description: 'Este citită o singură dată și doar la cerere.' },
   },
   howItWorks: 'Cum funcționează',
+  humidityOverIce:
+    'Sub 0\u00a0°C, umiditatea exterioară se raportează la gheață. Umiditatea încăperii poate fi astfel subestimată cu un punct procentual.',
   modelLabelled: {
     title: 'Valori tipice și traduceri',
     values:
