@@ -24,7 +24,7 @@ export const ExportCard = memo(function ExportCardView({
   const localizer = useLocalizer();
   const { t } = localizer;
   const { lastBackupAt } = useAppSelector(selectSettings);
-  const { isRunning, errorMessage, start } = useFullBackup();
+  const { isRunning, errorMessage, startBackup } = useFullBackup();
   return (
     <TaskCard
       {...(lastBackupAt === null ? NO_BACKUP_APPEARANCE : BACKUP_APPEARANCE)}
@@ -39,7 +39,7 @@ export const ExportCard = memo(function ExportCardView({
         icon={Share}
         isBusy={isRunning}
         isDisabled={isDisabled}
-        onPress={start}
+        onPress={startBackup}
       />
       <Text variant="caption" color="secondaryText">
         {t('backup.export.wallHint')}

@@ -12,7 +12,7 @@ import { useServices } from '../common/useServices';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppDispatch } from '../common/useStore';
 
-type FullBackupFlow = { isRunning: boolean; errorMessage: string | null; start(): void };
+type FullBackupFlow = { isRunning: boolean; errorMessage: string | null; startBackup(): void };
 
 /** Creates the backup, says what it holds, and shares it once the user agrees. */
 export function useFullBackup(): FullBackupFlow {
@@ -84,11 +84,11 @@ export function useFullBackup(): FullBackupFlow {
     error => showFailure(error, 'databaseReadFailed'),
   );
 
-  function start(): void {
+  function startBackup(): void {
     if (!shareBackup.isRunning) {
       prepareBackup.run();
     }
   }
 
-  return { isRunning: prepareBackup.isRunning || shareBackup.isRunning, errorMessage, start };
+  return { isRunning: prepareBackup.isRunning || shareBackup.isRunning, errorMessage, startBackup };
 }

@@ -25,13 +25,13 @@ export function EditorHeader(): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector(selectCanUndo);
-  const undo = (): void => dispatch(undoEdit());
+  const undoLastEdit = (): void => dispatch(undoEdit());
 
   return (
     <WallNameHeader
       actions={
         <>
-          <IconButton label={t('common.undo')} icon={Undo2} isDisabled={!canUndo} onPress={undo} />
+          <IconButton label={t('common.undo')} icon={Undo2} isDisabled={!canUndo} onPress={undoLastEdit} />
           <WallMenuButton />
         </>
       }

@@ -76,7 +76,7 @@ function MaterialForm({ materialId, original, formProps }: FormProps): ReactElem
     !shallowEqual(values, getMaterialFormValues(original, localizer)),
   );
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     await form.submit();
     focusFirstInvalidField(form);
@@ -95,7 +95,7 @@ function MaterialForm({ materialId, original, formProps }: FormProps): ReactElem
         <Footer>
           <View style={styles.footer}>
             {error && <FieldError message={error} />}
-            <Button label={t('common.save')} isBusy={submitting} onPress={submit} />
+            <Button label={t('common.save')} isBusy={submitting} onPress={submitForm} />
           </View>
         </Footer>
       }
