@@ -9,7 +9,7 @@ import { Header } from '../common/Header';
 import { layoutStyles } from '../common/layoutStyles';
 import { DisclosureRow } from '../common/Row';
 import { Screen } from '../common/Screen';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing, useTheme } from '../theme';
@@ -54,25 +54,31 @@ export function LicencesScreen(): ReactElement {
 function PackageList({ packages, paragraphs }: LicenceList): ReactElement {
   const { t } = useLocalizer();
   return (
-    <FlatList
-      {...useScrollContentProps()}
-      data={packages}
-      initialNumToRender={14}
-      ListHeaderComponent={
-        <Text color="secondaryText" style={styles.intro}>
-          {t('about.licences.intro')}
-        </Text>
-      }
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === packages.length - 1}>
-          <View style={styles.row}>
-            <DisclosureRow title={item.name} description={item.licence}>
-              <Paragraphs texts={item.paragraphIndices.map(paragraphIndex => paragraphs[paragraphIndex])} />
-            </DisclosureRow>
-          </View>
-        </CardSegment>
+    <ScrollFrame>
+      {scrollProps => (
+        <FlatList
+          {...scrollProps}
+          data={packages}
+          initialNumToRender={14}
+          ListHeaderComponent={
+            <Text color="secondaryText" style={styles.intro}>
+              {t('about.licences.intro')}
+            </Text>
+          }
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === packages.length - 1}>
+              <View style={styles.row}>
+                <DisclosureRow title={item.name} description={item.licence}>
+                  <Paragraphs
+                    texts={item.paragraphIndices.map(paragraphIndex => paragraphs[paragraphIndex])}
+                  />
+                </DisclosureRow>
+              </View>
+            </CardSegment>
+          )}
+        />
       )}
-    />
+    </ScrollFrame>
   );
 }
 

@@ -7,7 +7,7 @@ import type { Wall } from '../../api/wall/types';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { layoutStyles } from '../common/layoutStyles';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing } from '../theme';
@@ -36,24 +36,28 @@ export const ImportPlanList = memo(function ImportPlanListView({
   // A file holds every custom material that its walls use.
   const catalog = useMemo(() => createMaterialCatalog(plan.materials.map(({ record }) => record)), [plan]);
   return (
-    <SectionList
-      {...useScrollContentProps()}
-      sections={sections.filter(({ data }) => data.length > 0)}
-      initialNumToRender={VISIBLE_ROW_COUNT}
-      maxToRenderPerBatch={3}
-      windowSize={RENDERED_SCREEN_COUNT}
-      stickySectionHeadersEnabled={false}
-      keyExtractor={(_record, index) => String(index)}
-      ListHeaderComponent={<PlanSummary fileName={fileName} sections={sections} />}
-      renderSectionHeader={({ section }) => <SectionHeader action={section.key} />}
-      renderItem={({ item }) =>
-        'layers' in item ? (
-          <ImportedWallRow wall={item} catalog={catalog} />
-        ) : (
-          <ImportedMaterialRow material={item} />
-        )
-      }
-    />
+    <ScrollFrame>
+      {scrollProps => (
+        <SectionList
+          {...scrollProps}
+          sections={sections.filter(({ data }) => data.length > 0)}
+          initialNumToRender={VISIBLE_ROW_COUNT}
+          maxToRenderPerBatch={3}
+          windowSize={RENDERED_SCREEN_COUNT}
+          stickySectionHeadersEnabled={false}
+          keyExtractor={(_record, index) => String(index)}
+          ListHeaderComponent={<PlanSummary fileName={fileName} sections={sections} />}
+          renderSectionHeader={({ section }) => <SectionHeader action={section.key} />}
+          renderItem={({ item }) =>
+            'layers' in item ? (
+              <ImportedWallRow wall={item} catalog={catalog} />
+            ) : (
+              <ImportedMaterialRow material={item} />
+            )
+          }
+        />
+      )}
+    </ScrollFrame>
   );
 });
 

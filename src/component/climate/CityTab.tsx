@@ -10,7 +10,8 @@ import { SectionTitle } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { layoutStyles } from '../common/layoutStyles';
 import { ChoiceRow } from '../common/Row';
-import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
+import { renderKeyboardAwareScrollView } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { CardSegment } from '../common/CardSegment';
@@ -22,7 +23,6 @@ type Props = Pick<LocationCallbacks, 'onLocation'> & { selectedCityId?: string; 
 
 export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Props): ReactElement {
   const { t, language, formatQuantity } = useLocalizer();
-  const scrollContentProps = useScrollContentProps();
   const listRef = useRef<FlatList<City>>(null);
   const [query, setQuery] = useState('');
   const cities = useMemo(() => searchCities(query, language), [query, language]);
@@ -75,16 +75,20 @@ export function CityTab({ selectedCityId, onLocation, onEnterCoordinates }: Prop
       <View style={[layoutStyles.column, styles.search]}>
         <SearchField label={t('climate.city.search')} query={query} onChange={changeQuery} />
       </View>
-      <FlatList
-        {...scrollContentProps}
-        ref={listRef}
-        data={cities}
-        renderItem={renderCity}
-        renderScrollComponent={renderKeyboardAwareScrollView}
-        windowSize={5}
-        ListHeaderComponent={query.trim() === '' ? header : null}
-        ListEmptyComponent={noMatch}
-      />
+      <ScrollFrame>
+        {scrollProps => (
+          <FlatList
+            {...scrollProps}
+            ref={listRef}
+            data={cities}
+            renderItem={renderCity}
+            renderScrollComponent={renderKeyboardAwareScrollView}
+            windowSize={5}
+            ListHeaderComponent={query.trim() === '' ? header : null}
+            ListEmptyComponent={noMatch}
+          />
+        )}
+      </ScrollFrame>
     </>
   );
 }

@@ -15,7 +15,7 @@ import { Header } from '../common/Header';
 import { IconButton } from '../common/IconButton';
 import { DisclosureRow } from '../common/Row';
 import { Screen } from '../common/Screen';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { useLocalizer } from '../common/useLocalizer';
 import { useShowDialog } from '../common/useShowDialog';
 import { useAppSelector } from '../common/useStore';
@@ -43,7 +43,6 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   const { t, formatQuantity } = localizer;
   const { colors } = useTheme();
   const showDialog = useShowDialog();
-  const scrollContentProps = useScrollContentProps();
   const { wallIds } = route.params;
   const isStacked = useIsStacked(wallIds.length);
   const catalog = useAppSelector(selectCatalog);
@@ -72,49 +71,57 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   );
   return (
     <Screen header={<Header title={comparison.title} actions={shareButton} />}>
-      <ScrollView {...scrollContentProps} stickyHeaderIndices={[HEADINGS_INDEX]}>
-        <View>
-          {comparison.notices.length > 0 && (
-            <View style={styles.notice}>
-              <Banner tone="warning" title={t('compare.notice')} message={comparison.notices.join('\n\n')} />
+      <ScrollFrame>
+        {scrollProps => (
+          <ScrollView {...scrollProps} stickyHeaderIndices={[HEADINGS_INDEX]}>
+            <View>
+              {comparison.notices.length > 0 && (
+                <View style={styles.notice}>
+                  <Banner
+                    tone="warning"
+                    title={t('compare.notice')}
+                    message={comparison.notices.join('\n\n')}
+                  />
+                </View>
+              )}
             </View>
-          )}
-        </View>
-        <View>
-          {!isStacked && (
-            <View style={[styles.headings, { backgroundColor: colors.background }]}>
-              <Columns
-                cells={comparison.walls.map(wall => (
-                  <WallHeading wall={wall} />
+            <View>
+              {!isStacked && (
+                <View style={[styles.headings, { backgroundColor: colors.background }]}>
+                  <Columns
+                    cells={comparison.walls.map(wall => (
+                      <WallHeading wall={wall} />
+                    ))}
+                  />
+                </View>
+              )}
+            </View>
+            <ComparisonTable
+              comparison={comparison}
+              buildUps={buildUps}
+              isStacked={isStacked}
+              onChangeExisting={askForExistingWall}
+            />
+            <View style={styles.layers}>
+              <RowGroup title={t('report.layers.title')}>
+                {walls.map(({ id, name, layers }, index) => (
+                  <DisclosureRow
+                    key={id}
+                    title={name}
+                    description={
+                      t('report.figure.layerCount', { count: layers.length }) +
+                      SEPARATOR +
+                      formatQuantity('thickness', getTotalThicknessMm(layers))
+                    }
+                  >
+                    <ComparedLayers layers={buildUps[index]} />
+                  </DisclosureRow>
                 ))}
-              />
+              </RowGroup>
             </View>
-          )}
-        </View>
-        <ComparisonTable
-          comparison={comparison}
-          buildUps={buildUps}
-          isStacked={isStacked}
-          onChangeExisting={askForExistingWall}
-        />
-        <View style={styles.layers}>
-          <RowGroup title={t('report.layers.title')}>
-            {walls.map(({ id, name, layers }, index) => (
-              <DisclosureRow
-                key={id}
-                title={name}
-                description={
-                  t('report.figure.layerCount', { count: layers.length }) +
-                  SEPARATOR +
-                  formatQuantity('thickness', getTotalThicknessMm(layers))
-                }
-              >
-                <ComparedLayers layers={buildUps[index]} />
-              </DisclosureRow>
-            ))}
-          </RowGroup>
-        </View>
-      </ScrollView>
+          </ScrollView>
+        )}
+      </ScrollFrame>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { editWall, selectEditedWall } from '../../api/store/editor';
 import { selectCanAddLayer } from '../../api/store/layerList';
 import { Button } from '../common/Button';
 import { layoutStyles } from '../common/layoutStyles';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
@@ -24,22 +24,25 @@ const WALL_KINDS: WallKind[] = ['wall', 'roof'];
 /** The editor's scrolling content. */
 export function BuildUpEditor(): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollContentProps = useScrollContentProps();
   const wallId = useAppSelector(state => selectEditedWall(state).id);
   return (
-    <Animated.ScrollView ref={scrollViewRef} {...scrollContentProps}>
-      <View style={styles.content}>
-        <ConditionChips />
-        <LocationPrompt />
-        <View style={styles.buildUp}>
-          <AirConditions side="inside" />
-          <LayerList key={wallId} scrollViewRef={scrollViewRef} />
-          <AirConditions side="outside" />
-        </View>
-        <AddLayerButton />
-        <WallKindControl />
-      </View>
-    </Animated.ScrollView>
+    <ScrollFrame>
+      {scrollProps => (
+        <Animated.ScrollView ref={scrollViewRef} {...scrollProps}>
+          <View style={styles.content}>
+            <ConditionChips />
+            <LocationPrompt />
+            <View style={styles.buildUp}>
+              <AirConditions side="inside" />
+              <LayerList key={wallId} scrollViewRef={scrollViewRef} />
+              <AirConditions side="outside" />
+            </View>
+            <AddLayerButton />
+            <WallKindControl />
+          </View>
+        </Animated.ScrollView>
+      )}
+    </ScrollFrame>
   );
 }
 

@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { SectionTitle } from '../common/Card';
 import { CardSegment } from '../common/CardSegment';
 import { EmptyState } from '../common/EmptyState';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { Text } from '../common/Text';
 import { useLocalizer } from '../common/useLocalizer';
 import { useAppSelector } from '../common/useStore';
@@ -53,7 +53,6 @@ export const MaterialList = memo(function MaterialListView(props: Props): ReactE
   const { slot, query, previews, header, onChoose, onClearQuery } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const contentProps = useScrollContentProps();
   const catalog = useAppSelector(selectCatalog);
   const currentMaterialId = useAppSelector(
     state => selectEditedWall(state).layers.find(({ id }) => id === slot.layerId)?.materialId,
@@ -100,46 +99,50 @@ export const MaterialList = memo(function MaterialListView(props: Props): ReactE
   }
 
   return (
-    <FlatList
-      {...contentProps}
-      {...SHEET_LIST_PROPS}
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      windowSize={3}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {!isSearching && <SectionFilter sectionId={sectionId} onChange={setSectionId} />}
-        </View>
-      }
-      ListFooterComponent={
-        items.length > 0 ? (
-          <Text variant="caption" color="secondaryText" style={styles.hint}>
-            {t('layer.choice.hint')}
-          </Text>
-        ) : null
-      }
-      ListEmptyComponent={
-        // The wrapper does not grow, which keeps the message above the keyboard.
-        <View>
-          <EmptyState
-            icon={isSearching ? SearchX : BookmarkPlus}
-            title={t(isSearching ? 'layer.choice.noMatchTitle' : 'materials.empty.title')}
-            message={t(isSearching ? 'layer.choice.noMatchMessage' : 'layer.choice.noCustomMessage')}
-          >
-            <Button
-              label={t('layer.choice.showAll')}
-              variant="secondary"
-              size="small"
-              onPress={showAllMaterials}
-            />
-          </EmptyState>
-        </View>
-      }
-    />
+    <ScrollFrame>
+      {scrollProps => (
+        <FlatList
+          {...scrollProps}
+          {...SHEET_LIST_PROPS}
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          windowSize={3}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {header}
+              {!isSearching && <SectionFilter sectionId={sectionId} onChange={setSectionId} />}
+            </View>
+          }
+          ListFooterComponent={
+            items.length > 0 ? (
+              <Text variant="caption" color="secondaryText" style={styles.hint}>
+                {t('layer.choice.hint')}
+              </Text>
+            ) : null
+          }
+          ListEmptyComponent={
+            // The wrapper does not grow, which keeps the message above the keyboard.
+            <View>
+              <EmptyState
+                icon={isSearching ? SearchX : BookmarkPlus}
+                title={t(isSearching ? 'layer.choice.noMatchTitle' : 'materials.empty.title')}
+                message={t(isSearching ? 'layer.choice.noMatchMessage' : 'layer.choice.noCustomMessage')}
+              >
+                <Button
+                  label={t('layer.choice.showAll')}
+                  variant="secondary"
+                  size="small"
+                  onPress={showAllMaterials}
+                />
+              </EmptyState>
+            </View>
+          }
+        />
+      )}
+    </ScrollFrame>
   );
 });
 

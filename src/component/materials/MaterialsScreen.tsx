@@ -15,7 +15,7 @@ import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
 import { ActionRow } from '../common/Row';
 import { Screen } from '../common/Screen';
-import { useScrollContentProps } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { useIsTextOnlyLayout } from '../common/useIsTextOnlyLayout';
 import { useLocalizer } from '../common/useLocalizer';
@@ -45,7 +45,6 @@ function EmptyList(): ReactElement {
 export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const contentProps = useScrollContentProps();
   const isNarrowLayout = useIsNarrowLayout();
   const isTextOnlyLayout = useIsTextOnlyLayout();
   const materials = useAppSelector(selectCustomMaterials);
@@ -85,18 +84,22 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
         </Footer>
       }
     >
-      <FlatList
-        {...contentProps}
-        data={newestFirst}
-        renderItem={renderMaterial}
-        ListEmptyComponent={EmptyList}
-        ListHeaderComponent={
-          unreadableCount > 0 ? (
-            <Banner tone="warning" message={t('materials.unreadable', { count: unreadableCount })} />
-          ) : null
-        }
-        ListHeaderComponentStyle={styles.banner}
-      />
+      <ScrollFrame>
+        {scrollProps => (
+          <FlatList
+            {...scrollProps}
+            data={newestFirst}
+            renderItem={renderMaterial}
+            ListEmptyComponent={EmptyList}
+            ListHeaderComponent={
+              unreadableCount > 0 ? (
+                <Banner tone="warning" message={t('materials.unreadable', { count: unreadableCount })} />
+              ) : null
+            }
+            ListHeaderComponentStyle={styles.banner}
+          />
+        )}
+      </ScrollFrame>
     </Screen>
   );
 }

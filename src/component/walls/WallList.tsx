@@ -4,7 +4,8 @@ import { ActivityIndicator, FlatList, type ListRenderItem, StyleSheet, View } fr
 import type { Wall } from '../../api/wall/types';
 import { EmptyState } from '../common/EmptyState';
 import { layoutStyles } from '../common/layoutStyles';
-import { renderKeyboardAwareScrollView, useScrollContentProps } from '../common/ScrollContent';
+import { renderKeyboardAwareScrollView } from '../common/ScrollContent';
+import { ScrollFrame } from '../common/ScrollFrame';
 import { SearchField } from '../common/SearchField';
 import { useLocalizer } from '../common/useLocalizer';
 import { spacing, useTheme } from '../theme';
@@ -28,7 +29,6 @@ type Props = {
 export function WallList({ query, onChangeQuery, renderWall, header, emptyState }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalizer();
-  const scrollContentProps = useScrollContentProps();
   const { walls, loadedCount, isSearching, isStale, pagingStatus, loadNextPage } = useWallList(query);
 
   const noMatchState = (
@@ -48,21 +48,25 @@ export function WallList({ query, onChangeQuery, renderWall, header, emptyState 
         </View>
       )}
       <View aria-busy={isStale} style={[layoutStyles.fill, isStale && styles.stale]}>
-        <FlatList
-          {...scrollContentProps}
-          data={walls}
-          renderItem={renderWall}
-          initialNumToRender={VISIBLE_WALL_COUNT}
-          maxToRenderPerBatch={3}
-          windowSize={7}
-          renderScrollComponent={renderKeyboardAwareScrollView}
-          onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
-          ListHeaderComponent={header}
-          ListEmptyComponent={pagingStatus === 'complete' ? emptyContent : null}
-          ListFooterComponent={
-            <PagingFooter status={pagingStatus} isSearching={isSearching} onRetry={loadNextPage} />
-          }
-        />
+        <ScrollFrame>
+          {scrollProps => (
+            <FlatList
+              {...scrollProps}
+              data={walls}
+              renderItem={renderWall}
+              initialNumToRender={VISIBLE_WALL_COUNT}
+              maxToRenderPerBatch={3}
+              windowSize={7}
+              renderScrollComponent={renderKeyboardAwareScrollView}
+              onEndReached={pagingStatus === 'incomplete' ? loadNextPage : undefined}
+              ListHeaderComponent={header}
+              ListEmptyComponent={pagingStatus === 'complete' ? emptyContent : null}
+              ListFooterComponent={
+                <PagingFooter status={pagingStatus} isSearching={isSearching} onRetry={loadNextPage} />
+              }
+            />
+          )}
+        </ScrollFrame>
       </View>
       {isStale && <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />}
     </>
