@@ -68,6 +68,7 @@ test.describe('in the editor', () => {
   });
 
   test('Tab goes from the title through the conditions to the layers', async ({ page }) => {
+    await getButton(page, /^Layer 2/).waitFor();
     await expect(getHeading(page, 'Rename: North wall')).toBeFocused();
     for (const name of [
       /^Rename/,

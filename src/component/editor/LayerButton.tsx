@@ -29,8 +29,8 @@ export function LayerButton({ layerId, layerIndex, menuItems }: Props): ReactEle
   const spokenParts = [
     t('editor.layer.label', { number: layerIndex + 1, name }),
     figures,
-    joinWithoutBreak(thickness, unit),
     ...tagKinds.map(kind => t(`editor.layer.${kind}`)),
+    joinWithoutBreak(thickness, unit),
     ...(layerState.hasWetOuterFace ? [t('editor.layer.wetFaceSpoken')] : []),
   ];
 

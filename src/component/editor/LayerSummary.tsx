@@ -76,9 +76,9 @@ function LayerTexts(props: LayerRowTexts & { isCounted: boolean }): ReactElement
         {nameText}
         <View style={[layoutStyles.wrappingRow, styles.figuresLine]}>
           {figuresText}
+          {tags}
           {thicknessText}
         </View>
-        {tags}
       </>
     );
   }
