@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import { getAssessment } from '../wall/assessment';
 import { withLayerChanges } from '../wall/layerVariants';
 import type { Layer, Wall } from '../wall/types';
@@ -57,7 +57,10 @@ export function selectEditedWall({ editor }: RootState): Wall {
 }
 
 /** The one result that the editor, the result screen and the reports read. */
-export const selectAssessment = createSelector([selectEditedWall, selectCatalog], getAssessment);
+export const selectAssessment = createSelector([selectEditedWall, selectCatalog], getAssessment, {
+  // The default cache would keep a result for every wall in the undo history.
+  memoize: lruMemoize,
+});
 
 export function selectCanUndo(state: RootState): boolean {
   return state.editor.undoStack.length > 0;
